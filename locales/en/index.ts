@@ -1,0 +1,59 @@
+import { answer } from './answer';
+import { auth } from './auth';
+import { common } from './common';
+import { dates } from './dates';
+import { dressCode } from './dressCode';
+import { event } from './event';
+import { exports } from './exports';
+import { guestList } from './guestList';
+import { help } from './help';
+import { home } from './home';
+import { invitation } from './invitation';
+import { join } from './join';
+import { menu } from './menu';
+import { notices } from './notices';
+import { offline } from './offline';
+import { panel } from './panel';
+import { panelPayments } from './panelPayments';
+import { payments } from './payments';
+import { place } from './place';
+import { privacy } from './privacy';
+import { profile } from './profile';
+import { questions } from './questions';
+import { refusals } from './refusals';
+import { settings } from './settings';
+import { share } from './share';
+import { templates } from './templates';
+import { validation } from './validation';
+import { wizard } from './wizard';
+
+export const en = {
+  answer,
+  auth,
+  common,
+  dates,
+  dressCode,
+  event,
+  exports,
+  guestList,
+  help,
+  home,
+  invitation,
+  join,
+  menu,
+  notices,
+  offline,
+  panel,
+  panelPayments,
+  payments,
+  place,
+  privacy,
+  profile,
+  questions,
+  refusals,
+  settings,
+  share,
+  templates,
+  validation,
+  wizard,
+};

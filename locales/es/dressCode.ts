@@ -1,0 +1,3 @@
+import type { dressCode as english } from '../en/dressCode';
+
+export const dressCode: typeof english = {};

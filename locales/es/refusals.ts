@@ -1,0 +1,3 @@
+import type { refusals as english } from '../en/refusals';
+
+export const refusals: typeof english = {};

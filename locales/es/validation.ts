@@ -1,0 +1,3 @@
+import type { validation as english } from '../en/validation';
+
+export const validation: typeof english = {};
