@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+import { Stack, type StackProps } from '@/components/ui/Stack';
+
+type RowProps = StackProps & { isWrapping?: boolean };
+
+export function Row({
+  gap = 'sm',
+  align = 'center',
+  isWrapping = false,
+  style,
+  ...stackProps
+}: RowProps) {
+  return (
+    <Stack
+      {...stackProps}
+      gap={gap}
+      align={align}
+      style={[styles.row, isWrapping && styles.wrapping, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrapping: { flexWrap: 'wrap' },
+});

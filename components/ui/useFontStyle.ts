@@ -1,0 +1,15 @@
+import { createContext, useContext } from 'react';
+import {
+  fontFamilies,
+  systemFontWeights,
+  type FontWeight,
+} from '@/constants/typography';
+
+export const FontsLoadedContext = createContext(false);
+
+/** Returns Inter once it has loaded, and the system font at the same weight until then. */
+export function useFontStyle(weight: FontWeight) {
+  return useContext(FontsLoadedContext)
+    ? { fontFamily: fontFamilies[weight] }
+    : { fontWeight: systemFontWeights[weight] };
+}
