@@ -1,3 +1,16 @@
 import type { dates as english } from '../en/dates';
 
-export const dates: typeof english = {};
+export const dates: typeof english = {
+  timeZone: 'hora de {{city}}',
+  yesterday: 'ayer',
+  today: 'hoy',
+  tomorrow: 'mañana',
+  dayInSentence: 'el {{day}}',
+  dayAtTime_one: '{{day}} a la {{time}}',
+  dayAtTime_other: '{{day}} a las {{time}}',
+  justNow: 'ahora mismo',
+  minutesAgo: 'hace {{count}} min',
+  hoursAgo: 'hace {{count}} h',
+  daysAgo_one: 'hace {{count}} día',
+  daysAgo_other: 'hace {{count}} días',
+};
