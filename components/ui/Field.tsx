@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { radii, sizes } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -31,6 +32,7 @@ export function Field({
   const validBorderColor = isFocused ? colors.primary : colors.controlBorder;
   const borderColor = error ? colors.danger : validBorderColor;
   const message = error || hint;
+  useAnnouncement(error);
 
   return (
     <Stack gap="xs">

@@ -23,6 +23,9 @@ export type TextProps = NativeTextProps & {
   headingLevel?: 1 | 2 | 3 | null;
 };
 
+/** Large variants scale less than body text, so their words still fit a line. */
+const MAX_FONT_SIZE = 40;
+
 const HEADING_LEVELS: Partial<Record<TextVariant, 1 | 2>> = {
   display: 1,
   title: 1,
@@ -62,7 +65,7 @@ export function Text({
     <NativeText
       role={headingLevel ? 'heading' : undefined}
       aria-level={headingLevel ?? undefined}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SIZE / metrics.fontSize}
       style={[metrics, fontStyle, { color, textAlign: align }, style]}
       {...textProps}
     />

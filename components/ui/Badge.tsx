@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { fixedColors, radii, spacing, type Tone } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+type BadgeProps = { label: string; icon?: IconName; tone?: Tone | 'onCover' };
+
+export function Badge({ label, icon, tone = 'neutral' }: BadgeProps) {
+  const { tones } = useTheme();
+  const backgroundColor =
+    tone === 'onCover' ? fixedColors.coverChip : tones[tone].background;
+
+  return (
+    <View style={styles.container}>
+      <Row gap="xs" style={[styles.badge, { backgroundColor }]}>
+        {icon && <Icon name={icon} size={12} tone={tone} />}
+        <Text variant="small" tone={tone} style={styles.label}>
+          {label}
+        </Text>
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Keeps the pill at its content width without overriding the parent's alignment.
+  container: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  badge: {
+    flexShrink: 1,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.md,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,142 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useKeyboardVisibility } from '@/components/ui/useKeyboardVisibility';
+import { SHEET_CLOSE_DURATION_MS } from '@/components/ui/useSheetPresentation';
+import { radii, sizes, spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+export type SheetProps = {
+  isOpen: boolean;
+  /** A request to close. The sheet stays open until `isOpen` is false. */
+  onClose: () => void;
+  title: string;
+  children: ReactNode;
+};
+
+const OPEN_ANIMATION = { duration: 240 };
+
+// The library's background and handle have a slider role and untranslated labels.
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[
+        style,
+        styles.background,
+        { backgroundColor: colors.surfaceRaised },
+      ]}
+    />
+  );
+}
+
+function SheetHandle() {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.handle}>
+      <View
+        style={[
+          styles.handleIndicator,
+          { backgroundColor: colors.controlBorder },
+        ]}
+      />
+    </View>
+  );
+}
+
+// Keeps its last props while closing, when callers have often cleared their selection.
+const SheetContent = memo(
+  function SheetContent({ title, onClose, children }: SheetProps) {
+    const { t } = useTranslation();
+    return (
+      <>
+        <Row>
+          <Text variant="heading" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton
+            icon="x"
+            label={t('common.close')}
+            tone="neutral"
+            isTinted
+            onPress={onClose}
+          />
+        </Row>
+        {children}
+      </>
+    );
+  },
+  (_previousProps, nextProps) => !nextProps.isOpen,
+);
+
+export function SheetPanel(props: SheetProps) {
+  const { isOpen, onClose } = props;
+  const insets = useSafeAreaInsets();
+  const bottomInset = useKeyboardVisibility() ? 0 : insets.bottom;
+  const sheetRef = useRef<BottomSheet>(null);
+  const [swipeCount, setSwipeCount] = useState(0);
+
+  useEffect(() => {
+    if (!isOpen) sheetRef.current?.close({ duration: SHEET_CLOSE_DURATION_MS });
+    // Restores a sheet that was swiped down but that the caller keeps open.
+    else if (swipeCount > 0) sheetRef.current?.expand();
+  }, [isOpen, swipeCount]);
+
+  function handleSwipeClose() {
+    if (!isOpen) return;
+    onClose();
+    setSwipeCount((count) => count + 1);
+  }
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      enablePanDownToClose
+      enableContentPanningGesture={false}
+      animationConfigs={OPEN_ANIMATION}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onClose={handleSwipeClose}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          style={[
+            styles.content,
+            !isOpen && styles.closing,
+            { paddingBottom: bottomInset + spacing.xl },
+          ]}
+        >
+          <SheetContent {...props} />
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+    pointerEvents: 'none',
+  },
+  handle: { alignItems: 'center', paddingVertical: 10 },
+  handleIndicator: { width: 36, height: 4, borderRadius: radii.pill },
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: sizes.screenPadding,
+    paddingTop: spacing.xxs,
+  },
+  closing: { pointerEvents: 'none' },
+  title: { flex: 1 },
+});

@@ -1,0 +1,107 @@
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Sortable from 'react-native-sortables';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
+import { sizes, spacing } from '@/constants/theme';
+
+/** The caller lays both out in its row, outside any pressable. */
+export type SortableControls = {
+  index: number;
+  dragHandle: ReactNode;
+  moveButtons: ReactNode;
+};
+
+type SortableListProps<Item> = {
+  items: Item[];
+  getKey: (item: Item) => string;
+  /** Names the item in its move buttons' labels. */
+  getLabel: (item: Item, index: number) => string;
+  renderItem: (item: Item, controls: SortableControls) => ReactNode;
+  onReorder: (items: Item[], fromIndex: number, toIndex: number) => void;
+};
+
+export function SortableList<Item>({
+  items,
+  getKey,
+  getLabel,
+  renderItem,
+  onReorder,
+}: SortableListProps<Item>) {
+  const { t } = useTranslation();
+
+  function moveItem(fromIndex: number, toIndex: number) {
+    if (fromIndex === toIndex) return;
+    const reorderedItems = [...items];
+    const movedItems = reorderedItems.splice(fromIndex, 1);
+    reorderedItems.splice(toIndex, 0, ...movedItems);
+    onReorder(reorderedItems, fromIndex, toIndex);
+  }
+
+  function createControls(item: Item, index: number): SortableControls {
+    const label = getLabel(item, index);
+    return {
+      index,
+      dragHandle: (
+        <Sortable.Handle>
+          <View testID="drag-handle" style={styles.handle}>
+            <Icon name="menu" tone="secondary" />
+          </View>
+        </Sortable.Handle>
+      ),
+      moveButtons: (
+        <Row gap="none">
+          <IconButton
+            icon="arrow-up"
+            tone="neutral"
+            label={t('common.moveUp', { label })}
+            isDisabled={index === 0}
+            onPress={() => moveItem(index, index - 1)}
+          />
+          <IconButton
+            icon="arrow-down"
+            tone="neutral"
+            label={t('common.moveDown', { label })}
+            isDisabled={index === items.length - 1}
+            onPress={() => moveItem(index, index + 1)}
+          />
+        </Row>
+      ),
+    };
+  }
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <Sortable.Grid
+        data={items}
+        keyExtractor={getKey}
+        renderItem={({ item, index }) =>
+          renderItem(item, createControls(item, index))
+        }
+        onDragEnd={({ fromIndex, toIndex }) => moveItem(fromIndex, toIndex)}
+        rowGap={spacing.md}
+        customHandle
+        overDrag="vertical"
+        dragActivationDelay={0}
+        activeItemScale={1.02}
+        inactiveItemOpacity={1}
+        itemEntering={null}
+        itemExiting={null}
+      />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Replaces the default `flex: 1`, which collapses inside a ScrollView.
+  root: { alignSelf: 'stretch' },
+  handle: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

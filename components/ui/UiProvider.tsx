@@ -1,0 +1,69 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { resolveConfirmation, useConfirmStore } from '@/components/ui/confirm';
+import { Dialog } from '@/components/ui/Dialog';
+import { useReducedMotionSubscription } from '@/components/ui/motion';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { FontsLoadedContext } from '@/components/ui/useFontStyle';
+import { useTheme } from '@/hooks/useTheme';
+
+type UiProviderProps = { children: ReactNode };
+
+const FONT_SOURCES = {
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_600SemiBold,
+  Inter_700Bold,
+};
+
+// On phones the splash screen covers the change from the system font to Inter.
+void SplashScreen.preventAutoHideAsync();
+
+export function UiProvider({ children }: UiProviderProps) {
+  const { colors } = useTheme();
+  const { i18n } = useTranslation();
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const confirmRequest = useConfirmStore((state) => state.request);
+  useReducedMotionSubscription();
+
+  useEffect(() => {
+    if (areFontsLoaded || fontError) SplashScreen.hide();
+  }, [areFontsLoaded, fontError]);
+
+  useEffect(() => {
+    void setBackgroundColorAsync(colors.background);
+  }, [colors.background]);
+
+  useEffect(() => {
+    if (Platform.OS === 'web') document.documentElement.lang = i18n.language;
+  }, [i18n.language]);
+
+  return (
+    <SafeAreaProvider
+      initialMetrics={initialWindowMetrics}
+      style={{ backgroundColor: colors.background }}
+    >
+      <FontsLoadedContext value={areFontsLoaded}>
+        <StatusBar style="auto" />
+        {children}
+        <ToastHost />
+        {confirmRequest && (
+          <Dialog {...confirmRequest.options} onResolve={resolveConfirmation} />
+        )}
+      </FontsLoadedContext>
+    </SafeAreaProvider>
+  );
+}
