@@ -1,0 +1,124 @@
+import type { TemplateKey } from '@/constants/templateKeys';
+import type { TFunction } from 'i18next';
+import { EMPTY_DETAILS, updateDetails } from '@/domain/dressCode/details';
+import {
+  getDayPeriod,
+  startsInDecember,
+  type EventStart,
+} from '@/domain/dressCode/startTime';
+import { isSameDressCode } from '@/domain/dressCode/summary';
+import type {
+  ColorRule,
+  DressCodeDetails,
+  DressCodeFields,
+} from '@/schemas/dressCode';
+
+const SUGGESTION_COUNT = 3;
+const FESTIVE_TEMPLATES: TemplateKey[] = [
+  'dinner',
+  'companyLunch',
+  'companyDinner',
+  'friends',
+];
+
+export type DressCodeSuggestion = Partial<
+  Pick<DressCodeDetails, 'formality' | 'theme' | 'avoid'>
+>;
+
+function listWeddingSuggestions(
+  isEvening: boolean,
+  t: TFunction,
+): DressCodeSuggestion[] {
+  const avoid: ColorRule = {
+    swatches: ['white', 'ivory'],
+    isRequired: true,
+    reason: t('dressCode.reservedForCouple'),
+  };
+  return [
+    { formality: isEvening ? 'blackTieOptional' : 'loungeSuit', avoid },
+    { formality: 'cocktail', avoid },
+    { formality: isEvening ? 'blackTie' : 'morningDress', avoid },
+  ];
+}
+
+function listTemplateSuggestions(
+  templateKey: TemplateKey,
+  isEvening: boolean,
+  t: TFunction,
+): DressCodeSuggestion[] {
+  switch (templateKey) {
+    case 'wedding':
+      return listWeddingSuggestions(isEvening, t);
+    case 'costumeParty':
+      return [
+        { theme: { kind: 'costume', subject: null } },
+        { theme: { kind: 'decade', decade: '1980s' } },
+        { theme: { kind: 'decade', decade: '1920s' } },
+      ];
+    case 'companyLunch':
+    case 'companyDinner':
+    case 'retirement':
+      return [
+        { formality: 'smartCasual' },
+        { formality: isEvening ? 'cocktail' : 'casual' },
+        { formality: 'loungeSuit' },
+      ];
+    case 'birthday':
+      return [
+        { formality: isEvening ? 'cocktail' : 'casual' },
+        { theme: { kind: 'allWhite' } },
+        { formality: 'smartCasual' },
+      ];
+    case 'farewell':
+    case 'friends':
+      return [
+        { formality: 'casual' },
+        { formality: 'smartCasual' },
+        { theme: { kind: 'allWhite' } },
+      ];
+    case 'dinner':
+    case 'blank':
+      return [
+        { formality: 'smartCasual' },
+        { formality: isEvening ? 'cocktail' : 'casual' },
+      ];
+  }
+}
+
+/** Returns up to three dress codes that suit the template and start time, best first. */
+export function suggestDressCodes(
+  templateKey: TemplateKey,
+  start: EventStart,
+  t: TFunction,
+): DressCodeSuggestion[] {
+  const suggestions = listTemplateSuggestions(
+    templateKey,
+    getDayPeriod(start) === 'evening',
+    t,
+  );
+  if (FESTIVE_TEMPLATES.includes(templateKey) && startsInDecember(start)) {
+    suggestions.unshift({ theme: { kind: 'festiveJumpers' } });
+  }
+  return suggestions.slice(0, SUGGESTION_COUNT);
+}
+
+/** Replaces the level and theme. The host's text, hints and own colors are kept. */
+export function applySuggestion(
+  fields: DressCodeFields,
+  suggestion: DressCodeSuggestion,
+): DressCodeFields {
+  const { avoid } = fields.dressCodeDetails ?? EMPTY_DETAILS;
+  const hasAvoidedColors = avoid.swatches.length > 0;
+  return updateDetails(fields, {
+    formality: suggestion.formality ?? null,
+    theme: suggestion.theme ?? null,
+    avoid: hasAvoidedColors ? avoid : (suggestion.avoid ?? avoid),
+  });
+}
+
+export function isSuggestionApplied(
+  fields: DressCodeFields,
+  suggestion: DressCodeSuggestion,
+): boolean {
+  return isSameDressCode(fields, applySuggestion(fields, suggestion));
+}
