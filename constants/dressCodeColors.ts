@@ -92,3 +92,22 @@ export const PALETTES_BY_RULE: Record<ColorRuleKind, readonly PaletteKey[]> = {
   ],
   avoid: ['bridal', 'darks'],
 };
+
+/** Default garment colors in the drawings: the swatches plus tailoring cloths. */
+export const FABRIC_COLORS = {
+  ...SWATCH_COLORS,
+  denim: '#4670a8',
+  fadedDenim: '#92b4da',
+  charcoal: '#393b47',
+  satin: '#41404f',
+};
+
+export const DRAWING_COLORS = {
+  ink: '#1a1430',
+  highlight: '#ffffff',
+  form: '#a396c8',
+  stand: '#5d4f8c',
+};
+
+/** The arch stays mid-light in both modes, so black and white cloth both show on it. */
+export const ARCH_COLORS = { light: '#e2dbf8', dark: '#c3b8e6' };

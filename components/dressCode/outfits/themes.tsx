@@ -1,0 +1,267 @@
+import {
+  Bodice,
+  Skirt,
+  WaistBow,
+  Waistband,
+} from '@/components/dressCode/garments/dresses';
+import { Hat } from '@/components/dressCode/garments/Hat';
+import { Jacket, Sleeves } from '@/components/dressCode/garments/jackets';
+import {
+  Dots,
+  Fabric,
+  Seam,
+  Shadow,
+  Sparkles,
+  Stroke,
+  Trim,
+  type ColorProps,
+} from '@/components/dressCode/garments/primitives';
+import { Cuffs, Shirt } from '@/components/dressCode/garments/shirts';
+import {
+  DisplayShoes,
+  LeatherShoes,
+} from '@/components/dressCode/garments/shoes';
+import { Jumper, Undershirt } from '@/components/dressCode/garments/tops';
+import { Belt, Trousers } from '@/components/dressCode/garments/Trousers';
+import type { OutfitProps } from '@/components/dressCode/outfits/outfit';
+import { DRAWING_COLORS, FABRIC_COLORS } from '@/constants/dressCodeColors';
+
+export function LinenSet({ palette }: OutfitProps) {
+  const color = palette.getBase(FABRIC_COLORS.white);
+  return (
+    <>
+      <LeatherShoes color={color} />
+      <Sleeves color={color} />
+      <Cuffs color={color} />
+      <Shirt collar="open" color={color} />
+      <Seam color={color} path="M6,52 L13,52 L13,60 L9.5,62 L6,60 Z" />
+      <Trousers cut="tailored" color={color} />
+      <Belt color={color} />
+      <Hat cut="boater" color={color} bandColor={color} />
+    </>
+  );
+}
+
+export function TieredDress({ palette }: OutfitProps) {
+  const color = palette.getBase(FABRIC_COLORS.white);
+  return (
+    <>
+      <Skirt cut="maxi" color={color} />
+      <Seam
+        color={color}
+        path="M-20.6,116 Q0,123 20.6,116 M-27,156 Q0,165 27,156 M-31.6,190 Q0,200 31.6,190"
+      />
+      <Bodice neckline="straps" color={color} />
+      <WaistBow color={color} />
+      <DisplayShoes cut="flats" color={color} />
+    </>
+  );
+}
+
+export function PirateCostume({ palette }: OutfitProps) {
+  const dark = palette.getBase(FABRIC_COLORS.black);
+  const light = palette.getBase(FABRIC_COLORS.white);
+  const braid = palette.getBase(FABRIC_COLORS.gold);
+  return (
+    <>
+      <Undershirt color={light} />
+      <Stroke
+        isSquare
+        color={dark}
+        width={2.6}
+        path="M-10,43 L10,43 M-10,50 L10,50 M-10,57 L10,57 M-10,64 L10,64 M-10,71 L10,71 M-10,78 L10,78"
+      />
+      <Trousers cut="tailored" color={palette.getBase(FABRIC_COLORS.brown)} />
+      <LeatherShoes color={dark} />
+      <Fabric
+        color={dark}
+        pair="M1,160 L16.4,159 L15.6,172 L14,172 L12.8,206 L3,206 L2.4,172 L1.4,172 Z"
+      />
+      <Trim color={dark} half="M0,83 L15,83 L15,91 L0,91" />
+      <Stroke color={braid} width={1.4} half="M0,83 L3.6,83 L3.6,91 L0,91" />
+      <Jacket
+        cut="morning"
+        color={palette.getTint(1, FABRIC_COLORS.red)}
+        lapelColor={braid}
+      />
+      <Trim color={braid} pair="M20,98 L31.6,97 L30.4,109 L21,109.6 Z" />
+      <Hat cut="pirate" color={dark} bandColor={light} />
+    </>
+  );
+}
+
+export function SorcererCostume({ palette }: OutfitProps) {
+  const color = palette.getTint(0, FABRIC_COLORS.purple);
+  const accent = palette.getBase(FABRIC_COLORS.yellow);
+  return (
+    <>
+      <Skirt cut="gown" color={color} />
+      <Fabric
+        color={color}
+        pair="M17,34 C25,36 27,70 39,104 L27,124 C21,100 19,76 15,52 Z"
+      />
+      <Bodice neckline="boat" color={color} />
+      <Waistband color={accent} />
+      <Sparkles
+        color={accent}
+        size={4}
+        points="5,54 -7,100 8,122 -6,146 9,170 -13,188 20,202 -2,204 29,102 -29,102"
+      />
+      <Hat cut="witch" color={color} bandColor={accent} />
+    </>
+  );
+}
+
+export function SuperheroCostume({ palette }: OutfitProps) {
+  const color = palette.getTint(2, FABRIC_COLORS.turquoise);
+  const capeColor = palette.getTint(3, FABRIC_COLORS.orange);
+  const accent = palette.getBase(FABRIC_COLORS.yellow);
+  return (
+    <>
+      <Fabric
+        color={capeColor}
+        half="M0,32 L21,33 C34,60 40,130 45,184 Q34,180 25,189 Q12,183 0,190"
+      />
+      <Shadow half="M0,60 L20,60 L25,189 Q12,183 0,190" />
+      <Trousers cut="tailored" color={color} />
+      <LeatherShoes color={accent} />
+      <Trim color={accent} pair="M2.4,172 L8,165 L14,172 L12.8,206 L3,206 Z" />
+      <Jumper color={color} ribColor={accent} />
+      <Trim color={accent} path="M5,43 L-8,64 L-1,64 L-5,82 L9,58 L2,58 Z" />
+      <Trim color={capeColor} half="M0,13 Q7,8 14,10 Q13,21 5,20.6 L0,18" />
+      <Trim
+        color={palette.getBase(FABRIC_COLORS.white)}
+        pair="M3,15.6 Q6,12 10,13.6 Q8,18.6 3,15.6 Z"
+      />
+    </>
+  );
+}
+
+function FestiveKnit({ palette, color }: OutfitProps & ColorProps) {
+  const yarn = palette.getBase(FABRIC_COLORS.white);
+  return (
+    <>
+      <LeatherShoes color={palette.getBase(FABRIC_COLORS.brown)} />
+      <Trousers cut="jeans" color={palette.getBase(FABRIC_COLORS.navy)} />
+      <Jumper color={color} ribColor={yarn} />
+      <Stroke
+        color={yarn}
+        width={1.2}
+        pair="M0,44 L3.4,40.6 L6.8,44 L10.2,40.6 L13.6,44 L17,40.6 L20.4,44 L24.4,40.6 M0,94 L3,91 L6,94 L9,91 L12,94 L15,91 L18,94 M22,100 L24.4,97 L26.6,100 L29,97"
+      />
+    </>
+  );
+}
+
+export function TreeJumper({ palette }: OutfitProps) {
+  return (
+    <>
+      <FestiveKnit
+        palette={palette}
+        color={palette.getTint(0, FABRIC_COLORS.red)}
+      />
+      <Trim
+        color={palette.getBase(FABRIC_COLORS.brown)}
+        half="M0,82 L2.2,82 L2.2,88 L0,88"
+      />
+      <Trim
+        color={palette.getBase(FABRIC_COLORS.green)}
+        half="M0,52 L7,63 L4,63 L10.4,73 L6.4,73 L13.6,83 L0,83"
+      />
+      <Dots
+        color={palette.getBase(FABRIC_COLORS.white)}
+        size={2.2}
+        points="1.4,61 -3,69 4,71 -6,79 1,78 7.6,80 -13,56 13,58 -14,68 15,70"
+      />
+      <Sparkles
+        color={palette.getBase(FABRIC_COLORS.yellow)}
+        size={5}
+        points="0,51.4"
+      />
+    </>
+  );
+}
+
+export function ReindeerJumper({ palette }: OutfitProps) {
+  const fur = palette.getBase(FABRIC_COLORS.beige);
+  return (
+    <>
+      <FestiveKnit
+        palette={palette}
+        color={palette.getTint(1, FABRIC_COLORS.emerald)}
+      />
+      <Stroke
+        color={palette.getBase(FABRIC_COLORS.white)}
+        width={1.6}
+        pair="M3.6,64 Q10,58 10,49.6 M7.4,59.6 L14,56 M9.4,54.6 L5.4,51"
+      />
+      <Trim color={fur} pair="M6,66 Q11,61.6 14.6,64 Q12,70 6,69 Z" />
+      <Trim color={fur} half="M0,62 C9,62 8,72 7.6,77 Q7,86 0,86" />
+      <Dots color={DRAWING_COLORS.ink} points="-3,71 3,71" />
+      <Dots
+        color={palette.getBase(FABRIC_COLORS.red)}
+        size={6.4}
+        points="0,80"
+      />
+    </>
+  );
+}
+
+export function SnowflakeJumper({ palette }: OutfitProps) {
+  return (
+    <>
+      <FestiveKnit
+        palette={palette}
+        color={palette.getTint(2, FABRIC_COLORS.blue)}
+      />
+      <Stroke
+        color={palette.getBase(FABRIC_COLORS.white)}
+        width={1.5}
+        pair="M0,53 L0,83 M-13,60.5 L13,75.5 M0,59 L4,55.6 M0,77 L4,80.4 M8.6,58.4 L7.8,63.5 L12.8,65.4 M8.6,77.6 L7.8,72.5 L12.8,70.6"
+      />
+    </>
+  );
+}
+
+export function StatementJacket({ palette }: OutfitProps) {
+  const dark = palette.getBase(FABRIC_COLORS.navy);
+  return (
+    <>
+      <LeatherShoes color={dark} />
+      <Undershirt color={palette.getBase(FABRIC_COLORS.white)} />
+      <Trousers cut="tailored" color={dark} />
+      <Jacket
+        cut="open"
+        color={palette.getTint(1, FABRIC_COLORS.turquoise)}
+        lapelColor={dark}
+      />
+      <Sparkles
+        color={palette.getBase(FABRIC_COLORS.ivory)}
+        points="-15,66 15,72 -14,86 24,52 -24,56 25.6,92 -25.6,96"
+      />
+      <Hat
+        cut="top"
+        color={palette.getTint(1, FABRIC_COLORS.turquoise)}
+        bandColor={palette.getTint(0, FABRIC_COLORS.coral)}
+      />
+    </>
+  );
+}
+
+export function StatementDress({ palette }: OutfitProps) {
+  const color = palette.getTint(0, FABRIC_COLORS.coral);
+  const accent = palette.getBase(FABRIC_COLORS.navy);
+  return (
+    <>
+      <Skirt cut="midi" color={color} />
+      <Bodice neckline="halter" color={color} />
+      <Sparkles
+        color={palette.getBase(FABRIC_COLORS.ivory)}
+        size={4}
+        points="0,52 -8,100 12,114 -3,124 -16,140 9,144 -5,160 19,162 -20,164"
+      />
+      <WaistBow color={accent} />
+      <DisplayShoes cut="ankleBoots" color={accent} />
+    </>
+  );
+}
