@@ -13,6 +13,8 @@ export const DEV_SERVER_PORT = 8081;
 
 export const PREVIEW_PORT = 4173;
 
+export const PREVIEW_ORIGIN = `http://${LOOPBACK_HOST}:${PREVIEW_PORT}`;
+
 export const DEV_FIREBASE_OPTIONS = {
   apiKey: 'demo-api-key',
   projectId: DEV_PROJECT_ID,

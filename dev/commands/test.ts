@@ -1,0 +1,55 @@
+import { availableParallelism } from 'node:os';
+import { startEmulators } from '@/dev/runner/emulators';
+import { requireChromium } from '@/dev/runner/prerequisites';
+import {
+  checkPreviewPrerequisites,
+  exportPreviewBuild,
+  servePreviewBuild,
+} from '@/dev/runner/previewServer';
+import { seedSamples } from '@/dev/samples/seedSamples';
+import { CommandError, runCommand } from '@/scripts/runCommand';
+import { runNodeTool } from '@/scripts/runNodeTool';
+
+const failureMessages: string[] = [];
+
+/** Lets the remaining suites run after one fails. */
+function recordFailure(error: unknown): void {
+  if (!(error instanceof CommandError)) throw error;
+  failureMessages.push(error.message);
+}
+
+async function runJestProjects(
+  projects: string[],
+  workerCount: number,
+): Promise<void> {
+  await runNodeTool('jest', [
+    `--maxWorkers=${workerCount}`,
+    '--selectProjects',
+    ...projects,
+  ]).catch(recordFailure);
+}
+
+async function runJestSuites(): Promise<void> {
+  // One core is left for the web export and the emulators' startup.
+  const workerCount = Math.max(1, availableParallelism() - 1);
+  await Promise.all([
+    startEmulators({ mode: 'ephemeral' }),
+    runJestProjects(['domain', 'ios', 'android'], workerCount),
+  ]);
+  await runJestProjects(['emulator'], 1);
+}
+
+runCommand(async () => {
+  requireChromium();
+  await checkPreviewPrerequisites();
+
+  const [webRoot] = await Promise.all([exportPreviewBuild(), runJestSuites()]);
+  await seedSamples();
+  await servePreviewBuild(webRoot);
+  await runNodeTool('playwright', ['test']).catch(recordFailure);
+
+  if (failureMessages.length > 0) {
+    throw new CommandError(failureMessages.join('\n'));
+  }
+  console.log('All test suites passed.');
+});

@@ -1,0 +1,44 @@
+import { defineConfig } from '@playwright/test';
+import { LOOPBACK_HOST, PREVIEW_ORIGIN } from '@/dev/emulatorSettings';
+import { requireChromium } from '@/dev/runner/prerequisites';
+import { resolveProjectPath } from '@/scripts/paths';
+
+const isCi = Boolean(process.env.CI);
+
+export default defineConfig({
+  outputDir: resolveProjectPath('test-results'),
+  reporter: 'list',
+  forbidOnly: isCi,
+  retries: isCi ? 1 : 0,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL: PREVIEW_ORIGIN,
+    viewport: { width: 390, height: 844 },
+    timezoneId: 'Europe/Madrid',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    trace: 'on-first-retry',
+    launchOptions: {
+      executablePath: requireChromium(),
+      args: [
+        '--disable-gpu',
+        '--disable-quic',
+        '--no-proxy-server',
+        `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE ${LOOPBACK_HOST}`,
+      ],
+    },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'tests/e2e' },
+    // Runs the screen walks with axe-core in place of screenshots. `--grep`
+    // also matches project names, so the name tags each of its tests.
+    {
+      name: '@a11y',
+      testDir: 'tests/screens',
+      testMatch: '*.screens.ts',
+      metadata: { isAccessibilityAudit: true },
+    },
+  ],
+});

@@ -1,0 +1,28 @@
+const path = require('node:path');
+const escapeStringRegexp = require('escape-string-regexp');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const ROOT_DIRECTORY = path.dirname(require.resolve('../package.json'));
+const NON_APP_DIRECTORIES = ['dist', 'functions', 'screens', 'test-results'];
+
+function createDirectoryPattern(directory) {
+  const absolutePath = path.join(ROOT_DIRECTORY, directory);
+  return new RegExp(`^${escapeStringRegexp(absolutePath)}($|[\\\\/])`);
+}
+
+/**
+ * Returns the Metro config for the Expo project in `projectDirectory`. Metro
+ * neither watches nor resolves `excludedDirectories`, which are relative to
+ * the repository root.
+ */
+function createMetroConfig(projectDirectory, excludedDirectories) {
+  const config = getDefaultConfig(projectDirectory);
+  // The web QR scanner loads its decoder from the app's origin, not a CDN.
+  config.resolver.assetExts.push('wasm');
+  config.resolver.blockList = [...NON_APP_DIRECTORIES, ...excludedDirectories]
+    .map(createDirectoryPattern)
+    .concat(config.resolver.blockList);
+  return config;
+}
+
+module.exports = { createMetroConfig };

@@ -1,0 +1,48 @@
+import type { BrowserContext, ConsoleMessage } from '@playwright/test';
+import { EMULATOR_PORTS } from '@/dev/emulatorSettings';
+
+const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
+const API_PORTS = [EMULATOR_PORTS.auth, EMULATOR_PORTS.functions];
+
+/** What Chromium and Firestore log when a request cannot be completed. */
+export const NETWORK_FAILURE_PATTERNS = [
+  /net::ERR_/,
+  /Could not reach Cloud Firestore backend/,
+];
+
+/** Auth and callables refuse with HTTP 4xx, which Chromium itself always logs. */
+function isRefusalResponse(message: ConsoleMessage) {
+  return (
+    /^Failed to load resource: .* status of 4\d\d/.test(message.text()) &&
+    API_PORTS.some((port) => message.location().url.includes(`:${port}/`))
+  );
+}
+
+function isExternalUrl(url: string) {
+  const { hostname } = new URL(url);
+  return hostname !== '' && !LOOPBACK_HOSTNAMES.includes(hostname);
+}
+
+/**
+ * Calls `onError` for each console error, uncaught exception and request to a
+ * non-loopback host in any page of `context`.
+ */
+export function watchBrowserErrors(
+  context: BrowserContext,
+  onError: (description: string) => void,
+) {
+  context.on('console', (message) => {
+    if (message.type() === 'error' && !isRefusalResponse(message)) {
+      onError(`Console error: ${message.text()} (${message.location().url})`);
+    }
+  });
+  context.on('weberror', (webError) => {
+    const error = webError.error();
+    onError(`Uncaught exception: ${error.stack || error.message}`);
+  });
+  context.on('request', (request) => {
+    if (isExternalUrl(request.url())) {
+      onError(`External request: ${request.url()}`);
+    }
+  });
+}
