@@ -37,7 +37,7 @@ const HEADINGS: [Column, RegExp][] = [
 ];
 
 const YES_CELL = /^(?:yes|y|si|x|true|verdadero|✓|✔|✅)$/;
-const NO_CELL = /^(?:no|n|none|ningun[oa]|false|falso|n\/?a|null|[-–—])?$/;
+const NO_CELL = /^(?:no|n|none|ningun[oa]|false|falso|n\/?a|null|nan|[-–—])?$/;
 /** Spreadsheets may display an integer with zero decimals. */
 const COUNT_CELL = /^\+? ?(\d{1,4})(?:[.,]00?)?$/;
 const LIST_MARKER_CELL = /^(?:\d+[.)]?|[^\p{L}\d]+)$/u;

@@ -18,6 +18,7 @@ const LEADING_COMPANION_COUNT = /^\(?\+\d\)?(?= )/;
 
 const NUMBERING = /^[#(]?\d{1,4}(?: ?[.):ºª°–-]+|\uFE0F?\u20E3| (?=\p{Lu}))/u;
 const CHECKBOX_OR_LETTERING = /^(?:[-*] )?\[[ xX]?\]|^[a-z]\) /;
+const EMPHASIS_MARKER = /\*/g;
 const LEADING_SYMBOLS = /^[^\p{L}\d"'“«]+/u;
 const TRAILING_SYMBOLS = /[^\p{L}\p{M}\d"'”»]+$/u;
 const PARENTHESIZED_COUNT = /\((\+ ?\d+)\)/g;
@@ -102,6 +103,7 @@ export function validateParty(party: PartyNames): PartyResult {
 export function parsePartyText(text: string): PartyResult {
   const content = removeContacts(text)
     .replace(CHECKBOX_OR_LETTERING, '')
+    .replace(EMPHASIS_MARKER, '')
     .replace(NUMBERING, '')
     .replace(PARENTHESIZED_COUNT, '$1');
   if (NOTE.test(content)) return { error: 'validation.listNoteAmbiguous' };

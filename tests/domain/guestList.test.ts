@@ -23,6 +23,7 @@ describe('a list from a chat', () => {
     '- [x] Ana García',
     '👉 *Ana García* ✅',
     '"Ana García"',
+    '*2. Ana* García',
     'Ana García,',
     'Ana García +34 612 34 56 78',
     'Ana García +1 (212) 555-0100',
