@@ -110,8 +110,8 @@ export const fixedColors = {
   coral: '#ff7a66',
   teal: '#35c9bd',
   yellow: '#ffd24d',
-  coverChip: 'rgba(12, 4, 32, 0.42)',
-  coverMedallion: 'rgba(255, 255, 255, 0.16)',
+  coverChip: 'rgba(16, 6, 40, 0.86)',
+  coverMedallion: '#fffaf2',
   coverOutline: 'rgba(255, 255, 255, 0.32)',
 };
 

@@ -1,4 +1,5 @@
 import '@/lib/pluralRules';
+import '@/lib/dateTimeFormat';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';

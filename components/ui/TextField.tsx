@@ -1,6 +1,7 @@
 import { useId, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { Field } from '@/components/ui/Field';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -51,7 +52,9 @@ export function TextField({
       label={isLabelHidden ? undefined : label}
       hint={hint}
       error={error}
-      counter={counterLimit ? `${value.length}/${counterLimit}` : undefined}
+      counter={
+        counterLimit ? `${countGraphemes(value)}/${counterLimit}` : undefined
+      }
       messageId={messageId}
       isFocused={isFocused}
     >
