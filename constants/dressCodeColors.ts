@@ -78,7 +78,9 @@ export const PALETTES = {
 
 export type PaletteKey = keyof typeof PALETTES;
 
-export type ColorRuleKind = 'wear' | 'avoid';
+export const COLOR_RULE_KINDS = ['wear', 'avoid'] as const;
+
+export type ColorRuleKind = (typeof COLOR_RULE_KINDS)[number];
 
 export const PALETTES_BY_RULE: Record<ColorRuleKind, readonly PaletteKey[]> = {
   wear: [

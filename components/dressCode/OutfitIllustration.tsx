@@ -63,58 +63,58 @@ function OutfitDrawing({
       role="img"
       aria-label={label}
       aria-hidden={label === undefined}
-      style={[
-        styles.frame,
-        { aspectRatio: width / VIEW_HEIGHT, maxWidth: width * MAX_SCALE },
-      ]}
+      style={[styles.frame, { maxWidth: width * MAX_SCALE }]}
     >
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={`0 ${VIEW_TOP} ${width} ${VIEW_HEIGHT}`}
-      >
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
-            <Stop
-              offset={0}
-              stopColor={DRAWING_COLORS.highlight}
-              stopOpacity={0.16}
-            />
-            <Stop
-              offset={0.45}
-              stopColor={DRAWING_COLORS.highlight}
-              stopOpacity={0}
-            />
-            <Stop
-              offset={0.55}
-              stopColor={DRAWING_COLORS.ink}
-              stopOpacity={0}
-            />
-            <Stop
-              offset={1}
-              stopColor={DRAWING_COLORS.ink}
-              stopOpacity={0.16}
-            />
-          </LinearGradient>
-        </Defs>
-        {isThumbnail && <Path d={THUMBNAIL_ARCH} fill={archColor} />}
-        <ShadingContext value={`url(#${gradientId})`}>
-          {outfits.map((Outfit, index) => (
-            <G key={index} transform={`translate(${centers[index]} 0)`}>
-              {!isThumbnail && <Path d={FIGURE_ARCH} fill={archColor} />}
-              <Ellipse
-                cy={216}
-                rx={36}
-                ry={4}
-                fill={DRAWING_COLORS.ink}
-                fillOpacity={0.1}
+      {/* Yoga applies aspectRatio before maxWidth, so each has its own view. */}
+      <View style={{ aspectRatio: width / VIEW_HEIGHT }}>
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox={`0 ${VIEW_TOP} ${width} ${VIEW_HEIGHT}`}
+        >
+          <Defs>
+            <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
+              <Stop
+                offset={0}
+                stopColor={DRAWING_COLORS.highlight}
+                stopOpacity={0.16}
               />
-              <DressForm />
-              <Outfit palette={palette} />
-            </G>
-          ))}
-        </ShadingContext>
-      </Svg>
+              <Stop
+                offset={0.45}
+                stopColor={DRAWING_COLORS.highlight}
+                stopOpacity={0}
+              />
+              <Stop
+                offset={0.55}
+                stopColor={DRAWING_COLORS.ink}
+                stopOpacity={0}
+              />
+              <Stop
+                offset={1}
+                stopColor={DRAWING_COLORS.ink}
+                stopOpacity={0.16}
+              />
+            </LinearGradient>
+          </Defs>
+          {isThumbnail && <Path d={THUMBNAIL_ARCH} fill={archColor} />}
+          <ShadingContext value={`url(#${gradientId})`}>
+            {outfits.map((Outfit, index) => (
+              <G key={index} transform={`translate(${centers[index]} 0)`}>
+                {!isThumbnail && <Path d={FIGURE_ARCH} fill={archColor} />}
+                <Ellipse
+                  cy={216}
+                  rx={36}
+                  ry={4}
+                  fill={DRAWING_COLORS.ink}
+                  fillOpacity={0.1}
+                />
+                <DressForm />
+                <Outfit palette={palette} />
+              </G>
+            ))}
+          </ShadingContext>
+        </Svg>
+      </View>
     </View>
   );
 }

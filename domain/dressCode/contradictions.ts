@@ -58,3 +58,11 @@ export function describeContradiction(
   }
   return t(`dressCode.contradictions.${contradiction.kind}`);
 }
+
+export function concernsFormality({ kind }: Contradiction): boolean {
+  return (
+    kind === 'morningDressAtNight' ||
+    kind === 'whiteTieByDay' ||
+    kind === 'noneWithRules'
+  );
+}

@@ -1,12 +1,17 @@
 import { dequal } from 'dequal';
 import { VENUE_HINTS, type FormalityLevel } from '@/constants/dressCode';
-import { SWATCH_KEYS } from '@/constants/dressCodeColors';
+import {
+  COLOR_RULE_KINDS,
+  SWATCH_KEYS,
+  type ColorRuleKind,
+} from '@/constants/dressCodeColors';
 import type {
   ColorRule,
   DressCodeDetails,
   DressCodeFields,
   DressCodeTheme,
 } from '@/schemas/dressCode';
+import { cleanLine, cleanParagraph } from '@/schemas/text';
 
 const EMPTY_COLOR_RULE: ColorRule = {
   swatches: [],
@@ -31,8 +36,8 @@ export const EMPTY_DRESS_CODE: DressCodeFields = {
 /** A dress code in canonical form, with the host's free text as `text`. */
 export type NormalizedDressCode = DressCodeDetails & { text: string | null };
 
-function trimToNull(text: string | null): string | null {
-  return text?.trim() || null;
+function cleanOptionalLine(text: string | null): string | null {
+  return cleanLine(text ?? '') || null;
 }
 
 function normalizeColorRule(rule: ColorRule): ColorRule {
@@ -40,23 +45,23 @@ function normalizeColorRule(rule: ColorRule): ColorRule {
   return {
     swatches: SWATCH_KEYS.filter((key) => rule.swatches.includes(key)),
     isRequired: rule.isRequired,
-    reason: trimToNull(rule.reason),
+    reason: cleanOptionalLine(rule.reason),
   };
 }
 
 function normalizeTheme(theme: DressCodeTheme | null): DressCodeTheme | null {
   if (theme?.kind === 'costume') {
-    return { kind: 'costume', subject: trimToNull(theme.subject) };
+    return { kind: 'costume', subject: cleanOptionalLine(theme.subject) };
   }
   if (theme?.kind === 'custom') {
-    const name = trimToNull(theme.name);
+    const name = cleanOptionalLine(theme.name);
     return name === null ? null : { kind: 'custom', name };
   }
   return theme;
 }
 
 /**
- * Reduces stored or partly typed `fields` to what guests see: trimmed text,
+ * Reduces stored or partly typed `fields` to what guests see: cleaned text,
  * unique picks in a fixed order, and no reason on a rule without colors.
  */
 export function normalizeDressCode(
@@ -64,13 +69,13 @@ export function normalizeDressCode(
 ): NormalizedDressCode {
   const details = fields.dressCodeDetails ?? EMPTY_DETAILS;
   return {
-    text: trimToNull(fields.dressCode),
+    text: cleanParagraph(fields.dressCode ?? '') || null,
     formality: details.formality,
     theme: normalizeTheme(details.theme),
     wear: normalizeColorRule(details.wear),
     avoid: normalizeColorRule(details.avoid),
     hints: VENUE_HINTS.filter((hint) => details.hints.includes(hint)),
-    inspirationUrl: trimToNull(details.inspirationUrl),
+    inspirationUrl: cleanOptionalLine(details.inspirationUrl),
   };
 }
 
@@ -91,4 +96,9 @@ export function getFormalityLevel({
   formality,
 }: DressCodeDetails): FormalityLevel | null {
   return formality === 'none' ? null : formality;
+}
+
+/** Lists the color rules that have at least one color. */
+export function listColorRuleKinds(details: DressCodeDetails): ColorRuleKind[] {
+  return COLOR_RULE_KINDS.filter((kind) => details[kind].swatches.length > 0);
 }

@@ -14,10 +14,6 @@ export type Headline = {
   meaning: string;
 };
 
-export function getThemeIllustration(theme: DressCodeTheme): IllustrationKey {
-  return theme.kind === 'decade' ? theme.decade : theme.kind;
-}
-
 export function describeFormality(
   formality: FormalityLevel | 'none',
   t: TFunction,
@@ -38,9 +34,9 @@ export function describeFormality(
   };
 }
 
-function describeTheme(theme: DressCodeTheme, t: TFunction): Headline {
+export function describeTheme(theme: DressCodeTheme, t: TFunction): Headline {
   return {
-    illustration: getThemeIllustration(theme),
+    illustration: theme.kind === 'decade' ? theme.decade : theme.kind,
     name: formatTheme(theme, t),
     garment: null,
     meaning:
@@ -50,7 +46,10 @@ function describeTheme(theme: DressCodeTheme, t: TFunction): Headline {
   };
 }
 
-/** Returns the level, then the theme; empty when the host chose neither. */
+/**
+ * Returns the level and the theme, whichever the host chose. A costume or a
+ * festive jumper decides the outfit, so it precedes the level.
+ */
 export function listHeadlines(
   { formality, theme }: DressCodeDetails,
   t: TFunction,
@@ -58,5 +57,7 @@ export function listHeadlines(
   const headlines: Headline[] = [];
   if (formality !== null) headlines.push(describeFormality(formality, t));
   if (theme !== null) headlines.push(describeTheme(theme, t));
-  return headlines;
+  const isThemeFirst =
+    theme?.kind === 'costume' || theme?.kind === 'festiveJumpers';
+  return isThemeFirst ? headlines.reverse() : headlines;
 }

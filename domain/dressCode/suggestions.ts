@@ -1,12 +1,13 @@
-import type { TemplateKey } from '@/constants/templateKeys';
 import type { TFunction } from 'i18next';
+import type { TemplateKey } from '@/constants/templateKeys';
 import { EMPTY_DETAILS, updateDetails } from '@/domain/dressCode/details';
+import { listHeadlines } from '@/domain/dressCode/headlines';
 import {
   getDayPeriod,
   startsInDecember,
   type EventStart,
 } from '@/domain/dressCode/startTime';
-import { isSameDressCode } from '@/domain/dressCode/summary';
+import { formatColorRule, isSameDressCode } from '@/domain/dressCode/summary';
 import type {
   ColorRule,
   DressCodeDetails,
@@ -102,23 +103,54 @@ export function suggestDressCodes(
   return suggestions.slice(0, SUGGESTION_COUNT);
 }
 
-/** Replaces the level and theme. The host's text, hints and own colors are kept. */
+function hasTypedText(theme: DressCodeDetails['theme']): boolean {
+  return (
+    theme?.kind === 'custom' ||
+    (theme?.kind === 'costume' && theme.subject !== null)
+  );
+}
+
+/** Replaces the level and theme, but keeps the host's own colors and everything that they typed. */
 export function applySuggestion(
   fields: DressCodeFields,
   suggestion: DressCodeSuggestion,
 ): DressCodeFields {
-  const { avoid } = fields.dressCodeDetails ?? EMPTY_DETAILS;
-  const hasAvoidedColors = avoid.swatches.length > 0;
+  const { theme, avoid } = fields.dressCodeDetails ?? EMPTY_DETAILS;
+  const hasAvoidRule = avoid.swatches.length > 0 || avoid.reason !== null;
   return updateDetails(fields, {
     formality: suggestion.formality ?? null,
-    theme: suggestion.theme ?? null,
-    avoid: hasAvoidedColors ? avoid : (suggestion.avoid ?? avoid),
+    theme: hasTypedText(theme) ? theme : (suggestion.theme ?? null),
+    avoid: hasAvoidRule ? avoid : (suggestion.avoid ?? avoid),
   });
+}
+
+export function describeSuggestion(
+  suggestion: DressCodeSuggestion,
+  t: TFunction,
+): string {
+  const details = { ...EMPTY_DETAILS, ...suggestion };
+  const names = listHeadlines(details, t).map(({ name }) => name);
+  const avoidedColors = formatColorRule('avoid', details.avoid, t);
+  return (avoidedColors === null ? names : [...names, avoidedColors]).join(
+    ' · ',
+  );
+}
+
+/** False when `suggestion` is a theme and the host has typed their own. */
+export function canApplySuggestion(
+  fields: DressCodeFields,
+  suggestion: DressCodeSuggestion,
+): boolean {
+  const { theme } = fields.dressCodeDetails ?? EMPTY_DETAILS;
+  return suggestion.theme === undefined || !hasTypedText(theme);
 }
 
 export function isSuggestionApplied(
   fields: DressCodeFields,
   suggestion: DressCodeSuggestion,
 ): boolean {
-  return isSameDressCode(fields, applySuggestion(fields, suggestion));
+  return (
+    canApplySuggestion(fields, suggestion) &&
+    isSameDressCode(fields, applySuggestion(fields, suggestion))
+  );
 }

@@ -29,7 +29,7 @@ function selectTeamSwatches(fields: DressCodeFields): SwatchKey[] {
   return [...candidates].filter(isAllowed).slice(0, DEFAULT_TEAM_COUNT);
 }
 
-/** Teams suit a costume party, or any event with several colors to wear. */
+/** Teams suit a costume party, or several colors to wear anywhere but at a wedding. */
 export function canOfferTeams(
   fields: DressCodeFields,
   templateKey: TemplateKey,
@@ -38,7 +38,7 @@ export function canOfferTeams(
   return (
     templateKey === 'costumeParty' ||
     theme?.kind === 'costume' ||
-    wear.swatches.length >= MIN_TEAM_COUNT
+    (templateKey !== 'wedding' && wear.swatches.length >= MIN_TEAM_COUNT)
   );
 }
 

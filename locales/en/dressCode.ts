@@ -1,7 +1,13 @@
 export const dressCode = {
   title: 'Dress code',
-  updated: 'Updated',
-  openGuide: 'See what to wear',
+  theme: 'Theme',
+  posterCredit: 'Made with Brindalo',
+  card: {
+    label: 'Dress code: {{summary}}',
+    updatedLabel: 'Dress code, updated: {{summary}}',
+    updated: 'Updated',
+    open: 'See what to wear',
+  },
   reservedForCouple: 'Reserved for the couple',
   none: {
     name: 'No dress code',
@@ -10,7 +16,7 @@ export const dressCode = {
   levels: {
     casual: {
       name: 'Casual',
-      garment: 'Jeans and a T-shirt',
+      garment: 'Jeans and trainers',
       summary: 'Casual',
       meaning: 'Everyday clothes, clean and comfortable.',
       suit: 'Not needed. Any light jacket will do.',
@@ -274,10 +280,9 @@ export const dressCode = {
     textPlaceholder: 'Dress up, but be ready to dance',
     textHint: 'This is enough on its own.',
     formality: 'How formal?',
-    formalityHint: 'Pick a level and guests get drawings and advice.',
-    lessFormal: 'Relaxed',
-    moreFormal: 'Most formal',
-    theme: 'Theme',
+    formalityHint:
+      'From relaxed to most formal. Guests get drawings and advice.',
+    removeChoice: 'Remove {{name}}',
     decade: 'Decade',
     costumeSubject: 'Costume subject',
     costumeSubjectPlaceholder: 'Film villains',
@@ -298,12 +303,11 @@ export const dressCode = {
     swatch: { wear: 'Wear: {{name}}', avoid: 'Avoid: {{name}}' },
     inspiration: 'Inspiration',
     inspirationUrl: 'Inspiration link',
-    inspirationHint: 'A mood board or an album. It must start with https://',
+    inspirationHint: 'A mood board or an album, at an https address.',
     preview: 'What guests will see',
+    previewHint: 'Tap the card to see their full page.',
     previewEmpty:
       'Nothing yet. If you skip this, the event won’t mention a dress code.',
-    clear: 'Clear choices',
-    undoClear: 'Restore choices',
   },
   errors: {
     tooManyColors: 'That’s too many colours. Remove some to continue.',

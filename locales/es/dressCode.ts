@@ -2,8 +2,14 @@ import type { dressCode as english } from '../en/dressCode';
 
 export const dressCode: typeof english = {
   title: 'Código de vestimenta',
-  updated: 'Actualizado',
-  openGuide: 'Mira qué ponerte',
+  theme: 'Temática',
+  posterCredit: 'Hecho con Brindalo',
+  card: {
+    label: 'Código de vestimenta: {{summary}}',
+    updatedLabel: 'Código de vestimenta, actualizado: {{summary}}',
+    updated: 'Actualizado',
+    open: 'Mira qué ponerte',
+  },
   reservedForCouple: 'Reservado para la pareja',
   none: {
     name: 'Sin código de vestimenta',
@@ -282,10 +288,8 @@ export const dressCode: typeof english = {
     textPlaceholder: 'Elegantes, pero con ganas de bailar',
     textHint: 'Con esto ya es suficiente.',
     formality: '¿Cómo de formal?',
-    formalityHint: 'Elige un nivel y tus invitados verán dibujos y consejos.',
-    lessFormal: 'Relajado',
-    moreFormal: 'Más formal',
-    theme: 'Temática',
+    formalityHint: 'De menos a más. Tus invitados verán dibujos y consejos.',
+    removeChoice: 'Quitar {{name}}',
     decade: 'Década',
     costumeSubject: 'Tema de los disfraces',
     costumeSubjectPlaceholder: 'Villanos de cine',
@@ -306,12 +310,11 @@ export const dressCode: typeof english = {
     swatch: { wear: 'Llevar: {{name}}', avoid: 'Evitar: {{name}}' },
     inspiration: 'Inspiración',
     inspirationUrl: 'Enlace de inspiración',
-    inspirationHint: 'Un tablero o un álbum. Debe empezar por https://',
+    inspirationHint: 'Un tablero o un álbum, con dirección https.',
     preview: 'Lo que verán tus invitados',
+    previewHint: 'Toca la tarjeta para ver su página completa.',
     previewEmpty:
       'Nada por ahora. Si te lo saltas, el evento no mencionará la vestimenta.',
-    clear: 'Borrar lo elegido',
-    undoClear: 'Recuperar lo elegido',
   },
   errors: {
     tooManyColors: 'Son demasiados colores. Quita alguno para continuar.',

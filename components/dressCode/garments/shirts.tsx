@@ -2,6 +2,7 @@ import {
   Dots,
   Fabric,
   Seam,
+  Stroke,
   Trim,
   type ColorProps,
 } from '@/components/dressCode/garments/primitives';
@@ -57,14 +58,15 @@ export function Tie({ color }: ColorProps) {
   );
 }
 
+const BOW_TIE_WING = 'M1.4,31.6 L8.4,28 Q9.8,32.8 8.4,37.6 L1.4,34 Z';
+
+/** The heavier outline keeps a white tie visible on a white shirt. */
 export function BowTie({ color }: ColorProps) {
   return (
     <>
-      <Trim
-        color={color}
-        pair="M1,31.6 L7.6,28.4 Q8.8,32.6 7.6,36.8 L1,33.8 Z"
-      />
-      <Trim color={color} half="M0,30.8 L1.6,31 L1.6,34.4 L0,34.6" />
+      <Stroke color={DRAWING_COLORS.ink} width={1.5} pair={BOW_TIE_WING} />
+      <Trim color={color} pair={BOW_TIE_WING} />
+      <Trim color={color} half="M0,30.8 L1.6,31 L1.6,34.6 L0,34.8" />
     </>
   );
 }

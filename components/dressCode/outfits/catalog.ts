@@ -8,7 +8,11 @@ import type { IllustrationKey } from '@/domain/dressCode/headlines';
 
 /** Thumbnails show only the first two outfits, so those must identify the dress code. */
 export const OUTFITS: Record<IllustrationKey, Outfit[]> = {
-  none: [everyday.JeansAndTShirt, everyday.ShirtDress, everyday.PartySuit],
+  none: [
+    everyday.HoodieAndShorts,
+    everyday.CocktailDress,
+    everyday.BlazerAndChinos,
+  ],
   casual: [
     everyday.JeansAndTShirt,
     everyday.Sundress,

@@ -33,7 +33,7 @@ export function JeansAndTShirt({ palette }: OutfitProps) {
   return (
     <>
       <Trainers
-        color={palette.getTint(1, FABRIC_COLORS.navy)}
+        color={palette.getBase(FABRIC_COLORS.navy)}
         soleColor={palette.getBase(FABRIC_COLORS.white)}
       />
       <Trousers cut="jeans" color={palette.getBase(FABRIC_COLORS.denim)} />
@@ -121,7 +121,7 @@ export function KnitAndCollar({ palette }: OutfitProps) {
 }
 
 export function PartySuit({ palette }: OutfitProps) {
-  const color = palette.getTint(1, FABRIC_COLORS.purple);
+  const color = palette.getTint(1, FABRIC_COLORS.burgundy);
   const shirtColor = palette.getBase(FABRIC_COLORS.white);
   return (
     <>
@@ -136,7 +136,7 @@ export function PartySuit({ palette }: OutfitProps) {
 }
 
 export function CocktailDress({ palette }: OutfitProps) {
-  const color = palette.getTint(0, FABRIC_COLORS.fuchsia);
+  const color = palette.getTint(0, FABRIC_COLORS.coral);
   const accent = palette.getBase(FABRIC_COLORS.black);
   return (
     <>

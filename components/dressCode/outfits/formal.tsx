@@ -191,10 +191,6 @@ export function BallGown({ palette }: OutfitProps) {
         points="-38,202 -24,207 -8,209 8,209 24,207 38,202 -31,188 -16,194 0,196 16,194 31,188 -22,174 -7,179 7,179 22,174 0,54"
       />
       <Necklace color={accent} />
-      <Trim
-        color={palette.getBase(FABRIC_COLORS.gold)}
-        half="M0,3 L2.6,10 L5.4,6.6 L6.4,11.6 L9.6,9.6 L7.4,17 L0,18"
-      />
     </>
   );
 }
