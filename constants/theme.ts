@@ -110,7 +110,7 @@ export const fixedColors = {
   coral: '#ff7a66',
   teal: '#35c9bd',
   yellow: '#ffd24d',
-  coverChip: 'rgba(16, 6, 40, 0.86)',
+  coverChip: 'rgba(16, 6, 40, 0.45)',
   coverMedallion: '#fffaf2',
   coverOutline: 'rgba(255, 255, 255, 0.32)',
 };

@@ -16,7 +16,7 @@ type EventCoverProps = {
   height?: number;
   /** The invitation layout: a large emoji above centered children. */
   isCentered?: boolean;
-  /** A `Badge` for the top left corner, or below the emoji when centered. */
+  /** A `Badge`, shown above the children. */
   badge?: ReactNode;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -73,10 +73,10 @@ export function EventCover({
       <CoverArt templateKey={templateKey} />
       <View style={isCentered ? styles.centeredHeader : styles.header}>
         <CoverMedallion emoji={emoji} size={isCentered ? 84 : 56} />
-        {badge ? <View style={styles.badge}>{badge}</View> : null}
       </View>
-      {children ? (
+      {badge || children ? (
         <Stack gap="xs" align={isCentered ? 'center' : undefined}>
+          {badge}
           {children}
         </Stack>
       ) : null}
@@ -98,12 +98,6 @@ const styles = StyleSheet.create({
     paddingTop: GARLAND_TILE.height,
     paddingBottom: spacing.xxl,
   },
-  header: {
-    flexDirection: 'row-reverse',
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-    gap: spacing.md,
-  },
-  centeredHeader: { alignItems: 'center', gap: spacing.lg },
-  badge: { flexShrink: 1, gap: spacing.xs },
+  header: { alignItems: 'flex-end' },
+  centeredHeader: { alignItems: 'center' },
 });

@@ -13,6 +13,8 @@ type AvatarStackProps = {
   size?: number;
 };
 
+const OVERLAP = 5;
+
 export function AvatarStack({
   avatars,
   totalCount = avatars.length,
@@ -46,7 +48,7 @@ export function AvatarStack({
 }
 
 const styles = StyleSheet.create({
-  stack: { paddingLeft: spacing.sm },
-  item: { marginLeft: -spacing.sm, borderRadius: radii.pill, borderWidth: 2 },
+  stack: { paddingLeft: OVERLAP },
+  item: { marginLeft: -OVERLAP, borderRadius: radii.pill, borderWidth: 2 },
   count: { justifyContent: 'center', paddingHorizontal: spacing.sm },
 });

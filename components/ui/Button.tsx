@@ -55,7 +55,11 @@ function getVariantStyle(
     case 'secondary':
       return { borderWidth: 1.5, borderColor: colors.primary };
     case 'tinted':
-      return { backgroundColor: tones.primary.background };
+      return {
+        backgroundColor: tones.primary.background,
+        borderWidth: 1,
+        borderColor: colors.track,
+      };
     default:
       return { paddingHorizontal: spacing.sm };
   }

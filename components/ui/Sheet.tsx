@@ -7,6 +7,7 @@ import { SheetPanel, type SheetProps } from '@/components/ui/SheetPanel';
 import { ToastHost } from '@/components/ui/ToastHost';
 import {
   SheetDepthContext,
+  useSheetCovered,
   useSheetPresentation,
 } from '@/components/ui/useSheetPresentation';
 import { sizes, spacing } from '@/constants/theme';
@@ -25,12 +26,14 @@ export function Sheet(props: SheetProps) {
   const insets = useSafeAreaInsets();
   const depth = useContext(SheetDepthContext);
   const isPresented = useSheetPresentation(isOpen, depth);
+  const isCovered = useSheetCovered(depth);
   const openCount = useOpenCount(isOpen);
   if (!isPresented) return null;
 
   return (
     <Modal
       aria-label={title}
+      aria-hidden={isCovered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

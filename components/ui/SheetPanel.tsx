@@ -102,6 +102,9 @@ export function SheetPanel(props: SheetProps) {
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
+      // An attached sheet clips its container, which a browser scrolls on focus.
+      detached
+      enableOverDrag={false}
       enablePanDownToClose
       enableContentPanningGesture={false}
       animationConfigs={OPEN_ANIMATION}

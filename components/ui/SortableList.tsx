@@ -1,7 +1,8 @@
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -22,6 +23,8 @@ type SortableListProps<Item> = {
   getLabel: (item: Item, index: number) => string;
   renderItem: (item: Item, controls: SortableControls) => ReactNode;
   onReorder: (items: Item[], fromIndex: number, toIndex: number) => void;
+  /** The ref also given to `Screen`, which then scrolls while an item is dragged to its edge. */
+  scrollRef?: AnimatedRef<ScrollView>;
 };
 
 export function SortableList<Item>({
@@ -30,6 +33,7 @@ export function SortableList<Item>({
   getLabel,
   renderItem,
   onReorder,
+  scrollRef,
 }: SortableListProps<Item>) {
   const { t } = useTranslation();
 
@@ -83,6 +87,7 @@ export function SortableList<Item>({
         }
         onDragEnd={({ fromIndex, toIndex }) => moveItem(fromIndex, toIndex)}
         rowGap={spacing.md}
+        scrollableRef={scrollRef}
         customHandle
         overDrag="vertical"
         dragActivationDelay={0}

@@ -1,5 +1,6 @@
 import { createContext, useEffect, useId, useState } from 'react';
 import { create } from 'zustand';
+import { useConfirmStore } from '@/components/ui/confirm';
 
 export const SHEET_CLOSE_DURATION_MS = 180;
 const MODAL_DISMISS_DURATION_MS = 100;
@@ -25,6 +26,15 @@ function useExitDelay(isActive: boolean, delayMs: number): boolean {
   }, [isActive, wasActive, delayMs]);
 
   return isActive || wasActive;
+}
+
+/** Returns whether a dialog or a nested sheet is above the sheet at `depth`. */
+export function useSheetCovered(depth: number): boolean {
+  const hasDialog = useConfirmStore(({ request }) => request !== null);
+  const hasNestedSheet = useSheetQueue(({ entries }) =>
+    entries.some((entry) => entry.depth > depth),
+  );
+  return hasDialog || hasNestedSheet;
 }
 
 /**
