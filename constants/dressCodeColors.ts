@@ -112,4 +112,4 @@ export const DRAWING_COLORS = {
 };
 
 /** The arch stays mid-light in both modes, so black and white cloth both show on it. */
-export const ARCH_COLORS = { light: '#e2dbf8', dark: '#c3b8e6' };
+export const ARCH_COLORS = { light: '#e2dbf8', dark: '#d2caec' };

@@ -1,5 +1,6 @@
 import * as earlyDecades from '@/components/dressCode/outfits/earlyDecades';
 import * as everyday from '@/components/dressCode/outfits/everyday';
+import * as festive from '@/components/dressCode/outfits/festive';
 import * as formal from '@/components/dressCode/outfits/formal';
 import * as lateDecades from '@/components/dressCode/outfits/lateDecades';
 import type { Outfit } from '@/components/dressCode/outfits/outfit';
@@ -44,9 +45,9 @@ export const OUTFITS: Record<IllustrationKey, Outfit[]> = {
     themes.SuperheroCostume,
   ],
   festiveJumpers: [
-    themes.TreeJumper,
-    themes.ReindeerJumper,
-    themes.SnowflakeJumper,
+    festive.TreeJumper,
+    festive.ReindeerJumper,
+    festive.SnowflakeJumper,
   ],
   custom: [themes.StatementJacket, themes.StatementDress],
   '1920s': [earlyDecades.WaistcoatAndBoater, earlyDecades.FlapperDress],
