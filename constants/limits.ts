@@ -12,11 +12,15 @@ export const LIMITS = {
   dishesPerEvent: 100,
   scheduleItemsPerEvent: 30,
   partiesPerImport: 200,
+  paymentsPerReview: 5000,
+  waitingEntriesPerEvent: 4000,
   eventsPerUser: 200,
   amountCents: 1_000_000_000,
   menuPdfBytes: 10 * 1024 * 1024,
   /** Serialized size of one document; Firestore's own limit is 1 MiB. */
   documentBytes: 900_000,
+  /** What commands can grow a party to; the rest is headroom for server-side changes. */
+  partyBytes: 600_000,
   nameLength: 60,
   titleLength: 80,
   labelLength: 80,

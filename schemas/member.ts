@@ -1,0 +1,20 @@
+import * as z from 'zod';
+import { idSchema, timestampSchema } from './primitives';
+
+export const memberSchema = z.object({
+  userId: z.string(),
+  eventId: idSchema,
+  partyId: idSchema,
+  role: z.enum(['organizer', 'admin', 'guest']),
+  /** `true` after leaving or removal; the party's `status` tells which. */
+  removed: z.boolean(),
+  joinedAt: timestampSchema,
+  shownName: z.string(),
+  nameKey: z.string(),
+  nameMark: z.int(),
+  /** Whether the guest is going. */
+  isGoing: z.boolean(),
+  goingCompanionCount: z.int(),
+});
+export type Member = z.infer<typeof memberSchema>;
+export type Role = Member['role'];

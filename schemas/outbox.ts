@@ -1,0 +1,22 @@
+import * as z from 'zod';
+import { partyCommandSchema } from './commands';
+import { commandStampSchema } from './party';
+import { idSchema } from './primitives';
+import { refusalSchema } from './refusal';
+
+export const outboxItemSchema = z.object({
+  stamp: commandStampSchema,
+  /** Epoch milliseconds, made strictly increasing. Items are sent in this order. */
+  order: z.number(),
+  eventId: idSchema,
+  command: partyCommandSchema,
+  /** Words a refusal even after the person or the question is gone. */
+  subject: z.object({ personName: z.string(), prompt: z.string() }),
+  /**
+   * `sent` items wait for a snapshot that shows their stamp. `refused` ones are
+   * rolled back. `parked` ones met a server fault and wait for Retry or Discard.
+   */
+  status: z.enum(['queued', 'sent', 'refused', 'parked']),
+  refusal: refusalSchema.nullable(),
+});
+export type OutboxItem = z.infer<typeof outboxItemSchema>;
