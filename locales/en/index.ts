@@ -10,8 +10,10 @@ import { help } from './help';
 import { home } from './home';
 import { invitation } from './invitation';
 import { join } from './join';
+import { ledger } from './ledger';
 import { menu } from './menu';
 import { notices } from './notices';
+import { noticeText } from './noticeText';
 import { offline } from './offline';
 import { panel } from './panel';
 import { panelPayments } from './panelPayments';
@@ -23,6 +25,7 @@ import { questions } from './questions';
 import { refusals } from './refusals';
 import { settings } from './settings';
 import { share } from './share';
+import { shell } from './shell';
 import { templates } from './templates';
 import { validation } from './validation';
 import { wizard } from './wizard';
@@ -40,8 +43,10 @@ export const en = {
   home,
   invitation,
   join,
+  ledger,
   menu,
   notices,
+  noticeText,
   offline,
   panel,
   panelPayments,
@@ -53,6 +58,7 @@ export const en = {
   refusals,
   settings,
   share,
+  shell,
   templates,
   validation,
   wizard,

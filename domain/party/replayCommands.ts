@@ -1,0 +1,36 @@
+import type { PartyCommand } from '@/schemas/commands';
+import type { OutboxItem } from '@/schemas/outbox';
+import type { Party } from '@/schemas/party';
+import { RefusalError } from '@/domain/refusal';
+import { applyPartyCommand } from './applyPartyCommand';
+import type { CommandContext } from './commandContext';
+import { reconcileParty } from './reconcileParty';
+
+/** Real tickets start at 1, so an unconfirmed wait has no queue position. */
+const UNCONFIRMED_TICKET = 0;
+
+export function isPendingItem({ status }: OutboxItem): boolean {
+  return status === 'queued' || status === 'sent';
+}
+
+/** Returns a server snapshot with `commands` applied over it, skipping any that the rule refuses. */
+export function replayCommands(
+  party: Party,
+  commands: PartyCommand[],
+  context: CommandContext,
+): Party {
+  return commands.reduce(
+    (current, command) => {
+      try {
+        return applyPartyCommand(current, command, {
+          ...context,
+          nextTicket: UNCONFIRMED_TICKET,
+        });
+      } catch (error) {
+        if (error instanceof RefusalError) return current;
+        throw error;
+      }
+    },
+    reconcileParty(party, context.event),
+  );
+}

@@ -1,0 +1,28 @@
+import type { TFunction } from 'i18next';
+import type { Refusal, RefusalCode } from '@/schemas/refusal';
+import { formatOptionLabel } from './payments/describePayment';
+
+/** An expected, typed failure of a rule or a request. */
+export class RefusalError extends Error {
+  readonly refusal: Refusal;
+
+  constructor(code: RefusalCode, details: Omit<Refusal, 'code'> = {}) {
+    super(`Request refused with code "${code}"`);
+    this.name = 'RefusalError';
+    this.refusal = { ...details, code };
+  }
+}
+
+export function describeRefusal(
+  { code, count, label = '' }: Refusal,
+  t: TFunction,
+): string {
+  return t(`refusals.${code}`, { count, label: formatOptionLabel(label, t) });
+}
+
+/** Any error other than a `RefusalError` is an unexpected fault. */
+export function toRefusal(error: unknown): Refusal {
+  return error instanceof RefusalError
+    ? error.refusal
+    : { code: 'serverFault' };
+}
