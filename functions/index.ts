@@ -1,9 +1,11 @@
 import path from 'node:path';
-import { onRequest } from 'firebase-functions/https';
-import { FUNCTIONS_REGION } from '@/constants/backend';
-import { createWebApp } from '@/functions/web/createWebApp';
+import { initializeApp } from 'firebase-admin/app';
+import { createBackend, createFunctions } from './createFunctions';
 
-export const web = onRequest(
-  { region: FUNCTIONS_REGION },
-  createWebApp({ webRoot: path.join(__dirname, 'web') }),
-);
+const backend = createBackend(initializeApp(), {
+  pushSender: null,
+  fileStore: null,
+});
+
+// The Firebase CLI deploys each property of the module's exports as a function.
+module.exports = createFunctions(backend, path.join(__dirname, 'web'));

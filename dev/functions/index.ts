@@ -1,9 +1,13 @@
 import path from 'node:path';
-import { onRequest } from 'firebase-functions/https';
-import { FUNCTIONS_REGION } from '@/constants/backend';
-import { createWebApp } from '@/functions/web/createWebApp';
+import { initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+import { createBackend, createFunctions } from '@/functions/createFunctions';
+import { createLocalPushSender } from './localPushSender';
 
-export const web = onRequest(
-  { region: FUNCTIONS_REGION },
-  createWebApp({ webRoot: path.join(__dirname, 'web') }),
-);
+const app = initializeApp();
+const backend = createBackend(app, {
+  pushSender: createLocalPushSender(getFirestore(app)),
+  fileStore: null,
+});
+
+module.exports = createFunctions(backend, path.join(__dirname, 'web'));

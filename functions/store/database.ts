@@ -1,0 +1,41 @@
+import type { Path } from '@/domain/documentPaths';
+
+/** A `>` filter also orders the result by `field`, ascending. */
+export type Filter<Data> = {
+  field: keyof Data & string;
+  operator: '==' | '>' | 'array-contains';
+  value: string | number;
+  limit?: number;
+};
+
+export type StoredDocument<Data> = { path: Path<Data>; data: Data };
+
+export interface DocumentReader {
+  /** Returns one entry for each path; `null` for a missing document. */
+  getDocuments<Data>(paths: Path<Data>[]): Promise<(Data | null)[]>;
+  findDocuments<Data>(
+    collectionPath: Path<Data>,
+    filter: Filter<Data>,
+  ): Promise<StoredDocument<Data>[]>;
+}
+
+/** New document contents by path; `null` deletes the document. */
+export type Writes = ReadonlyMap<string, object | null>;
+
+/** The use cases' view of Firestore. Its own reads take no locks. */
+export interface Database extends DocumentReader {
+  /** Commits the writes that `work` returns. `work` runs again after a conflict. */
+  runTransaction(
+    work: (reader: DocumentReader) => Promise<Writes>,
+  ): Promise<void>;
+  /** Deletes a document with all its subcollections. */
+  deleteTree(path: string): Promise<void>;
+}
+
+export async function getDocument<Data>(
+  reader: DocumentReader,
+  path: Path<Data>,
+): Promise<Data | null> {
+  const [data] = await reader.getDocuments([path]);
+  return data ?? null;
+}

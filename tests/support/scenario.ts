@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+import { getApps, initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+import { createEmulatorUser } from '@/dev/emulatorClient';
+import {
+  DEV_FIREBASE_OPTIONS,
+  DEV_PROJECT_ID,
+  EMULATOR_ENVIRONMENT,
+} from '@/dev/emulatorSettings';
+import { documentPaths } from '@/domain/documentPaths';
+import { buildContent } from './eventContent';
+
+/** The Admin SDK on the Firestore emulator; it bypasses the security rules. */
+export function getAdminFirestore() {
+  Object.assign(process.env, EMULATOR_ENVIRONMENT);
+  const name = 'scenario';
+  return getFirestore(
+    getApps().find((app) => app.name === name) ??
+      initializeApp({ projectId: DEV_PROJECT_ID }, name),
+  );
+}
+
+export async function readDocument(path) {
+  return (await getAdminFirestore().doc(path).get()).data();
+}
+
+export function createLogin() {
+  return { email: `${randomUUID()}@example.com`, password: 'correct horse' };
+}
+
+/** Returns `user` with shortcuts to their party. A guest's person id is their party id. */
+async function describeMember(user, eventId) {
+  const { partyId } = await readDocument(
+    documentPaths.member(eventId, user.userId),
+  );
+  return {
+    ...user,
+    partyId,
+    submit: (command) =>
+      user.call('submitAnswer', {
+        eventId,
+        partyId: null,
+        command,
+        stamp: null,
+      }),
+    readParty: () => readDocument(documentPaths.party(eventId, partyId)),
+  };
+}
+
+/** Publishes an event through the Functions emulator. */
+export async function publishEvent(
+  fields = {},
+  { user = undefined, name = 'Olga Ortiz' } = {},
+) {
+  const organizer = user ?? (await createEmulatorUser(createLogin()));
+  const content = buildContent(fields);
+  const { eventId, code } = await organizer.call('createEvent', {
+    eventId: randomUUID(),
+    content,
+    nameChoice: { name, isNickname: false },
+  });
+  return {
+    eventId,
+    code,
+    content,
+    organizer: await describeMember(organizer, eventId),
+  };
+}
+
+/** Joins `event` through the Functions emulator, as a new anonymous user unless `user` is given. */
+export async function joinGuest(
+  event,
+  name,
+  { user = undefined, attending = 'yes', isNickname = false } = {},
+) {
+  const guest = user ?? (await createEmulatorUser());
+  await guest.call('joinEvent', {
+    code: event.code,
+    nameChoice: { name, isNickname },
+    attending,
+  });
+  return describeMember(guest, event.eventId);
+}
+
+/** Stores `user` as the page's saved Firebase Auth user. Call it before the first `goto`. */
+export async function signInDevice(page, user) {
+  const savedUser = {
+    uid: user.userId,
+    email: user.login?.email,
+    emailVerified: false,
+    isAnonymous: !user.login,
+    providerData: [],
+    stsTokenManager: {
+      accessToken: user.idToken,
+      refreshToken: user.refreshToken,
+      expirationTime: Date.now() + 3_000_000,
+    },
+  };
+  await page.context().addInitScript(
+    ([key, value]) => {
+      // Only on the first load, so that a later sign-out survives a reload.
+      if (
+        location.protocol !== 'http:' ||
+        localStorage.getItem('test.hasSignedIn')
+      )
+        return;
+      localStorage.setItem('test.hasSignedIn', 'true');
+      localStorage.setItem(key, value);
+    },
+    [
+      `firebase:authUser:${DEV_FIREBASE_OPTIONS.apiKey}:[DEFAULT]`,
+      JSON.stringify(savedUser),
+    ],
+  );
+}
