@@ -1,5 +1,8 @@
-import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
-import { Text } from 'react-native';
+// First, because it installs the Intl polyfills that other modules use as they load.
+import '@/lib/i18n';
+import { registerApp } from '@/app/registerApp';
+import { readAppConfig } from '@/config/appConfig';
+import { initializeClient } from '@/lib/firebase/client';
 
-registerRootComponent(() => createElement(Text, null, 'Brindalo'));
+initializeClient(readAppConfig());
+registerApp(async () => (await import('@/app/productionApp')).deferredApp);

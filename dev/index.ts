@@ -1,5 +1,25 @@
-import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
-import { Text } from 'react-native';
+import '@/lib/i18n';
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFunctionsEmulator } from 'firebase/functions';
+import { registerApp } from '@/app/registerApp';
+import { initializeClient } from '@/lib/firebase/client';
+import { DEV_ORIGIN } from './devOrigin';
+import { DEV_FIREBASE_OPTIONS, EMULATOR_PORTS } from './emulatorSettings';
 
-registerRootComponent(() => createElement(Text, null, 'Brindalo'));
+const { hostname, origin } = DEV_ORIGIN;
+
+const { auth, functions } = initializeClient(
+  {
+    firebase: DEV_FIREBASE_OPTIONS,
+    linkOrigin: origin,
+    google: null,
+    hasAndroidMapsKey: false,
+  },
+  { host: `${hostname}:${EMULATOR_PORTS.firestore}`, ssl: false },
+);
+connectAuthEmulator(auth, `http://${hostname}:${EMULATOR_PORTS.auth}`, {
+  disableWarnings: true,
+});
+connectFunctionsEmulator(functions, hostname, EMULATOR_PORTS.functions);
+
+registerApp(async () => (await import('./devApp')).deferredApp);

@@ -1,0 +1,14 @@
+import { useBackgroundSync } from '@/hooks/useBackgroundSync';
+import { setAppServices, type AppServices } from '@/lib/appServices';
+import type { DeferredApp } from './navigation/deferredApp';
+import { deferredScreens } from './navigation/deferredScreens';
+
+function BackgroundTasks() {
+  useBackgroundSync();
+  return null;
+}
+
+export function createDeferredApp(services: AppServices): DeferredApp {
+  setAppServices(services);
+  return { screens: deferredScreens, BackgroundTasks };
+}

@@ -1,0 +1,7 @@
+import { createDeferredApp } from './createDeferredApp';
+
+export const deferredApp = createDeferredApp({
+  pushGateway: null,
+  fileStore: null,
+  requestGoogleIdToken: null,
+});

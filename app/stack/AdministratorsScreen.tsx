@@ -1,0 +1,5 @@
+import { AppScreen } from '@/components/shell/AppScreen';
+
+export function AdministratorsScreen() {
+  return <AppScreen title="Administrators" />;
+}

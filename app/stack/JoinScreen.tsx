@@ -1,0 +1,5 @@
+import { AppScreen } from '@/components/shell/AppScreen';
+
+export function JoinScreen() {
+  return <AppScreen title="Join" />;
+}

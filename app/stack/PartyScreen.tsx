@@ -1,0 +1,5 @@
+import { AppScreen } from '@/components/shell/AppScreen';
+
+export function PartyScreen() {
+  return <AppScreen title="Party" />;
+}

@@ -1,0 +1,1 @@
+export { HomeScreen as MainTabs } from './HomeScreen';

@@ -1,0 +1,14 @@
+import { Avatar } from '@/components/ui/Avatar';
+import { getAvatarColorIndex, initialsOf } from '@/domain/names';
+
+type PersonAvatarProps = { name: string; nameMark?: number; size?: number };
+
+export function PersonAvatar({ name, nameMark = 1, size }: PersonAvatarProps) {
+  return (
+    <Avatar
+      initials={initialsOf(name)}
+      colorIndex={getAvatarColorIndex(name, nameMark)}
+      size={size}
+    />
+  );
+}

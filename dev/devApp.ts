@@ -1,0 +1,10 @@
+import { createDeferredApp } from '@/app/createDeferredApp';
+import { localFileStore } from './standIns/localFileStore';
+import { requestLocalGoogleIdToken } from './standIns/localGoogleSignIn';
+import { localPushGateway } from './standIns/localPushGateway';
+
+export const deferredApp = createDeferredApp({
+  pushGateway: localPushGateway,
+  fileStore: localFileStore,
+  requestGoogleIdToken: requestLocalGoogleIdToken,
+});

@@ -1,0 +1,49 @@
+import { useEffect } from 'react';
+import { subscribeToReconnect } from '@/lib/connection';
+import { monitorConnection } from '@/lib/monitorConnection';
+import { saveProfileSettings } from '@/lib/profileSettings';
+import { watchAccess } from '@/lib/watchAccess';
+import { useIsOffline } from './useIsOffline';
+import { useLanguage } from './useLanguage';
+import { useProfile } from './useProfile';
+import { useSession } from './useSession';
+import { useUserData } from './useUserData';
+
+/** Keeps the profile's language, in which pushes are worded, and its `isAnonymous` up to date. */
+function useProfileSync(): void {
+  const { user } = useSession();
+  const profile = useProfile().data;
+  const language = useLanguage();
+  const isOffline = useIsOffline();
+
+  useEffect(() => {
+    if (!user || !profile || isOffline) return;
+    if (
+      profile.language === language &&
+      profile.isAnonymous === user.isAnonymous
+    )
+      return;
+    // After a failure the effect runs again on the next launch or reconnection.
+    void Promise.allSettled([
+      saveProfileSettings(user.id, { language, isAnonymous: user.isAnonymous }),
+    ]);
+  }, [user, profile, language, isOffline]);
+}
+
+/** Runs the signed-in user's connection monitor, outbox and access checks. */
+export function useBackgroundSync(): void {
+  const userData = useUserData();
+  useProfileSync();
+
+  useEffect(() => {
+    if (!userData) return;
+    const flushOutbox = () => void userData.outbox.flushQueue();
+    const stopFunctions = [
+      monitorConnection(userData.userId),
+      subscribeToReconnect(flushOutbox),
+      watchAccess(userData),
+    ];
+    flushOutbox();
+    return () => stopFunctions.forEach((stop) => stop());
+  }, [userData]);
+}

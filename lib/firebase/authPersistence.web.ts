@@ -1,0 +1,9 @@
+import {
+  browserLocalPersistence,
+  indexedDBLocalPersistence,
+} from 'firebase/auth';
+
+export const authPersistence = [
+  indexedDBLocalPersistence,
+  browserLocalPersistence,
+];

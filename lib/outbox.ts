@@ -1,0 +1,155 @@
+import { createStore } from 'zustand/vanilla';
+import { isPendingItem } from '@/domain/party/replayCommands';
+import { isStampApplied } from '@/domain/party/stamps';
+import { toRefusal } from '@/domain/refusal';
+import type { DeviceStorage } from '@/lib/deviceStorage';
+import { outboxItemSchema, type OutboxItem } from '@/schemas/outbox';
+import type { Party } from '@/schemas/party';
+import type { Refusal, RefusalCode } from '@/schemas/refusal';
+
+export type OutboxEntry = Pick<OutboxItem, 'eventId' | 'command' | 'subject'>;
+
+type OutboxOptions = {
+  storage: DeviceStorage;
+  /** Unique to this launch or browser tab, so that no two share a sequence. */
+  deviceId: string;
+  sendItem: (item: OutboxItem) => Promise<unknown>;
+};
+
+const RECORD_PREFIX = 'outbox/';
+const RETRY_DELAY_MS = 5000;
+const TRANSIENT_CODES: RefusalCode[] = ['network', 'busy', 'signInRequired'];
+
+export function getItemId({ stamp }: OutboxItem): string {
+  return `${stamp.deviceId}/${stamp.sequence}`;
+}
+
+function getStatusAfterSending(refusal: Refusal | null): OutboxItem['status'] {
+  if (!refusal) return 'sent';
+  return refusal.code === 'serverFault' ? 'parked' : 'refused';
+}
+
+/**
+ * A durable, ordered queue of one user's party commands. Each item is a record
+ * of its own, so browser tabs never overwrite each other. Two tabs may send the
+ * same item; its stamp makes the second delivery a no-op.
+ */
+export function createOutbox({ storage, deviceId, sendItem }: OutboxOptions) {
+  const store = createStore<{ items: OutboxItem[] }>(() => ({ items: [] }));
+  const getItems = () => store.getState().items;
+  const knownIds = new Set<string>();
+  let lastSequence = 0;
+  let isFlushing = false;
+  let isDisposed = false;
+  let retryTimeout: ReturnType<typeof setTimeout> | undefined;
+
+  function listOtherItems(item: OutboxItem): OutboxItem[] {
+    return getItems().filter((other) => getItemId(other) !== getItemId(item));
+  }
+
+  function publishItem(item: OutboxItem): void {
+    knownIds.add(getItemId(item));
+    store.setState({
+      items: [...listOtherItems(item), item].sort(
+        (first, second) => first.order - second.order,
+      ),
+    });
+  }
+
+  /** If the device's storage is full, the item is still sent from memory. */
+  async function saveItem(item: OutboxItem): Promise<void> {
+    publishItem(item);
+    await Promise.allSettled([
+      storage.write(RECORD_PREFIX + getItemId(item), item),
+    ]);
+  }
+
+  function discardItem(item: OutboxItem): void {
+    store.setState({ items: listOtherItems(item) });
+    void storage.remove(RECORD_PREFIX + getItemId(item));
+  }
+
+  /** Returns `false` if the item must be sent again later. */
+  async function deliverItem(item: OutboxItem): Promise<boolean> {
+    const refusal = await sendItem(item).then(() => null, toRefusal);
+    if (isDisposed || (refusal && TRANSIENT_CODES.includes(refusal.code)))
+      return false;
+    // A snapshot may have acknowledged the item before its reply arrived.
+    if (getItems().includes(item))
+      await saveItem({
+        ...item,
+        status: getStatusAfterSending(refusal),
+        refusal,
+      });
+    return true;
+  }
+
+  /** Adopts the stored items of earlier launches and other tabs, then sends all queued items in order. */
+  async function flushQueue(): Promise<void> {
+    if (isFlushing) return;
+    isFlushing = true;
+    clearTimeout(retryTimeout);
+    const findQueuedItem = () =>
+      isDisposed
+        ? undefined
+        : getItems().find(({ status }) => status === 'queued');
+    try {
+      const storedItems = await storage.readAll(
+        RECORD_PREFIX,
+        outboxItemSchema,
+      );
+      storedItems
+        .filter((item) => !knownIds.has(getItemId(item)))
+        .forEach(publishItem);
+      let item = findQueuedItem();
+      while (item && (await deliverItem(item))) item = findQueuedItem();
+    } finally {
+      isFlushing = false;
+    }
+    if (findQueuedItem()) retryTimeout = setTimeout(flushQueue, RETRY_DELAY_MS);
+  }
+
+  function enqueueCommand({ eventId, command, subject }: OutboxEntry): void {
+    lastSequence += 1;
+    const stamp = { deviceId, sequence: lastSequence };
+    const order = Math.max(Date.now(), (getItems().at(-1)?.order ?? 0) + 1);
+    void saveItem({
+      stamp,
+      order,
+      eventId,
+      command,
+      subject,
+      status: 'queued',
+      refusal: null,
+    }).then(flushQueue);
+  }
+
+  return {
+    store,
+    enqueueCommand,
+    flushQueue,
+    discardItem,
+    /** Queues a parked item again. It needs a new stamp, since later commands may have been applied. */
+    retryItem(item: OutboxItem): void {
+      enqueueCommand(item);
+      discardItem(item);
+    },
+    /** Drops the items that `party`, a server snapshot, already includes. */
+    acknowledgeSnapshot(eventId: string, party: Party): void {
+      getItems()
+        .filter(
+          (item) =>
+            item.eventId === eventId &&
+            isPendingItem(item) &&
+            isStampApplied(party, item.stamp),
+        )
+        .forEach(discardItem);
+    },
+    dispose(): void {
+      isDisposed = true;
+      clearTimeout(retryTimeout);
+    },
+  };
+}
+
+export type Outbox = ReturnType<typeof createOutbox>;
