@@ -46,7 +46,7 @@ export function RowContent({
 }
 
 const styles = StyleSheet.create({
-  text: { flexGrow: 1, flexShrink: 1 },
+  text: { flexGrow: 1, flexShrink: 1, minWidth: 'auto', maxWidth: '100%' },
   trailing: { flexShrink: 1 },
 });
 
