@@ -1,3 +1,3 @@
-import type { answer as english } from '../en/answer';
+import type { answer as english } from '@/locales/en/answer';
 
 export const answer: typeof english = {};

@@ -1,3 +1,3 @@
-import type { auth as english } from '../en/auth';
+import type { auth as english } from '@/locales/en/auth';
 
 export const auth: typeof english = {};

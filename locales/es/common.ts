@@ -1,4 +1,4 @@
-import type { common as english } from '../en/common';
+import type { common as english } from '@/locales/en/common';
 
 export const common: typeof english = {
   appName: 'Brindalo',

@@ -1,4 +1,4 @@
-import type { dates as english } from '../en/dates';
+import type { dates as english } from '@/locales/en/dates';
 
 export const dates: typeof english = {
   timeZone: 'hora de {{city}}',

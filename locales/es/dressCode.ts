@@ -1,4 +1,4 @@
-import type { dressCode as english } from '../en/dressCode';
+import type { dressCode as english } from '@/locales/en/dressCode';
 
 export const dressCode: typeof english = {
   title: 'Código de vestimenta',

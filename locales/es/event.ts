@@ -1,3 +1,3 @@
-import type { event as english } from '../en/event';
+import type { event as english } from '@/locales/en/event';
 
 export const event: typeof english = {};

@@ -1,3 +1,3 @@
-import type { exports as english } from '../en/exports';
+import type { exports as english } from '@/locales/en/exports';
 
 export const exports: typeof english = {};

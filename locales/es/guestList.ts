@@ -1,3 +1,3 @@
-import type { guestList as english } from '../en/guestList';
+import type { guestList as english } from '@/locales/en/guestList';
 
 export const guestList: typeof english = {};

@@ -1,3 +1,3 @@
-import type { help as english } from '../en/help';
+import type { help as english } from '@/locales/en/help';
 
 export const help: typeof english = {};

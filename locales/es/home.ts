@@ -1,3 +1,3 @@
-import type { home as english } from '../en/home';
+import type { home as english } from '@/locales/en/home';
 
 export const home: typeof english = {};

@@ -1,3 +1,3 @@
-import type { invitation as english } from '../en/invitation';
+import type { invitation as english } from '@/locales/en/invitation';
 
 export const invitation: typeof english = {};

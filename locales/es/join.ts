@@ -1,3 +1,3 @@
-import type { join as english } from '../en/join';
+import type { join as english } from '@/locales/en/join';
 
 export const join: typeof english = {};

@@ -1,3 +1,3 @@
-import type { menu as english } from '../en/menu';
+import type { menu as english } from '@/locales/en/menu';
 
 export const menu: typeof english = {};

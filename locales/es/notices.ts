@@ -1,3 +1,3 @@
-import type { notices as english } from '../en/notices';
+import type { notices as english } from '@/locales/en/notices';
 
 export const notices: typeof english = {};

@@ -1,3 +1,3 @@
-import type { offline as english } from '../en/offline';
+import type { offline as english } from '@/locales/en/offline';
 
 export const offline: typeof english = {};

@@ -1,3 +1,3 @@
-import type { panel as english } from '../en/panel';
+import type { panel as english } from '@/locales/en/panel';
 
 export const panel: typeof english = {};

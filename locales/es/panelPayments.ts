@@ -1,3 +1,3 @@
-import type { panelPayments as english } from '../en/panelPayments';
+import type { panelPayments as english } from '@/locales/en/panelPayments';
 
 export const panelPayments: typeof english = {};

@@ -1,3 +1,3 @@
-import type { payments as english } from '../en/payments';
+import type { payments as english } from '@/locales/en/payments';
 
 export const payments: typeof english = {};

@@ -1,3 +1,3 @@
-import type { place as english } from '../en/place';
+import type { place as english } from '@/locales/en/place';
 
 export const place: typeof english = {};

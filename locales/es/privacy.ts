@@ -1,3 +1,3 @@
-import type { privacy as english } from '../en/privacy';
+import type { privacy as english } from '@/locales/en/privacy';
 
 export const privacy: typeof english = {};

@@ -1,3 +1,3 @@
-import type { profile as english } from '../en/profile';
+import type { profile as english } from '@/locales/en/profile';
 
 export const profile: typeof english = {};

@@ -1,3 +1,3 @@
-import type { settings as english } from '../en/settings';
+import type { settings as english } from '@/locales/en/settings';
 
 export const settings: typeof english = {};

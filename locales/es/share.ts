@@ -1,3 +1,3 @@
-import type { share as english } from '../en/share';
+import type { share as english } from '@/locales/en/share';
 
 export const share: typeof english = {};

@@ -1,3 +1,3 @@
-import type { templates as english } from '../en/templates';
+import type { templates as english } from '@/locales/en/templates';
 
 export const templates: typeof english = {};

@@ -1,4 +1,4 @@
-import type { validation as english } from '../en/validation';
+import type { validation as english } from '@/locales/en/validation';
 
 export const validation: typeof english = {
   required: 'Rellena este campo.',

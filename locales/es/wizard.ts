@@ -1,3 +1,3 @@
-import type { wizard as english } from '../en/wizard';
+import type { wizard as english } from '@/locales/en/wizard';
 
 export const wizard: typeof english = {};
