@@ -1,1 +1,21 @@
-export const share = {};
+export const share = {
+  title: 'Invite your guests',
+  submit: 'Share invitation',
+  openEvent: 'Go to the event',
+  copyLink: 'Copy link',
+  copyCode: 'Copy code',
+  shareImage: 'Share image',
+  linkCopied: 'Link copied',
+  codeCopied: 'Code copied',
+  codeLabel: 'Scan it, or enter this code in Brindalo',
+  qrLabel: 'QR code of the invitation',
+  imageFileName: 'invitation-{{code}}.png',
+  cancelled: 'This event is cancelled, so nobody can join.',
+  joiningClosed: 'Joining is closed, so this invitation lets nobody new in.',
+  openSettings: 'Event settings',
+  textLink: 'Say if you’re coming: {{link}}',
+  textCode: 'Code: {{code}}',
+  textCopied: 'Copied. Paste it into your chat.',
+  textFailed: 'That couldn’t be shared. Please try again.',
+  imageFailed: 'The image couldn’t be shared. Please try again.',
+};

@@ -1,3 +1,59 @@
 import type { home as english } from '@/locales/en/home';
 
-export const home: typeof english = {};
+export const home: typeof english = {
+  welcome: {
+    headline: 'Monta la fiesta,',
+    headlineAccent: 'sin hojas de cálculo.',
+    features: {
+      invite: { title: 'Un enlace', detail: 'Se entra sin tener cuenta' },
+      answers: { title: 'Respuestas', detail: 'Menús, mesas y plazas' },
+      payments: { title: 'Pagos', detail: 'Hasta el último céntimo' },
+    },
+    continueWithEmail: 'Continuar con correo',
+    accountDivider: 'o con tu cuenta',
+    privacy: 'Privacidad',
+  },
+  greetings: {
+    morning: 'Buenos días',
+    afternoon: 'Buenas tardes',
+    evening: 'Buenas noches',
+  },
+  namelessGreeting: 'Hola',
+  create: 'Crear un evento',
+  createDetail: 'Empieza con una plantilla',
+  join: 'Unirse a un evento',
+  joinDetail: 'Con código, enlace o QR',
+  createOrJoin: 'Crear o unirse',
+  emptyTitle: 'Aún no hay nada por lo que brindar',
+  emptyMessage:
+    'Organiza una cena, un cumpleaños o una boda, o abre una invitación que te hayan enviado.',
+  createFirst: 'Crea tu primer evento',
+  joinWithCode: 'Unirse con un código',
+  nextEvent: 'Próximo evento',
+  countdown: {
+    now: 'Ahora mismo',
+    days_zero: 'Hoy',
+    days_one: 'Mañana',
+    days_other: 'En {{count}} días',
+  },
+  tiles: {
+    panel: 'Panel',
+    panelDetail: 'Respuestas y pagos',
+    invite: 'Invitar',
+    inviteDetail: 'Enlace, código o QR',
+    answers: 'Mis respuestas',
+    answersMissing_zero: 'Todo al día',
+    answersMissing_one: 'Falta {{count}}',
+    answersMissing_other: 'Faltan {{count}}',
+    payments: 'Mis pagos',
+    owed: 'Debes {{amount}}',
+    nothingOwed: 'Nada que pagar',
+  },
+  organizing: 'Organizo',
+  organizingEmpty: 'Organiza el tuyo',
+  attending: 'Asisto',
+  attendingEmpty: 'Abre una invitación',
+  past: 'Eventos pasados ({{count}})',
+  unread_one: '{{count}} aviso',
+  unread_other: '{{count}} avisos',
+};
