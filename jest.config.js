@@ -17,6 +17,7 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   'firebase',
   '@firebase',
+  '@formatjs',
   '@gorhom',
   '@shopify',
   'nanoid',
