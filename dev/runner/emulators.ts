@@ -42,6 +42,7 @@ export type Emulators = {
 };
 
 const FUNCTIONS_DIRECTORY = 'dev/functions';
+const PRELOAD_PATH = require.resolve('./disableKeepAlive.js');
 const READY_MESSAGE = 'All emulators ready';
 
 async function bundleDevFunctions(shouldWatch: boolean): Promise<void> {
@@ -127,6 +128,7 @@ export async function startEmulators({
       FUNCTIONS_DISCOVERY_TIMEOUT: '60',
       METADATA_SERVER_DETECTION: 'none',
       NO_UPDATE_NOTIFIER: '1',
+      NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --require "${PRELOAD_PATH}"`,
     },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
