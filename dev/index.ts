@@ -1,8 +1,8 @@
 import '@/lib/i18n';
-import { connectAuthEmulator } from 'firebase/auth';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { registerApp } from '@/app/registerApp';
 import { initializeClient } from '@/lib/firebase/client';
+import { connectLocalAuth } from './connectLocalAuth';
 import { DEV_ORIGIN } from './devOrigin';
 import { DEV_FIREBASE_OPTIONS, EMULATOR_PORTS } from './emulatorSettings';
 
@@ -17,9 +17,7 @@ const { auth, functions } = initializeClient(
   },
   { host: `${hostname}:${EMULATOR_PORTS.firestore}`, ssl: false },
 );
-connectAuthEmulator(auth, `http://${hostname}:${EMULATOR_PORTS.auth}`, {
-  disableWarnings: true,
-});
+connectLocalAuth(auth);
 connectFunctionsEmulator(functions, hostname, EMULATOR_PORTS.functions);
 
 registerApp(async () => (await import('./devApp')).deferredApp);

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import {
   ActivityIndicator,
   StyleSheet,
@@ -26,6 +27,8 @@ export type ButtonAction = {
 };
 
 type ButtonProps = ButtonAction & {
+  /** Artwork shown where `icon` would be, such as a provider's logo. */
+  leading?: ReactNode;
   variant?: ButtonVariant;
   isSmall?: boolean;
   isLoading?: boolean;
@@ -68,6 +71,7 @@ function getVariantStyle(
 export function Button({
   label,
   icon,
+  leading,
   variant = 'primary',
   isSmall = false,
   isLoading = false,
@@ -94,6 +98,7 @@ export function Button({
       {isLoading && (
         <ActivityIndicator aria-hidden color={getTextColor(theme, tone)} />
       )}
+      {!isLoading && leading}
       {icon && !isLoading && (
         <Icon name={icon} size={isSmall ? 16 : 18} tone={tone} />
       )}

@@ -1,1 +1,22 @@
-export const notices = {};
+export const notices = {
+  title: 'Notices',
+  unread: 'New',
+  unreadCount_one: '{{count}} new notice',
+  unreadCount_other: '{{count}} new notices',
+  markRead: 'Mark as read',
+  seeAll: 'All notices',
+  author: {
+    self: 'from you',
+    named: 'from {{name}}',
+    unknown: 'from an administrator',
+  },
+  emptyTitle: 'You’re all caught up',
+  emptyMessage:
+    'When a date, place, menu or dress code changes, or a host sends a message, you’ll find it here.',
+  emptyAction: 'See my events',
+  channelName: 'Event updates and reminders',
+  reminders: {
+    answer: 'You still have questions to answer. They close {{deadline}}.',
+    payment: 'You have {{amount}} to pay, due {{deadline}}.',
+  },
+};

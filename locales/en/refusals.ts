@@ -63,4 +63,22 @@ export const refusals = {
     'Keep a full name or a nickname, so that your hosts know who you are.',
   mergeNotAllowed:
     'We couldn’t confirm both accounts. Sign in again and retry.',
+  wrongCredentials:
+    'That email and password don’t match. Check them, or reset your password.',
+  emailInUse:
+    'That email already has an account. Enter its password, or continue with Google if that’s how you made it.',
+  passwordRequired:
+    'That email already has an account with a password. Sign in with your email instead.',
+  weakPassword: 'That password is too easy to guess. Choose a longer one.',
+  accountDisabled: 'This account has been disabled.',
+  tooManySignIns: 'Too many attempts. Wait a few minutes and try again.',
+  signUpQuota:
+    'Too many people have just signed up from this network. Switch to mobile data, or try again in an hour.',
+  signInUnavailable:
+    'This way of signing in isn’t available right now. Try another, or try again later.',
+  googleFailed: 'Google couldn’t sign you in. Try again, or use your email.',
+  popupBlocked:
+    'Your browser blocked Google’s window. Allow pop-ups for this site and try again.',
+  unsentCommands:
+    'Some of your answers or payments haven’t been sent yet. Check your connection and your events, then try again.',
 };

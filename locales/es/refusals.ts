@@ -69,4 +69,23 @@ export const refusals: typeof english = {
     'Conserva un nombre completo o un apodo para que sepan quién eres.',
   mergeNotAllowed:
     'No hemos podido confirmar las dos cuentas. Vuelve a iniciar sesión e inténtalo otra vez.',
+  wrongCredentials:
+    'El correo y la contraseña no coinciden. Revísalos o restablece la contraseña.',
+  emailInUse:
+    'Ese correo ya tiene cuenta. Escribe su contraseña o continúa con Google si la creaste así.',
+  passwordRequired:
+    'Ese correo ya tiene una cuenta con contraseña. Inicia sesión con tu correo.',
+  weakPassword: 'Esa contraseña es fácil de adivinar. Elige una más larga.',
+  accountDisabled: 'Esta cuenta está desactivada.',
+  tooManySignIns: 'Demasiados intentos. Espera unos minutos y vuelve a probar.',
+  signUpQuota:
+    'Se acaba de registrar demasiada gente desde esta red. Usa los datos móviles o inténtalo dentro de una hora.',
+  signInUnavailable:
+    'Esta forma de entrar no está disponible ahora. Prueba otra o inténtalo más tarde.',
+  googleFailed:
+    'Google no ha podido iniciar tu sesión. Inténtalo de nuevo o usa tu correo.',
+  popupBlocked:
+    'Tu navegador ha bloqueado la ventana de Google. Permite las ventanas emergentes e inténtalo de nuevo.',
+  unsentCommands:
+    'Aún hay respuestas o pagos sin enviar. Revisa tu conexión y tus eventos e inténtalo de nuevo.',
 };

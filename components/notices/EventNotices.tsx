@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import type { MemberEvent } from '@/hooks/useMemberships';
+import { useReadMarks } from '@/hooks/useReadMarks';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useUnreadNotices } from '@/hooks/useUnreadNotices';
+import { NoticeSummary } from './NoticeSummary';
+
+const MAX_VISIBLE_NOTICES = 3;
+
+/** The event's unread Notices. Authors are left to the feed, as their names cost extra reads. */
+export function EventNotices({ event, member }: MemberEvent) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { markNoticesRead } = useReadMarks();
+  const notices = useUnreadNotices([member]);
+  if (notices.length === 0) return null;
+
+  return (
+    <Card tone="info" testID="event-notices">
+      <Text variant="label" weight="semibold" tone="info" headingLevel={2}>
+        {t('notices.unreadCount', { count: notices.length })}
+      </Text>
+      {notices.slice(0, MAX_VISIBLE_NOTICES).map((notice) => (
+        <NoticeSummary
+          key={notice.id}
+          notice={notice}
+          event={event}
+          member={member}
+          isOnTint
+        />
+      ))}
+      <Row justify="space-between" isWrapping>
+        <Button
+          label={t('notices.markRead')}
+          icon="check"
+          variant="ghost"
+          isSmall
+          onPress={() => markNoticesRead(notices)}
+        />
+        <Button
+          label={t('notices.seeAll')}
+          variant="ghost"
+          isSmall
+          onPress={() => navigation.popTo('Start', { screen: 'Notices' })}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,35 @@
+import { Row } from '@/components/ui/Row';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useNoticeText, type NoticeEntry } from '@/hooks/useNoticeText';
+import { NoticeIcon } from './NoticeIcon';
+
+type NoticeSummaryProps = NoticeEntry & {
+  authorName?: string;
+  isOnTint?: boolean;
+};
+
+export function NoticeSummary({
+  authorName,
+  isOnTint,
+  ...entry
+}: NoticeSummaryProps) {
+  const { title, lines, timeAgo } = useNoticeText(entry);
+
+  return (
+    <Row gap="md" align="flex-start">
+      <NoticeIcon notice={entry.notice} isOnTint={isOnTint} />
+      <Stack gap="xs" flex={1}>
+        <Text weight="semibold">{title}</Text>
+        {lines.map((line, index) => (
+          <Text key={index} variant="label" weight="regular">
+            {line}
+          </Text>
+        ))}
+        <Text variant="caption" tone="secondary">
+          {authorName ? `${timeAgo} · ${authorName}` : timeAgo}
+        </Text>
+      </Stack>
+    </Row>
+  );
+}

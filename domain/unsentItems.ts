@@ -1,0 +1,6 @@
+import type { OutboxItem } from '@/schemas/outbox';
+
+/** Whether the command exists only on this device, so that clearing the device would lose it. */
+export function isUnsentItem({ status }: OutboxItem): boolean {
+  return status === 'queued' || status === 'parked';
+}

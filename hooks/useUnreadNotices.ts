@@ -1,0 +1,24 @@
+import { getReadMark, isNoticeUnread } from '@/domain/readMarks';
+import { liveSources } from '@/lib/live/sources';
+import type { Member } from '@/schemas/member';
+import type { Notice } from '@/schemas/notice';
+import { useLiveList } from './useLive';
+import { useReadMarks } from './useReadMarks';
+
+/** The unread Notices of the user's `members`, newest first within each event. */
+export function useUnreadNotices(members: Member[]): Notice[] {
+  const { readMarks } = useReadMarks();
+  const states = useLiveList(
+    readMarks
+      ? members.map((member) =>
+          liveSources.noticesAfter(member, getReadMark(readMarks, member)),
+        )
+      : [],
+  );
+  if (!readMarks) return [];
+  return members.flatMap((member, index) =>
+    (states[index]?.data ?? []).filter((notice) =>
+      isNoticeUnread(notice, member, readMarks),
+    ),
+  );
+}
