@@ -1,5 +1,81 @@
-import { AppScreen } from '@/components/shell/AppScreen';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { GoogleButton } from '@/components/account/GoogleButton';
+import { WelcomeIllustration } from '@/components/brand/WelcomeIllustration';
+import { Wordmark } from '@/components/brand/Wordmark';
+import { Button } from '@/components/ui/Button';
+import { FadeIn } from '@/components/ui/FadeIn';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { FeatureCards } from '@/components/welcome/FeatureCards';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+
+/** A fraction of the window's height, so that Create and Join need no scrolling on a small phone. */
+const ILLUSTRATION_HEIGHT_RATIO = 0.23;
 
 export function WelcomeScreen() {
-  return <AppScreen title="Welcome" />;
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { height } = useWindowDimensions();
+
+  return (
+    <Screen testID="welcome-screen">
+      <Row justify="space-between" isWrapping>
+        <Wordmark />
+        <Button
+          label={t('home.welcome.privacy')}
+          variant="ghost"
+          isSmall
+          onPress={() => navigation.navigate('Privacy')}
+        />
+      </Row>
+      <Stack gap="lg" justify="center" style={styles.introduction}>
+        <FadeIn>
+          <Text variant="display" align="center">
+            {t('home.welcome.headline')}
+            {'\n'}
+            <Text variant="display" tone="primary" headingLevel={null}>
+              {t('home.welcome.headlineAccent')}
+            </Text>
+          </Text>
+        </FadeIn>
+        <FadeIn index={1}>
+          <WelcomeIllustration height={height * ILLUSTRATION_HEIGHT_RATIO} />
+        </FadeIn>
+        <FadeIn index={2}>
+          <FeatureCards />
+        </FadeIn>
+      </Stack>
+      <Stack gap="sm">
+        <Button
+          label={t('home.create')}
+          icon="plus"
+          onPress={() => navigation.navigate('CreateEvent')}
+        />
+        <Button
+          label={t('home.join')}
+          icon="log-in"
+          variant="secondary"
+          onPress={() => navigation.navigate('Join')}
+        />
+        <Text variant="caption" tone="secondary" align="center">
+          {t('home.welcome.accountDivider')}
+        </Text>
+        <GoogleButton />
+        <Button
+          label={t('home.welcome.continueWithEmail')}
+          icon="mail"
+          variant="ghost"
+          isSmall
+          onPress={() => navigation.navigate('Account', { mode: 'signIn' })}
+        />
+      </Stack>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  introduction: { flexGrow: 1 },
+});

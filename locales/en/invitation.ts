@@ -1,5 +1,5 @@
 export const invitation = {
-  invited: 'You’re invited',
+  title: 'Your invitation',
   invitedBy: '{{hostName}} invites you',
   price: '{{amount}} per person',
   dressCode: 'Dress code: {{summary}}',

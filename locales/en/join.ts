@@ -25,7 +25,6 @@ export const join = {
   follow: 'Join without a place',
   signIn: 'Have an account? Sign in',
   claim: {
-    title: 'Your invitation',
     party_zero: 'Personal invitation for {{name}}',
     party_one: 'Personal invitation for {{name}} and {{count}} companion',
     party_other: 'Personal invitation for {{name}} and {{count}} companions',
@@ -48,5 +47,6 @@ export const join = {
       'Allow the camera for Brindalo in Settings, or type the code below.',
     unavailableMessage: 'The camera couldn’t start. Type the code below.',
     openSettings: 'Open Settings',
+    retry: 'Try the camera again',
   },
 };

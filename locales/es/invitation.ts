@@ -1,7 +1,7 @@
 import type { invitation as english } from '@/locales/en/invitation';
 
 export const invitation: typeof english = {
-  invited: 'Tienes una invitación',
+  title: 'Tu invitación',
   invitedBy: '{{hostName}} te invita',
   price: '{{amount}} por persona',
   dressCode: 'Vestimenta: {{summary}}',

@@ -27,7 +27,6 @@ export const join: typeof english = {
   follow: 'Unirme sin plaza',
   signIn: '¿Tienes cuenta? Inicia sesión',
   claim: {
-    title: 'Tu invitación',
     party_zero: 'Invitación personal para {{name}}',
     party_one: 'Invitación personal para {{name}} y {{count}} acompañante',
     party_other: 'Invitación personal para {{name}} y {{count}} acompañantes',
@@ -52,5 +51,6 @@ export const join: typeof english = {
     unavailableMessage:
       'No se ha podido iniciar la cámara. Escribe el código aquí abajo.',
     openSettings: 'Abrir Ajustes',
+    retry: 'Probar la cámara de nuevo',
   },
 };

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { ScanRow } from '@/components/join/ScanRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { StartTiles } from './StartTiles';
+
+type CreateJoinSheetProps = { isOpen: boolean; onClose: () => void };
+
+export function CreateJoinSheet({ isOpen, onClose }: CreateJoinSheetProps) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+
+  function openScreen(routeName: 'CreateEvent' | 'Join' | 'Scan') {
+    onClose();
+    navigation.navigate(routeName);
+  }
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('home.createOrJoin')}>
+      <StartTiles onSelect={openScreen} />
+      <ScanRow onPress={() => openScreen('Scan')} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { BrandMark } from '@/components/brand/BrandMark';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { getDayPeriod } from '@/domain/homeEvents';
+import { getShownName } from '@/domain/names';
+import { useNow } from '@/hooks/useNow';
+import { useProfile } from '@/hooks/useProfile';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+
+export function HomeHeader() {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const profile = useProfile().data;
+  const dayPeriod = getDayPeriod(new Date(useNow()).getHours());
+  const shownName = profile ? getShownName(profile) : '';
+
+  return (
+    <Row gap="md">
+      <BrandMark />
+      <Stack gap="none" flex={1}>
+        <Text variant="label" tone="secondary">
+          {t(`home.greetings.${dayPeriod}`)}
+        </Text>
+        <Text variant="title" numberOfLines={1}>
+          {shownName || t('home.namelessGreeting')}
+        </Text>
+      </Stack>
+      <IconButton
+        icon="maximize"
+        label={t('join.scan.title')}
+        isTinted
+        onPress={() => navigation.navigate('Scan')}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NameChoiceField } from '@/components/names/NameChoiceField';
+import { AppScreen } from '@/components/shell/AppScreen';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { EMPTY_NAMES, getEventNameChoice } from '@/domain/appearance';
+import { useAction } from '@/hooks/useAction';
+import { useEventRedirect } from '@/hooks/useEventRedirect';
+import { ensureSignedIn } from '@/lib/auth/ensureSignedIn';
+import { callFunction } from '@/lib/firebase/callFunction';
+import type { CallableOutput } from '@/schemas/callables';
+import { InvitationPreview } from './InvitationPreview';
+import { InvitationStateBanner } from './InvitationStateBanner';
+import { SignInLink } from './SignInLink';
+import { useNameChoice } from './useNameChoice';
+
+type ClaimFormProps = {
+  token: string;
+  invitation: CallableOutput<'lookupPersonalLink'>;
+};
+
+/** A whole screen that hands the party of a personal link to this user. */
+export function ClaimForm({ token, invitation }: ClaimFormProps) {
+  const { t } = useTranslation();
+  const { preview, callerNames, partyName, companionCount, joinedEventId } =
+    invitation;
+  const ownChoice = getEventNameChoice(callerNames ?? EMPTY_NAMES);
+  const { fieldProps, validateChoice } = useNameChoice(
+    ownChoice.name === '' ? { name: partyName, isNickname: false } : ownChoice,
+  );
+  const [claimedEventId, setClaimedEventId] = useState<string | null>(null);
+  useEventRedirect(claimedEventId);
+
+  const claim = useAction(async () => {
+    const nameChoice = validateChoice();
+    if (!nameChoice) return;
+    await ensureSignedIn();
+    const { eventId } = await callFunction('claimParty', { token, nameChoice });
+    setClaimedEventId(eventId);
+  });
+
+  return (
+    <AppScreen
+      title={t('invitation.title')}
+      footer={
+        <>
+          {claim.errorMessage ? (
+            <Banner tone="danger" message={claim.errorMessage} />
+          ) : null}
+          <Button
+            label={t('join.claim.submit')}
+            icon="check"
+            isLoading={claim.isPending}
+            onPress={claim.run}
+          />
+        </>
+      }
+    >
+      {preview.status === 'cancelled' && (
+        <InvitationStateBanner state="cancelled" />
+      )}
+      <Banner
+        icon="user-check"
+        title={t('join.claim.party', {
+          name: partyName,
+          count: companionCount,
+        })}
+        message={t(
+          joinedEventId === null
+            ? 'join.claim.message'
+            : 'join.claim.mergeMessage',
+        )}
+      />
+      <InvitationPreview preview={preview} />
+      <NameChoiceField
+        {...fieldProps}
+        names={callerNames}
+        hint={t(
+          preview.isGuestListHidden ? 'join.seenByHosts' : 'join.seenByGuests',
+        )}
+      />
+      <SignInLink />
+    </AppScreen>
+  );
+}

@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NameChoiceField } from '@/components/names/NameChoiceField';
+import { AppScreen } from '@/components/shell/AppScreen';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { EMPTY_NAMES, getEventNameChoice } from '@/domain/appearance';
+import { getInvitationState } from '@/domain/invitation';
+import { useAction } from '@/hooks/useAction';
+import { useEventRedirect } from '@/hooks/useEventRedirect';
+import { useNow } from '@/hooks/useNow';
+import { ensureSignedIn } from '@/lib/auth/ensureSignedIn';
+import { callFunction } from '@/lib/firebase/callFunction';
+import type { EventPreview } from '@/schemas/event';
+import type { NameChoice, ProfileNames } from '@/schemas/profile';
+import { InvitationPreview } from './InvitationPreview';
+import { InvitationStateBanner } from './InvitationStateBanner';
+import { ReplyButtons, type Reply } from './ReplyButtons';
+import { SignInLink } from './SignInLink';
+import { useNameChoice } from './useNameChoice';
+
+type JoinFormProps = {
+  code: string;
+  preview: EventPreview;
+  callerNames: ProfileNames | null;
+  /** A refusal can mean that `preview` is out of date: the event may have filled up. */
+  onRefused: () => void;
+  onChangeCode: () => void;
+};
+
+/** A whole screen: the invitation, the name field and the replies. */
+export function JoinForm({
+  code,
+  preview,
+  callerNames,
+  onRefused,
+  onChangeCode,
+}: JoinFormProps) {
+  const { t } = useTranslation();
+  const state = getInvitationState(preview, useNow());
+  const { fieldProps, validateChoice } = useNameChoice(
+    getEventNameChoice(callerNames ?? EMPTY_NAMES),
+  );
+  const [lastReply, setLastReply] = useState<Reply | null>(null);
+  const [joinedEventId, setJoinedEventId] = useState<string | null>(null);
+  useEventRedirect(joinedEventId);
+
+  const join = useAction(async (nameChoice: NameChoice, attending: Reply) => {
+    await ensureSignedIn();
+    const { eventId } = await callFunction('joinEvent', {
+      code,
+      nameChoice,
+      attending,
+    });
+    setJoinedEventId(eventId);
+  });
+
+  async function submitReply(reply: Reply) {
+    const nameChoice = validateChoice();
+    if (!nameChoice) return;
+    setLastReply(reply);
+    if (!(await join.run(nameChoice, reply))) onRefused();
+  }
+
+  const canJoin = state !== 'cancelled' && state !== 'joiningClosed';
+  const footer = canJoin ? (
+    <>
+      {join.errorMessage ? (
+        <Banner tone="danger" message={join.errorMessage} />
+      ) : null}
+      <ReplyButtons
+        state={state}
+        pendingReply={join.isPending ? lastReply : null}
+        onReply={submitReply}
+      />
+    </>
+  ) : (
+    <Button
+      label={t('join.otherCode')}
+      variant="secondary"
+      onPress={onChangeCode}
+    />
+  );
+
+  return (
+    <AppScreen title={t('invitation.title')} footer={footer}>
+      {state !== 'open' && <InvitationStateBanner state={state} />}
+      <InvitationPreview preview={preview} />
+      {canJoin && (
+        <NameChoiceField
+          {...fieldProps}
+          names={callerNames}
+          hint={t(
+            preview.isGuestListHidden
+              ? 'join.seenByHosts'
+              : 'join.seenByGuests',
+          )}
+        />
+      )}
+      <SignInLink />
+    </AppScreen>
+  );
+}
