@@ -37,7 +37,8 @@ const SCHEME_PREFIX = /^.*?https?:\/\//i;
 const TRAILING_PUNCTUATION = /[.,;!?)>"”]+$/;
 
 function buildSearchUrl(query: string): string {
-  return SEARCH_URL + encodeURIComponent(query);
+  // The URL parser also encodes apostrophes; a stored link must equal a rebuilt one.
+  return SEARCH_URL + encodeURIComponent(query).replaceAll("'", '%27');
 }
 
 function parseMapsUrl(word: string): URL | null {

@@ -1,0 +1,129 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { CardHeader } from '@/components/ui/CardHeader';
+import { IconButton } from '@/components/ui/IconButton';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Stack } from '@/components/ui/Stack';
+import { describeRefusal } from '@/domain/refusal';
+import type { FileStore } from '@/types/services';
+import { OpenPdfButton } from './OpenPdfButton';
+import { usePdfUpload } from './usePdfUpload';
+
+type PdfEditorProps = {
+  fileStore: FileStore;
+  eventId: string;
+  pdfKey: string | null;
+  onChange: (pdfKey: string | null) => void;
+  onBusyChange: (isBusy: boolean) => void;
+};
+
+export function PdfEditor({
+  fileStore,
+  eventId,
+  pdfKey,
+  onChange,
+  onBusyChange,
+}: PdfEditorProps) {
+  const { t } = useTranslation();
+  const { state, progress, chooseFile, startUpload } = usePdfUpload({
+    fileStore,
+    eventId,
+    onUploaded: onChange,
+  });
+  const isUploading = state.status === 'uploading';
+  const reportBusy = useEffectEvent(onBusyChange);
+
+  useEffect(() => {
+    if (!isUploading) return;
+    reportBusy(true);
+    return () => reportBusy(false);
+  }, [isUploading]);
+
+  if (isUploading) {
+    return (
+      <Card>
+        <CardHeader
+          icon="upload-cloud"
+          tone="primary"
+          title={state.file.fileName}
+          subtitle={t('menu.pdf.progress', {
+            percent: Math.round(progress * 100),
+          })}
+        />
+        <ProgressBar label={t('menu.pdf.uploading')} value={progress} max={1} />
+      </Card>
+    );
+  }
+
+  return (
+    <Stack>
+      {state.status === 'unreadable' && (
+        <Banner tone="danger" message={t('menu.pdf.unreadable')} />
+      )}
+      {state.status === 'rejected' && (
+        <Banner
+          tone="danger"
+          message={t(`menu.pdf.${state.file.problem}`, {
+            fileName: state.file.fileName,
+          })}
+        />
+      )}
+      {state.status === 'failed' && (
+        <Banner
+          tone="danger"
+          title={t('menu.pdf.uploadFailed', { fileName: state.file.fileName })}
+          message={describeRefusal(state.refusal, t)}
+          action={{
+            label: t('common.retry'),
+            icon: 'refresh-cw',
+            onPress: () => startUpload(state.file),
+          }}
+        />
+      )}
+      {pdfKey === null ? (
+        <Card>
+          <CardHeader
+            icon="file-text"
+            tone="coral"
+            title={t('menu.pdf.emptyTitle')}
+            subtitle={t('menu.pdf.emptyMessage')}
+          />
+          <Button
+            variant="tinted"
+            icon="upload"
+            label={t('menu.pdf.choose')}
+            onPress={() => void chooseFile()}
+          />
+        </Card>
+      ) : (
+        <Card>
+          <CardHeader
+            icon="check-circle"
+            tone="success"
+            title={t('menu.pdf.fileTitle')}
+            subtitle={t('menu.pdf.attached')}
+            action={
+              <IconButton
+                icon="trash-2"
+                tone="neutral"
+                label={t('menu.pdf.remove')}
+                onPress={() => onChange(null)}
+              />
+            }
+          />
+          <OpenPdfButton fileStore={fileStore} pdfKey={pdfKey} />
+          <Button
+            variant="ghost"
+            icon="upload"
+            isSmall
+            label={t('menu.pdf.replace')}
+            onPress={() => void chooseFile()}
+          />
+        </Card>
+      )}
+    </Stack>
+  );
+}

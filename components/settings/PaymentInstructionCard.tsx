@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/Card';
+import { CardHeader } from '@/components/ui/CardHeader';
+import type { IconName } from '@/components/ui/Icon';
+import { TextField } from '@/components/ui/TextField';
+import type { PaymentMethod } from '@/constants/payments';
+import {
+  paymentInstructionSchema,
+  type PaymentInstruction,
+} from '@/schemas/paymentInstruction';
+import { useSchemaErrors } from './useSchemaErrors';
+
+type PaymentInstructionCardProps = {
+  value: PaymentInstruction;
+  onChange: (value: PaymentInstruction) => void;
+  shouldShowErrors: boolean;
+};
+
+const METHOD_ICONS: Record<PaymentMethod, IconName> = {
+  cash: 'dollar-sign',
+  card: 'credit-card',
+  bizum: 'smartphone',
+  transfer: 'repeat',
+  link: 'link',
+  other: 'more-horizontal',
+};
+
+const DESTINATION_INPUT_PROPS = {
+  bizum: { inputMode: 'tel', placeholder: '612 34 56 78' },
+  transfer: { autoCapitalize: 'characters', placeholder: 'ES00 0000 0000 …' },
+  link: { inputMode: 'url', autoCapitalize: 'none', placeholder: 'https://' },
+} as const;
+
+function hasDestination(
+  method: PaymentMethod,
+): method is keyof typeof DESTINATION_INPUT_PROPS {
+  return method in DESTINATION_INPUT_PROPS;
+}
+
+export function PaymentInstructionCard({
+  value,
+  onChange,
+  shouldShowErrors,
+}: PaymentInstructionCardProps) {
+  const { t } = useTranslation();
+  const getError = useSchemaErrors(
+    paymentInstructionSchema,
+    value,
+    shouldShowErrors,
+  );
+  const { method } = value;
+  const title = t(`ledger.methods.${method}`);
+
+  function getFieldProps(field: 'destination' | 'collector' | 'note') {
+    return {
+      value: value[field] ?? '',
+      onChangeText: (text: string) =>
+        onChange({ ...value, [field]: text || null }),
+      error: getError(field),
+    };
+  }
+
+  return (
+    <Card role="group" aria-label={title}>
+      <CardHeader icon={METHOD_ICONS[method]} tone="teal" title={title} />
+      {hasDestination(method) && (
+        <TextField
+          label={t(`settings.howToPay.destinations.${method}`)}
+          autoCorrect={false}
+          {...DESTINATION_INPUT_PROPS[method]}
+          {...getFieldProps('destination')}
+        />
+      )}
+      <TextField
+        label={t('settings.howToPay.collector')}
+        placeholder={t('settings.howToPay.collectorPlaceholder')}
+        autoCapitalize="words"
+        {...getFieldProps('collector')}
+      />
+      <TextField
+        label={t('settings.howToPay.note')}
+        multiline
+        {...getFieldProps('note')}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { PAYMENT_METHODS, type PaymentMethod } from '@/constants/payments';
+import type { PaymentInstruction } from '@/schemas/paymentInstruction';
+import { patchItem } from './listEdits';
+import { PaymentInstructionCard } from './PaymentInstructionCard';
+
+type PaymentInstructionsEditorProps = {
+  value: PaymentInstruction[];
+  onChange: (value: PaymentInstruction[]) => void;
+  shouldShowErrors: boolean;
+};
+
+export function PaymentInstructionsEditor({
+  value,
+  onChange,
+  shouldShowErrors,
+}: PaymentInstructionsEditorProps) {
+  const { t } = useTranslation();
+  // Retained so that selecting a method again restores its fields.
+  const [deselectedInstructions, setDeselectedInstructions] = useState<
+    PaymentInstruction[]
+  >([]);
+
+  function selectMethods(methods: PaymentMethod[]) {
+    const knownInstructions = [...value, ...deselectedInstructions];
+    setDeselectedInstructions(
+      knownInstructions.filter(({ method }) => !methods.includes(method)),
+    );
+    onChange(
+      methods.map(
+        (method) =>
+          knownInstructions.find((known) => known.method === method) ?? {
+            method,
+            destination: null,
+            collector: null,
+            note: null,
+          },
+      ),
+    );
+  }
+
+  return (
+    <Stack gap="lg">
+      <Stack gap="sm">
+        <ChipGroup
+          isMultiple
+          label={t('settings.howToPay.methods')}
+          options={PAYMENT_METHODS.map((method) => ({
+            value: method,
+            label: t(`ledger.methods.${method}`),
+          }))}
+          values={value.map(({ method }) => method)}
+          onChange={selectMethods}
+        />
+        <Text variant="caption" tone="secondary">
+          {t('settings.howToPay.explanation')}
+        </Text>
+      </Stack>
+      {value.map((instruction, index) => (
+        <PaymentInstructionCard
+          key={instruction.method}
+          value={instruction}
+          onChange={(fields) => onChange(patchItem(value, index, fields))}
+          shouldShowErrors={shouldShowErrors}
+        />
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,9 @@
+// Importing react-native-maps crashes a browser, where `canShowMap()` is always false.
+
+export function MapPreview() {
+  return null;
+}
+
+export function MapPinPicker() {
+  return null;
+}
