@@ -32,8 +32,6 @@ async function exportNativeBundles(): Promise<void> {
       '--platform=ios',
       '--platform=android',
       '--output-dir=dist/native',
-      // Metro's cache holds the EXPO_PUBLIC_* values of the previous build.
-      '--clear',
       ...(lacksHermesCompiler ? ['--no-bytecode'] : []),
     ],
     { isQuiet: true },
@@ -67,7 +65,10 @@ runCommand(async () => {
       force: true,
     });
   }
-  await exportNativeBundles();
-  await bundleFunctions(await exportWebBuild(ROOT_DIRECTORY));
+  const [webBuildDirectory] = await Promise.all([
+    exportWebBuild(ROOT_DIRECTORY, { treeShaking: true }),
+    exportNativeBundles(),
+  ]);
+  await bundleFunctions(webBuildDirectory);
   console.log('Built dist/native, dist/web and functions/dist.');
 });

@@ -2,6 +2,11 @@ import path from 'node:path';
 import { compressDirectory } from './compressDirectory';
 import { runNodeTool, type ToolOptions } from './runNodeTool';
 
+export type WebBuildOptions = {
+  /** Shrinks the bundle by about 5%, in a slow step that Metro cannot cache. */
+  treeShaking: boolean;
+};
+
 /** Disables the Expo CLI's network requests and its DevTools download. */
 const OFFLINE_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: '1',
@@ -30,6 +35,7 @@ export function runExpo(
  */
 export async function exportWebBuild(
   projectDirectory: string,
+  { treeShaking }: WebBuildOptions,
 ): Promise<string> {
   const outputDirectory = path.join(projectDirectory, 'dist', 'web');
   console.log('Exporting the web build…');
@@ -37,7 +43,7 @@ export async function exportWebBuild(
     ['export', '--platform', 'web', '--output-dir', outputDirectory],
     {
       workingDirectory: projectDirectory,
-      environment: TREE_SHAKING_ENVIRONMENT,
+      environment: treeShaking ? TREE_SHAKING_ENVIRONMENT : {},
       isQuiet: true,
     },
   );

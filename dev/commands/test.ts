@@ -43,7 +43,10 @@ runCommand(async () => {
   requireChromium();
   await checkPreviewPrerequisites();
 
-  const [webRoot] = await Promise.all([exportPreviewBuild(), runJestSuites()]);
+  const [webRoot] = await Promise.all([
+    exportPreviewBuild({ treeShaking: false }),
+    runJestSuites(),
+  ]);
   await seedSamples();
   await servePreviewBuild(webRoot);
   await runNodeTool('playwright', ['test']).catch(recordFailure);

@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import { LOOPBACK_HOST, PREVIEW_PORT } from '@/dev/emulatorSettings';
 import { seedSamples, type Samples } from '@/dev/samples/seedSamples';
 import { createWebApp } from '@/functions/web/createWebApp';
-import { exportWebBuild } from '@/scripts/expo';
+import { exportWebBuild, type WebBuildOptions } from '@/scripts/expo';
 import { resolveProjectPath } from '@/scripts/paths';
 import {
   checkEmulatorPrerequisites,
@@ -20,8 +20,8 @@ export async function checkPreviewPrerequisites(): Promise<void> {
 }
 
 /** Exports a release web build of the dev entry point; returns its directory. */
-export function exportPreviewBuild(): Promise<string> {
-  return exportWebBuild(resolveProjectPath('dev'));
+export function exportPreviewBuild(options: WebBuildOptions): Promise<string> {
+  return exportWebBuild(resolveProjectPath('dev'), options);
 }
 
 /** Serves `webRoot` on PREVIEW_PORT with the `web` function's Express app. */
@@ -36,10 +36,12 @@ async function startSeededEmulators(): Promise<SeededEmulators> {
 }
 
 /** Builds and serves the preview on fresh emulators that hold the samples. */
-export async function startPreview(): Promise<SeededEmulators> {
+export async function startPreview(
+  options: WebBuildOptions,
+): Promise<SeededEmulators> {
   await checkPreviewPrerequisites();
   const [webRoot, seededEmulators] = await Promise.all([
-    exportPreviewBuild(),
+    exportPreviewBuild(options),
     startSeededEmulators(),
   ]);
   await servePreviewBuild(webRoot);

@@ -5,6 +5,8 @@ import { startPreview } from './previewServer';
 /** Starts the preview and runs `playwright test` against it. */
 export async function runBrowserTests(playwrightArgs: string[]): Promise<void> {
   requireChromium();
-  if (!playwrightArgs.includes('--list')) await startPreview();
+  if (!playwrightArgs.includes('--list')) {
+    await startPreview({ treeShaking: false });
+  }
   await runNodeTool('playwright', ['test', ...playwrightArgs]);
 }
