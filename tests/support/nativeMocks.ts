@@ -26,3 +26,27 @@ jest.mock('react-native-maps', () => ({
   default: 'MapView',
   Marker: 'Marker',
 }));
+
+// jest-expo has no mock of the Android notification channel modules.
+jest.mock('expo-notifications', () => {
+  const permission = { status: 'granted', granted: true, canAskAgain: true };
+  return {
+    AndroidImportance: { DEFAULT: 5, HIGH: 6 },
+    PermissionStatus: jest.requireActual('expo').PermissionStatus,
+    SchedulableTriggerInputTypes: { DATE: 'date' },
+    addNotificationResponseReceivedListener: jest.fn(() => ({
+      remove: jest.fn(),
+    })),
+    cancelAllScheduledNotificationsAsync: jest.fn(async () => undefined),
+    cancelScheduledNotificationAsync: jest.fn(async () => undefined),
+    clearLastNotificationResponse: jest.fn(),
+    getAllScheduledNotificationsAsync: jest.fn(async () => []),
+    getLastNotificationResponse: jest.fn(() => null),
+    getPermissionsAsync: jest.fn(async () => permission),
+    requestPermissionsAsync: jest.fn(async () => permission),
+    scheduleNotificationAsync: jest.fn(async () => 'notification-id'),
+    setNotificationChannelAsync: jest.fn(async () => null),
+    setNotificationHandler: jest.fn(),
+    useLastNotificationResponse: jest.fn(() => null),
+  };
+});
