@@ -97,7 +97,11 @@ module.exports = defineConfig([
     REACT_PACKAGES,
     FIREBASE_SERVER_PACKAGES,
   ]),
-  restrictImports('{context,hooks}/**', STATE_LAYERS, [FIREBASE_PACKAGES]),
+  restrictImports(
+    '{context,hooks}/**',
+    [...STATE_LAYERS, 'components/ui/confirm', 'components/ui/showToast'],
+    [FIREBASE_PACKAGES],
+  ),
   restrictImports('components/**', VIEW_LAYERS, [FIREBASE_PACKAGES]),
   restrictImports(
     'components/ui/**',
