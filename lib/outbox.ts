@@ -10,7 +10,8 @@ import type { Refusal, RefusalCode } from '@/schemas/refusal';
 export type OutboxEntry = Pick<OutboxItem, 'eventId' | 'command' | 'subject'>;
 
 type OutboxOptions = {
-  storage: DeviceStorage;
+  /** With `null`, nothing outlives the app, so a network failure parks the item instead of keeping it queued. */
+  storage: DeviceStorage | null;
   /** Unique to this launch or browser tab, so that no two share a sequence. */
   deviceId: string;
   sendItem: (item: OutboxItem) => Promise<unknown>;
@@ -24,9 +25,15 @@ export function getItemId({ stamp }: OutboxItem): string {
   return `${stamp.deviceId}/${stamp.sequence}`;
 }
 
+function isTransient(refusal: Refusal | null): boolean {
+  return refusal !== null && TRANSIENT_CODES.includes(refusal.code);
+}
+
 function getStatusAfterSending(refusal: Refusal | null): OutboxItem['status'] {
   if (!refusal) return 'sent';
-  return refusal.code === 'serverFault' ? 'parked' : 'refused';
+  return refusal.code === 'serverFault' || isTransient(refusal)
+    ? 'parked'
+    : 'refused';
 }
 
 /**
@@ -39,7 +46,7 @@ export function createOutbox({ storage, deviceId, sendItem }: OutboxOptions) {
   const getItems = () => store.getState().items;
   const knownIds = new Set<string>();
   let lastSequence = 0;
-  let isFlushing = false;
+  let activeFlush: Promise<void> | null = null;
   let isDisposed = false;
   let retryTimeout: ReturnType<typeof setTimeout> | undefined;
 
@@ -60,20 +67,25 @@ export function createOutbox({ storage, deviceId, sendItem }: OutboxOptions) {
   async function saveItem(item: OutboxItem): Promise<void> {
     publishItem(item);
     await Promise.allSettled([
-      storage.write(RECORD_PREFIX + getItemId(item), item),
+      storage?.write(RECORD_PREFIX + getItemId(item), item),
     ]);
   }
 
   function discardItem(item: OutboxItem): void {
     store.setState({ items: listOtherItems(item) });
-    void storage.remove(RECORD_PREFIX + getItemId(item));
+    void storage?.remove(RECORD_PREFIX + getItemId(item));
+  }
+
+  /** Unreadable storage never stops the items in memory from being sent. */
+  async function readStoredItems(): Promise<OutboxItem[]> {
+    if (!storage) return [];
+    return storage.readAll(RECORD_PREFIX, outboxItemSchema).catch(() => []);
   }
 
   /** Returns `false` if the item must be sent again later. */
   async function deliverItem(item: OutboxItem): Promise<boolean> {
     const refusal = await sendItem(item).then(() => null, toRefusal);
-    if (isDisposed || (refusal && TRANSIENT_CODES.includes(refusal.code)))
-      return false;
+    if (isDisposed || (storage && isTransient(refusal))) return false;
     // A snapshot may have acknowledged the item before its reply arrived.
     if (getItems().includes(item))
       await saveItem({
@@ -84,29 +96,26 @@ export function createOutbox({ storage, deviceId, sendItem }: OutboxOptions) {
     return true;
   }
 
-  /** Adopts the stored items of earlier launches and other tabs, then sends all queued items in order. */
-  async function flushQueue(): Promise<void> {
-    if (isFlushing) return;
-    isFlushing = true;
+  function findQueuedItem(): OutboxItem | undefined {
+    if (isDisposed) return undefined;
+    return getItems().find(({ status }) => status === 'queued');
+  }
+
+  async function sendQueuedItems(): Promise<void> {
     clearTimeout(retryTimeout);
-    const findQueuedItem = () =>
-      isDisposed
-        ? undefined
-        : getItems().find(({ status }) => status === 'queued');
-    try {
-      const storedItems = await storage.readAll(
-        RECORD_PREFIX,
-        outboxItemSchema,
-      );
-      storedItems
-        .filter((item) => !knownIds.has(getItemId(item)))
-        .forEach(publishItem);
-      let item = findQueuedItem();
-      while (item && (await deliverItem(item))) item = findQueuedItem();
-    } finally {
-      isFlushing = false;
-    }
+    (await readStoredItems())
+      .filter((item) => !knownIds.has(getItemId(item)))
+      .forEach(publishItem);
+    let item = findQueuedItem();
+    while (item && (await deliverItem(item))) item = findQueuedItem();
+    activeFlush = null;
     if (findQueuedItem()) retryTimeout = setTimeout(flushQueue, RETRY_DELAY_MS);
+  }
+
+  /** Adopts the stored items of earlier launches and other tabs, then sends all queued items in order. */
+  function flushQueue(): Promise<void> {
+    activeFlush ??= sendQueuedItems();
+    return activeFlush;
   }
 
   function enqueueCommand({ eventId, command, subject }: OutboxEntry): void {

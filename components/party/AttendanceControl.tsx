@@ -1,0 +1,108 @@
+import { useTranslation } from 'react-i18next';
+import {
+  describeDeadline,
+  describeDeposit,
+  describeEventPlaces,
+} from '@/components/answer/describeTerms';
+import { WaitingListControl } from '@/components/answer/WaitingListControl';
+import { WaitingMark } from '@/components/offline/WaitingMark';
+import { confirm } from '@/components/ui/confirm';
+import { Row } from '@/components/ui/Row';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { joinDetails } from '@/domain/party/describeAnswers';
+import { getAttendanceState } from '@/domain/party/questionState';
+import type { PartyEditor } from '@/hooks/usePartyCommands';
+import type { Attending, Person } from '@/schemas/party';
+import type { Places } from '@/schemas/places';
+import { describeDropOut } from './describeDropOut';
+
+type AttendanceControlProps = {
+  editor: PartyEditor;
+  person: Person;
+  places: Places | null;
+};
+
+const REPLIES: Attending[] = ['yes', 'unknown', 'no'];
+
+/** Going, not sure or not going for one person, with the event's waiting list when it is full. */
+export function AttendanceControl({
+  editor,
+  person,
+  places,
+}: AttendanceControlProps) {
+  const { t } = useTranslation();
+  const { format, submitCommand } = editor;
+  const state = getAttendanceState(person, { ...editor, places });
+  const { going, restriction } = state;
+  const { priceCents } = going.option;
+  const reply = going.isWaiting ? null : person.attending;
+  const canGo = going.isSelected || (!going.isFull && restriction === null);
+  const title =
+    editor.isOwnParty && person.isSelf
+      ? t('answer.attendanceSelf')
+      : t('answer.attendanceOther', { name: person.name });
+  const terms = joinDetails([
+    priceCents
+      ? t('answer.pricePerPerson', { amount: format.formatCents(priceCents) })
+      : null,
+    describeDeposit(going.option, format, t),
+    describeEventPlaces(going.freeCount, t),
+    describeDeadline(state, format, t),
+  ]);
+
+  async function confirmDropOut(attending: 'no' | 'unknown') {
+    const message = describeDropOut(editor, [person.id], t);
+    if (message === '') return true;
+    return confirm({
+      title: t(`event.dropOut.${attending}Title`, { name: person.name }),
+      message,
+      confirmLabel: t('event.dropOut.confirm'),
+      isDestructive: true,
+    });
+  }
+
+  async function changeReply(attending: Attending) {
+    if (attending === reply) return;
+    if (attending === 'yes' || (await confirmDropOut(attending)))
+      submitCommand({
+        type: 'setAttendance',
+        personIds: [person.id],
+        attending,
+      });
+  }
+
+  return (
+    <Stack gap="sm" testID="attendance">
+      <Stack gap="xxs">
+        <Row justify="space-between" gap="xs" isWrapping>
+          <Text variant="heading">{title}</Text>
+          {state.isPending && <WaitingMark />}
+        </Row>
+        {terms ? (
+          <Text variant="caption" tone="secondary">
+            {terms}
+          </Text>
+        ) : null}
+      </Stack>
+      <SegmentedControl
+        label={title}
+        options={REPLIES.map((value) => ({
+          value,
+          label: t(`ledger.attending.${value}`),
+          isDisabled: value === 'yes' && !canGo,
+        }))}
+        value={reply}
+        onChange={changeReply}
+        isDisabled={restriction === 'eventCancelled'}
+      />
+      <WaitingListControl
+        state={going}
+        personId={person.id}
+        format={format}
+        onCommand={submitCommand}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,74 @@
+import type { TFunction } from 'i18next';
+import type { EventRecord } from '@/schemas/event';
+import type { Person } from '@/schemas/party';
+import type { Question } from '@/schemas/question';
+import { isQuestionClosed } from '@/domain/questions';
+import { getChosenOptionIds } from './persons';
+import { isAnswered, listMissingQuestions } from './progress';
+
+/** Joins the facts of one caption, skipping absent ones. */
+export function joinDetails(
+  details: (string | false | null | undefined)[],
+): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+/** Returns the person's text or chosen labels, or an empty string if there is no answer. */
+export function formatAnswer(person: Person, question: Question): string {
+  if (question.kind === 'text') return person.texts[question.id] ?? '';
+  const optionIds = getChosenOptionIds(person, question.id);
+  return question.options
+    .filter(({ id }) => optionIds.includes(id))
+    .map(({ label }) => label)
+    .join(', ');
+}
+
+/** Returns the unanswered questions, required or not, that a guest can still answer. */
+export function listOpenQuestions(
+  person: Person,
+  event: EventRecord,
+  now: number,
+): Question[] {
+  return event.questions.filter(
+    (question) =>
+      !question.isAdminOnly &&
+      !isAnswered(person, question) &&
+      !isQuestionClosed(question, event, now),
+  );
+}
+
+/** Returns `null` if the person has no questions to answer. */
+export function describeAnswerStatus(
+  person: Person,
+  event: EventRecord,
+  now: number,
+  t: TFunction,
+): string | null {
+  const guestQuestions = event.questions.filter(
+    ({ isAdminOnly }) => !isAdminOnly,
+  );
+  if (person.attending !== 'yes' || guestQuestions.length === 0) return null;
+  const missingCount = listMissingQuestions(person, event).length;
+  if (missingCount > 0)
+    return t('event.party.missing', { count: missingCount });
+  const optionalCount = listOpenQuestions(person, event, now).length;
+  return optionalCount > 0
+    ? t('event.party.optional', { count: optionalCount })
+    : t('event.party.complete');
+}
+
+/** Words what administrators have assigned. The prompt is left out where the answer repeats it: "Table 4". */
+export function describeAssignments(
+  person: Person,
+  event: EventRecord,
+  t: TFunction,
+): string[] {
+  return event.questions
+    .filter((question) => question.isAdminOnly && isAnswered(person, question))
+    .map((question) => {
+      const answer = formatAnswer(person, question);
+      return answer.startsWith(question.prompt)
+        ? answer
+        : t('event.party.assignment', { prompt: question.prompt, answer });
+    });
+}

@@ -1,0 +1,51 @@
+import { useEffect, useMemo } from 'react';
+import { isPendingItem, replayCommands } from '@/domain/party/replayCommands';
+import { isStampApplied } from '@/domain/party/stamps';
+import { isAdministrator } from '@/domain/roles';
+import type { LiveState } from '@/lib/live/liveResource';
+import type { Outbox } from '@/lib/outbox';
+import type { PartyCommand } from '@/schemas/commands';
+import type { Party } from '@/schemas/party';
+import type { MemberEvent } from './useMemberships';
+import { useNow } from './useNow';
+import { useOutboxSelection } from './useOutboxSelection';
+
+export type PartyView = {
+  /** The last server snapshot with `pendingCommands` replayed over it. */
+  party: Party;
+  /** Only what the server has confirmed. A place counts as held only if it is here. */
+  confirmedParty: Party;
+  pendingCommands: PartyCommand[];
+};
+
+/** Lays the pending commands of `outbox` over a party's snapshot, and drops those that it includes. */
+export function usePartyView(
+  { event, member }: MemberEvent,
+  { status, data: confirmedParty }: LiveState<Party | null>,
+  outbox: Outbox | undefined,
+): LiveState<PartyView> {
+  const now = useNow();
+  const items = useOutboxSelection(
+    outbox,
+    (item) => item.eventId === event.id && isPendingItem(item),
+  );
+
+  useEffect(() => {
+    if (confirmedParty && items.length > 0)
+      outbox?.acknowledgeSnapshot(event.id, confirmedParty);
+  }, [outbox, event.id, confirmedParty, items]);
+
+  return useMemo(() => {
+    if (status !== 'ready') return { status };
+    if (!confirmedParty) return { status: 'denied' };
+    const pendingCommands = items
+      .filter(({ stamp }) => !isStampApplied(confirmedParty, stamp))
+      .map(({ command }) => command);
+    const party = replayCommands(confirmedParty, pendingCommands, {
+      event,
+      isAdministrator: isAdministrator(member),
+      now,
+    });
+    return { status, data: { party, confirmedParty, pendingCommands } };
+  }, [status, confirmedParty, items, event, member, now]);
+}
