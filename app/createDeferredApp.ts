@@ -1,3 +1,4 @@
+import { useNotifications } from '@/components/notices/useNotifications';
 import { useBackgroundSync } from '@/hooks/useBackgroundSync';
 import { setAppServices, type AppServices } from '@/lib/appServices';
 import type { DeferredApp } from './navigation/deferredApp';
@@ -5,6 +6,7 @@ import { deferredScreens } from './navigation/deferredScreens';
 
 function BackgroundTasks() {
   useBackgroundSync();
+  useNotifications();
   return null;
 }
 

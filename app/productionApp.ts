@@ -1,7 +1,11 @@
+import { requestGoogleIdToken } from '@/lib/auth/requestGoogleIdToken';
+import { getAppConfig } from '@/lib/firebase/client';
 import { createDeferredApp } from './createDeferredApp';
+
+const { google } = getAppConfig();
 
 export const deferredApp = createDeferredApp({
   pushGateway: null,
   fileStore: null,
-  requestGoogleIdToken: null,
+  requestGoogleIdToken: google && (() => requestGoogleIdToken(google)),
 });

@@ -1,5 +1,162 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AccountIntro } from '@/components/account/AccountIntro';
+import { announceSignIn } from '@/components/account/announceSignIn';
+import { EMAIL_INPUT_PROPS } from '@/components/account/emailInputProps';
+import { GoogleButton } from '@/components/account/GoogleButton';
+import { BrandMark } from '@/components/brand/BrandMark';
 import { AppScreen } from '@/components/shell/AppScreen';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Divider';
+import { FadeIn } from '@/components/ui/FadeIn';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Row } from '@/components/ui/Row';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useAction } from '@/hooks/useAction';
+import { useSession } from '@/hooks/useSession';
+import { getAppServices } from '@/lib/appServices';
+import { signInWithEmail, signUpWithEmail } from '@/lib/auth/signIn';
+import { signInSchema, signUpSchema, type Login } from '@/schemas/accountForms';
+import type { RouteProps } from '@/types/routes';
 
-export function AccountScreen() {
-  return <AppScreen title="Account" />;
+const FORM_MODES = ['signIn', 'signUp'] as const;
+/** For an anonymous user, signing in merges and signing up links. */
+const ANONYMOUS_PURPOSES = { signIn: 'merge', signUp: 'link' } as const;
+
+function GoogleAlternative() {
+  const { t } = useTranslation();
+  if (!getAppServices().requestGoogleIdToken) return null;
+  return (
+    <Stack gap="lg">
+      <Row gap="md">
+        <Stack flex={1}>
+          <Divider />
+        </Stack>
+        <Text variant="caption" tone="secondary">
+          {t('auth.or')}
+        </Text>
+        <Stack flex={1}>
+          <Divider />
+        </Stack>
+      </Row>
+      <GoogleButton />
+    </Stack>
+  );
+}
+
+export function AccountScreen({ route, navigation }: RouteProps<'Account'>) {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  const isSignIn = route.params.mode === 'signIn';
+  const formMode = isSignIn ? 'signIn' : 'signUp';
+  const purpose = user?.isAnonymous ? ANONYMOUS_PURPOSES[formMode] : formMode;
+  const hasAccount = user?.isAnonymous === false;
+
+  const { control, handleSubmit, setFocus, clearErrors } = useForm({
+    resolver: zodResolver(isSignIn ? signInSchema : signUpSchema),
+    defaultValues: { email: '', password: '' },
+  });
+  const authentication = useAction(async (login: Login) => {
+    const authenticate = isSignIn ? signInWithEmail : signUpWithEmail;
+    announceSignIn(await authenticate(login), t);
+  });
+  const submitForm = () =>
+    void handleSubmit((login) => authentication.run(login))();
+
+  function changeMode(mode: typeof formMode) {
+    clearErrors();
+    authentication.clearError();
+    navigation.setParams({ mode });
+  }
+
+  useFocusEffect(
+    useCallback(() => {
+      if (hasAccount) navigation.goBack();
+    }, [hasAccount, navigation]),
+  );
+
+  return (
+    <AppScreen
+      footer={
+        <>
+          {authentication.errorMessage ? (
+            <Banner tone="danger" message={authentication.errorMessage} />
+          ) : null}
+          <Button
+            label={t(`auth.${purpose}.submit`)}
+            isLoading={authentication.isPending}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <FadeIn>
+        <AccountIntro
+          artwork={<BrandMark size={56} />}
+          title={t(`auth.${purpose}.title`)}
+          message={t(`auth.${purpose}.message`)}
+        />
+      </FadeIn>
+      <Stack gap="lg">
+        <SegmentedControl
+          label={t('auth.modeLabel')}
+          options={FORM_MODES.map((value) => ({
+            value,
+            label: t(`auth.modes.${value}`),
+          }))}
+          value={formMode}
+          onChange={changeMode}
+          isDisabled={authentication.isPending}
+        />
+        <FormTextField
+          {...EMAIL_INPUT_PROPS}
+          control={control}
+          name="email"
+          label={t('auth.email')}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('password')}
+        />
+        <Stack gap="none">
+          <FormTextField
+            control={control}
+            name="password"
+            label={t('auth.password')}
+            hint={isSignIn ? undefined : t('auth.passwordHint')}
+            icon="lock"
+            isPassword
+            autoComplete={isSignIn ? 'current-password' : 'new-password'}
+            enterKeyHint="go"
+            onSubmitEditing={submitForm}
+          />
+          {isSignIn && (
+            <Row justify="flex-end">
+              <Button
+                label={t('auth.forgotPassword')}
+                variant="ghost"
+                isSmall
+                onPress={() => navigation.navigate('ResetPassword')}
+              />
+            </Row>
+          )}
+        </Stack>
+        <Stack gap="xs">
+          <GoogleAlternative />
+          <Button
+            label={t('auth.privacyLink')}
+            icon="shield"
+            variant="ghost"
+            isSmall
+            onPress={() => navigation.navigate('Privacy')}
+          />
+        </Stack>
+      </Stack>
+    </AppScreen>
+  );
 }

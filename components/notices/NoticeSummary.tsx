@@ -5,12 +5,12 @@ import { useNoticeText, type NoticeEntry } from '@/hooks/useNoticeText';
 import { NoticeIcon } from './NoticeIcon';
 
 type NoticeSummaryProps = NoticeEntry & {
-  authorName?: string;
+  byline?: string;
   isOnTint?: boolean;
 };
 
 export function NoticeSummary({
-  authorName,
+  byline,
   isOnTint,
   ...entry
 }: NoticeSummaryProps) {
@@ -27,7 +27,7 @@ export function NoticeSummary({
           </Text>
         ))}
         <Text variant="caption" tone="secondary">
-          {authorName ? `${timeAgo} · ${authorName}` : timeAgo}
+          {byline ? `${timeAgo} · ${byline}` : timeAgo}
         </Text>
       </Stack>
     </Row>

@@ -44,10 +44,18 @@ function ToastMessage({ toast }: { toast: Toast }) {
   const fontStyle = useFontStyle('semibold');
   const flashMessageRef = useRef<FlashMessage>(null);
   const { background, foreground, solid } = tones[toast.tone];
+  // A toast without an action never blocks the header below it.
+  const pointerEvents = toast.onPress ? 'auto' : 'none';
   useAnnouncement(toast.message);
 
   useEffect(() => {
-    flashMessageRef.current?.showMessage({ message: toast.message });
+    flashMessageRef.current?.showMessage({
+      message: toast.message,
+      onPress: () => {
+        hideToast();
+        toast.onPress?.();
+      },
+    });
     const timer = setTimeout(
       hideToast,
       toast.tone === 'success' ? SUCCESS_DURATION_MS : DEFAULT_DURATION_MS,
@@ -58,7 +66,10 @@ function ToastMessage({ toast }: { toast: Toast }) {
   return (
     <View
       role="alert"
-      style={[styles.container, { top: insets.top + spacing.sm }]}
+      style={[
+        styles.container,
+        { top: insets.top + spacing.sm, pointerEvents },
+      ]}
     >
       {/* The library's own animation needs the native driver and ignores reduced motion. */}
       <FadeIn>
@@ -78,6 +89,7 @@ function ToastMessage({ toast }: { toast: Toast }) {
               backgroundColor: background,
               borderColor: solid,
               boxShadow: shadows.floating,
+              pointerEvents,
             },
           ]}
           titleStyle={[styles.message, fontStyle, { color: foreground }]}
@@ -88,20 +100,17 @@ function ToastMessage({ toast }: { toast: Toast }) {
 }
 
 const styles = StyleSheet.create({
-  // Presses pass through, so a toast never blocks the header below it.
   container: {
     position: 'absolute',
     width: '100%',
     maxWidth: sizes.column,
     alignSelf: 'center',
     paddingHorizontal: spacing.md,
-    pointerEvents: 'none',
   },
   toast: {
     paddingHorizontal: spacing.lg,
     borderRadius: radii.card,
     borderWidth: 1,
-    pointerEvents: 'none',
   },
   message: { marginLeft: spacing.sm, marginRight: spacing.xl, lineHeight: 20 },
 });

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { CoverThumbnail } from '@/components/brand/CoverThumbnail';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { formatMarkedName } from '@/domain/names';
+import { useLive } from '@/hooks/useLive';
+import type { FeedEntry } from '@/hooks/useNoticeFeed';
+import type { NoticeEntry } from '@/hooks/useNoticeText';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { liveSources } from '@/lib/live/sources';
+import { NoticeSummary } from './NoticeSummary';
+
+/** Names the author by their current shown name, or neutrally once they are no longer an administrator. */
+function useByline({
+  notice: { authorId, eventId },
+  member,
+}: NoticeEntry): string | undefined {
+  const { t } = useTranslation();
+  const isOwn = authorId === member.partyId;
+  const administrators = useLive(
+    authorId && !isOwn ? liveSources.administrators(eventId) : null,
+  ).data;
+  if (authorId === null) return undefined;
+  if (isOwn) return t('notices.author.self');
+  const author = administrators?.find(({ partyId }) => partyId === authorId);
+  if (!author) return t('notices.author.unknown');
+  return t('notices.author.named', {
+    name: formatMarkedName(author.shownName, author.nameMark),
+  });
+}
+
+export function NoticeCard({ isUnread, ...entry }: FeedEntry) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const byline = useByline(entry);
+  const { event } = entry;
+
+  return (
+    <Card
+      padding="md"
+      style={styles.card}
+      testID="notice-card"
+      onPress={() => navigation.navigate('Event', { eventId: event.id })}
+    >
+      <Row gap="md">
+        <CoverThumbnail
+          templateKey={event.templateKey}
+          emoji={event.emoji}
+          size={36}
+        />
+        <Text
+          variant="label"
+          tone="secondary"
+          numberOfLines={2}
+          style={styles.eventTitle}
+        >
+          {event.title}
+        </Text>
+        {isUnread ? (
+          <Badge label={t('notices.unread')} icon="bell" tone="primary" />
+        ) : (
+          <Icon name="chevron-right" size={18} tone="secondary" />
+        )}
+      </Row>
+      <Divider />
+      <NoticeSummary {...entry} byline={byline} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // FlashList positions its rows itself, so `gap` does not apply to them.
+  card: { marginBottom: spacing.md },
+  eventTitle: { flex: 1 },
+});

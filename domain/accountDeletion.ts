@@ -1,0 +1,20 @@
+import type { Member } from '@/schemas/member';
+import { formatMarkedName } from './names';
+import { findNextOrganizer } from './roles';
+
+export type DeletionOutcome =
+  { kind: 'leave' | 'delete' } | { kind: 'handOver'; successorName: string };
+
+/** Returns what deleting the account of `member` does to their event. */
+export function getDeletionOutcome(
+  member: Member,
+  administrators: Member[],
+): DeletionOutcome {
+  if (member.role !== 'organizer') return { kind: 'leave' };
+  const successor = findNextOrganizer(administrators);
+  if (!successor) return { kind: 'delete' };
+  return {
+    kind: 'handOver',
+    successorName: formatMarkedName(successor.shownName, successor.nameMark),
+  };
+}

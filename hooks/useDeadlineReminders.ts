@@ -1,0 +1,51 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { planDeadlineReminders } from '@/domain/deadlineReminders';
+import { isPendingItem, replayCommands } from '@/domain/party/replayCommands';
+import { isAdministrator } from '@/domain/roles';
+import { getDeviceTimeZone } from '@/lib/deviceTimeZone';
+import { liveSources } from '@/lib/live/sources';
+import { replaceScheduledReminders } from '@/lib/notifications/systemNotifications';
+import { useLanguage } from './useLanguage';
+import { useLiveList } from './useLive';
+import { useMemberEvents } from './useMemberships';
+import { useOutboxItems } from './useOutboxItems';
+
+/** Keeps the device's reminders in step with what is left to do. Reads no party unless `isEnabled`. */
+export function useDeadlineReminders(isEnabled: boolean): void {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const memberEvents = useMemberEvents().data;
+  const pendingItems = useOutboxItems(isPendingItem);
+  const partyStates = useLiveList(
+    isEnabled && memberEvents
+      ? memberEvents.map(({ member }) => liveSources.ownParty(member))
+      : [],
+  );
+
+  useEffect(() => {
+    if (!isEnabled || !memberEvents) return;
+    const now = Date.now();
+    const eventParties = memberEvents.flatMap(({ event, member }, index) => {
+      const confirmedParty = partyStates[index]?.data;
+      if (!confirmedParty) return [];
+      // What was done offline needs no reminder either.
+      const commands = pendingItems
+        .filter(({ eventId }) => eventId === event.id)
+        .map(({ command }) => command);
+      const context = { event, isAdministrator: isAdministrator(member), now };
+      return {
+        event,
+        party: replayCommands(confirmedParty, commands, context),
+      };
+    });
+    void replaceScheduledReminders(
+      planDeadlineReminders(eventParties, {
+        now,
+        viewerTimeZone: getDeviceTimeZone(),
+        language,
+        t,
+      }),
+    );
+  }, [isEnabled, memberEvents, partyStates, pendingItems, language, t]);
+}

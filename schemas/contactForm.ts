@@ -1,0 +1,15 @@
+import * as z from 'zod';
+import { emailSchema, parsePhone } from './contact';
+import type { ContactKind } from './profile';
+
+/** `defaultCountry` applies to a phone typed without a calling code. */
+export function createContactFormSchema(
+  kind: ContactKind,
+  defaultCountry: string | null,
+) {
+  const phoneSchema = z
+    .string()
+    .transform((text) => parsePhone(text, defaultCountry))
+    .pipe(z.string('validation.phoneInvalid'));
+  return z.object({ value: kind === 'phone' ? phoneSchema : emailSchema });
+}
