@@ -1,6 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
-import type { PaymentStatus } from '@/domain/payments/status';
+import type { SummaryStatus } from '@/domain/payments/paymentSummary';
+
+type PaymentStatusBadgeProps = {
+  status: SummaryStatus;
+  /** The formatted amount, when `status` applies to only part of a total. */
+  amount?: string;
+};
 
 const BADGE_PROPS = {
   pending: { icon: 'clock', tone: 'warning' },
@@ -9,11 +15,23 @@ const BADGE_PROPS = {
   rejected: { icon: 'x-circle', tone: 'danger' },
   waived: { icon: 'gift', tone: 'neutral' },
   returned: { icon: 'corner-up-left', tone: 'neutral' },
+  overdue: { icon: 'alert-circle', tone: 'danger' },
+  flagged: { icon: 'flag', tone: 'primary' },
 } as const;
 
-export function PaymentStatusBadge({ status }: { status: PaymentStatus }) {
+export function PaymentStatusBadge({
+  status,
+  amount,
+}: PaymentStatusBadgeProps) {
   const { t } = useTranslation();
+  const label =
+    status === 'overdue' || status === 'flagged'
+      ? t(`payments.${status}`)
+      : t(`ledger.statuses.${status}`);
   return (
-    <Badge label={t(`ledger.statuses.${status}`)} {...BADGE_PROPS[status]} />
+    <Badge
+      label={amount ? `${label} ${amount}` : label}
+      {...BADGE_PROPS[status]}
+    />
   );
 }

@@ -1,3 +1,142 @@
 import type { panelPayments as english } from '@/locales/en/panelPayments';
 
-export const panelPayments: typeof english = {};
+export const panelPayments: typeof english = {
+  title: 'Pagos',
+  search: 'Nombre, referencia o nota',
+  filterLabel: 'Mostrar pagos',
+  filterOption: '{{label}} ({{count}})',
+  filters: {
+    all: 'Todo',
+    unpaid: 'Sin pagar',
+    declared: 'Declarado',
+    validated: 'Validado',
+    review: 'Revisar',
+  },
+  stages: {
+    review: 'Por revisar',
+    declared: 'Por comprobar',
+    unpaid: 'Sin pagar',
+    settled: 'Resuelto',
+  },
+  empty: {
+    all: {
+      title: 'Aún no hay pagos',
+      message:
+        'Pon precio a la asistencia o a una opción. Los pagos aparecen según responden los invitados.',
+    },
+    unpaid: {
+      title: 'Nadie debe nada',
+      message:
+        'Comprueba en Declarado lo que los invitados han marcado como pagado.',
+    },
+    declared: {
+      title: 'Nada que comprobar',
+      message: 'Cuando alguien marque algo como pagado, lo validarás aquí.',
+    },
+    validated: {
+      title: 'Aún no hay nada validado',
+      message:
+        'Valida un pago declarado o abre uno sin pagar para anotar un cobro en efectivo.',
+    },
+    review: {
+      title: 'Nada que revisar',
+      message:
+        'Aquí aparece el dinero que sobra tras una baja o un cambio de precio.',
+    },
+    search: {
+      title: 'Ningún pago coincide',
+      message:
+        'Prueba con un nombre, una nota o una referencia. Puedes pegar una línea entera del banco.',
+    },
+  },
+  setPrices: 'Poner precios',
+  searchAll: 'Buscar en todos los pagos',
+  itemCount_one: '{{count}} concepto',
+  itemCount_other: '{{count}} conceptos',
+  partyCount_one: '{{count}} grupo',
+  partyCount_other: '{{count}} grupos',
+  partyStatuses: { left: 'Dejó el evento', removed: 'Fuera del evento' },
+  partyReference: 'Referencia {{reference}}',
+  noPartyPayments: 'Este grupo no tiene nada que pagar.',
+  openParty: 'Abrir este grupo',
+  remind: 'Recordar',
+  validateFor: 'Validar {{amount}}: {{subject}}',
+  selection: {
+    select: 'Seleccionar {{subject}}',
+    selectAll: 'Seleccionar todo',
+    clear: 'Quitar selección',
+    validate_one: 'Validar {{count}} pago · {{amount}}',
+    validate_other: 'Validar {{count}} pagos · {{amount}}',
+  },
+  actions: {
+    validate: 'Validar {{amount}}',
+    acceptPart: 'Aceptar parte',
+    reject: 'Rechazar',
+    record: 'Anotar cobro',
+    waive: 'Eximir',
+    transfer: 'Aplicar a otro concepto',
+    returned: 'Anotar devolución',
+    kept: 'No devolver',
+    keptDebt: 'Mantener la deuda',
+    undoValidation: 'Deshacer validación de {{amount}}',
+    undoWaiver: 'Deshacer exención de {{amount}}',
+    undoResolution: 'Volver a revisar {{amount}}',
+  },
+  outcomes: {
+    validate: 'Has validado {{amount}}',
+    record: 'Has anotado {{amount}}',
+    reject: 'Has rechazado {{amount}}',
+    waive: 'Has eximido del pago de {{amount}}',
+    resolve: 'Has revisado {{amount}}',
+    transfer: 'Aplicado al otro concepto',
+    undo: 'Deshecho',
+  },
+  forms: {
+    amount: 'Importe recibido',
+    amountHint: 'De un total de {{total}}. Lo que falte queda pendiente.',
+    remainderHint: 'Quedará pendiente: {{remainder}}.',
+    amountZero: 'Escribe un importe mayor que cero.',
+    amountAboveTotal: 'Es más de lo que se debe: {{total}}.',
+    method: 'Forma de pago',
+    acceptPart: 'Aceptar este importe',
+    record: 'Anotar como cobrado',
+    reason: 'Motivo (opcional)',
+    reasonHint: 'El invitado lo verá y podrá volver a marcar el pago.',
+    reject: 'Rechazar {{amount}}',
+    target: 'Aplicar {{amount}} a',
+    targetHint: 'Lo que sobre seguirá por revisar.',
+    transfer: 'Aplicar a este concepto',
+  },
+  totals: {
+    title: 'Totales',
+    expected: 'Previsto: {{amount}}',
+    byMethod: 'Validado, por forma de pago',
+    noMethods: 'Aún no se ha pagado nada.',
+    methodDeclared: 'Y {{amount}} por comprobar',
+    overdueHint: 'Parte de lo que se debe',
+    flaggedHint: 'Parte de lo previsto',
+    excludedHint: 'No cuenta en lo previsto',
+  },
+  csv: {
+    title: 'Cuadra con tu banco',
+    message:
+      'Un CSV con una fila por pago, por referencia. No incluye nombres ni notas.',
+    dialect: 'Idioma de tu hoja de cálculo',
+    dialects: { en: 'Inglés (12.50)', es: 'Español (12,50)' },
+    export: 'Exportar CSV',
+    failed: 'No se ha podido compartir el archivo. Inténtalo de nuevo.',
+    fileName: 'Pagos {{title}}.csv',
+    kept: 'Se mantiene',
+    columns: {
+      reference: 'Referencia',
+      item: 'Concepto',
+      status: 'Estado',
+      method: 'Forma de pago',
+      currency: 'Moneda',
+      dueAt: 'Fecha límite',
+      declaredAt: 'Declarado el',
+      reviewedAt: 'Comprobado el',
+      flag: 'Revisión',
+    },
+  },
+};

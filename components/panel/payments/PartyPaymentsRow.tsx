@@ -1,0 +1,116 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AmountRow } from '@/components/payments/AmountRow';
+import { PaymentStatusBadge } from '@/components/payments/PaymentStatusBadge';
+import { ValidateButton } from '@/components/payments/review/ValidateButton';
+import { PersonAvatar } from '@/components/people/PersonAvatar';
+import { Checkbox } from '@/components/ui/Checkbox';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { getPartyName } from '@/domain/party/persons';
+import {
+  describeDeclaration,
+  describeGroup,
+} from '@/domain/payments/describeGroup';
+import { summarizePayments } from '@/domain/payments/paymentSummary';
+import { isDeclared } from '@/domain/payments/status';
+import type { Payment } from '@/schemas/payment';
+import type { PaymentListRowProps } from './rowProps';
+
+type PartyPaymentsRowProps = PaymentListRowProps & {
+  /** The party's payments that pass the current filter. */
+  payments: Payment[];
+};
+
+export const PartyPaymentsRow = memo(function PartyPaymentsRow({
+  event,
+  party,
+  payments,
+  format,
+  isSelected,
+  onSelect,
+  onOpen,
+}: PartyPaymentsRowProps) {
+  const { t } = useTranslation();
+  const name = getPartyName(party);
+  const { status, statusCents, totalCents } = summarizePayments(
+    payments,
+    format.now,
+  );
+  const declaredPayments = payments.filter(isDeclared);
+  const onlyPayment = payments.length === 1 ? payments[0] : undefined;
+  const isSelectable = isSelected !== null;
+
+  return (
+    <AmountRow
+      title={name}
+      amount={format.formatCents(totalCents)}
+      status={status}
+      isDense
+      testID="party-payments-row"
+      leading={
+        !isSelectable && (
+          <PersonAvatar
+            name={party.persons[0].name}
+            nameMark={party.nameMark}
+          />
+        )
+      }
+      leadingAction={
+        isSelectable && (
+          <Checkbox
+            label={t('panelPayments.selection.select', { subject: name })}
+            value={isSelected}
+            onChange={(value) => onSelect([{ party, payments }], value)}
+          />
+        )
+      }
+      action={
+        declaredPayments.length > 0 && (
+          // The key resets the button's pending state when the list recycles this row.
+          <ValidateButton
+            key={party.id}
+            event={event}
+            party={party}
+            payments={declaredPayments}
+            format={format}
+            subject={name}
+          />
+        )
+      }
+      onPress={() => onOpen(party.id, onlyPayment?.id ?? null)}
+    >
+      <Row gap="xs" isWrapping>
+        {!isSelectable && (
+          <PaymentStatusBadge
+            status={status}
+            amount={
+              statusCents < totalCents
+                ? format.formatCents(statusCents)
+                : undefined
+            }
+          />
+        )}
+        <Text
+          variant="caption"
+          tone="secondary"
+          numberOfLines={1}
+          style={styles.caption}
+        >
+          {describeGroup({ party, payments }, t)}
+        </Text>
+      </Row>
+      {isSelectable && onlyPayment && (
+        <Text variant="caption" numberOfLines={1}>
+          {describeDeclaration(onlyPayment, t)}
+        </Text>
+      )}
+    </AmountRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  // Wraps below the badge when not even the reference fits beside it.
+  caption: { flexGrow: 1, flexShrink: 1, flexBasis: 60 },
+});

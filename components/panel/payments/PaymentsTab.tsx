@@ -1,0 +1,208 @@
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { PanelTabScreen } from '@/components/panel/PanelTabScreen';
+import { PaymentReviewSheet } from '@/components/payments/review/PaymentReviewSheet';
+import type { PanelData } from '@/components/shell/PartiesGate';
+import { IconButton } from '@/components/ui/IconButton';
+import { SearchField } from '@/components/ui/SearchField';
+import { Sheet } from '@/components/ui/Sheet';
+import { Stack } from '@/components/ui/Stack';
+import { useTabBarInset } from '@/components/ui/useTabBarInset';
+import { spacing } from '@/constants/theme';
+import {
+  buildPaymentIndex,
+  parsePaymentFilter,
+  selectPaymentGroups,
+  type PaymentGroup,
+} from '@/domain/payments/paymentList';
+import {
+  listSelectedGroups,
+  updateSelection,
+  type PaymentSelection,
+} from '@/domain/payments/paymentSelection';
+import { computePaymentTotals } from '@/domain/payments/totals';
+import { useEventFormat } from '@/hooks/useEventFormat';
+import { BulkValidation } from './BulkValidation';
+import { CsvExport } from './CsvExport';
+import { PartyLedgerSheet } from './PartyLedgerSheet';
+import { PaymentFilterBar } from './PaymentFilterBar';
+import { PaymentList } from './PaymentList';
+import { PaymentListToolbar } from './PaymentListToolbar';
+import { PaymentsEmptyState } from './PaymentsEmptyState';
+import { TotalsCard } from './TotalsCard';
+import { TotalsDetails } from './TotalsDetails';
+import { useReviewTarget } from './useReviewTarget';
+
+type PaymentsTabProps = PanelData & {
+  /** The initial filter, from the route. */
+  filter?: string;
+};
+
+export function PaymentsTab({
+  event,
+  member,
+  parties,
+  filter: initialFilter,
+}: PaymentsTabProps) {
+  const { t } = useTranslation();
+  const format = useEventFormat(event);
+  const tabBarInset = useTabBarInset();
+  const [filter, setFilter] = useState(parsePaymentFilter(initialFilter));
+  const [query, setQuery] = useState('');
+  const [selection, setSelection] = useState<PaymentSelection>(new Set());
+  const [openSheet, setOpenSheet] = useState<'totals' | 'export' | null>(null);
+  const { party, payment, openTarget, closeTarget } = useReviewTarget(parties);
+  const closeSheet = () => setOpenSheet(null);
+
+  const payments = useMemo(
+    () => parties.flatMap((each) => each.payments),
+    [parties],
+  );
+  const totals = useMemo(
+    () => computePaymentTotals(payments, format.now),
+    [payments, format.now],
+  );
+  const index = useMemo(
+    () => buildPaymentIndex(parties, format.now),
+    [parties, format.now],
+  );
+  const groups = useMemo(
+    () => selectPaymentGroups(index, filter, query),
+    [index, filter, query],
+  );
+  // Ignores `query`, so that a selection can be built over several searches.
+  const selectedGroups = useMemo(
+    () =>
+      listSelectedGroups(selection, selectPaymentGroups(index, 'declared', '')),
+    [selection, index],
+  );
+  const selectGroups = useCallback(
+    (changedGroups: PaymentGroup[], isSelected: boolean) =>
+      setSelection((current) =>
+        updateSelection(current, changedGroups, isSelected),
+      ),
+    [],
+  );
+  const hasFooter = filter === 'declared' && selectedGroups.length > 0;
+
+  if (payments.length === 0) {
+    return (
+      <PanelTabScreen
+        event={event}
+        title={t('panelPayments.title')}
+        testID="payments-tab"
+      >
+        <PaymentsEmptyState
+          eventId={event.id}
+          filter="all"
+          hasQuery={false}
+          onClearFilter={() => setFilter('all')}
+        />
+      </PanelTabScreen>
+    );
+  }
+
+  return (
+    <PanelTabScreen
+      event={event}
+      title={t('panelPayments.title')}
+      testID="payments-tab"
+      isScrollable={false}
+      actions={
+        <IconButton
+          icon="download"
+          label={t('panelPayments.csv.export')}
+          isTinted
+          onPress={() => setOpenSheet('export')}
+        />
+      }
+      footer={
+        hasFooter && (
+          <BulkValidation
+            event={event}
+            groups={selectedGroups}
+            format={format}
+            onValidated={() => selectGroups(selectedGroups, false)}
+          />
+        )
+      }
+    >
+      <PaymentList
+        event={event}
+        groups={groups}
+        filter={filter}
+        format={format}
+        selection={filter === 'declared' ? selection : null}
+        bottomInset={hasFooter ? 0 : tabBarInset}
+        onSelect={selectGroups}
+        onOpen={openTarget}
+        header={
+          <Stack gap="sm" style={styles.header}>
+            <TotalsCard
+              totals={totals}
+              format={format}
+              onPress={() => setOpenSheet('totals')}
+            />
+            <SearchField
+              label={t('panelPayments.search')}
+              value={query}
+              onChangeText={setQuery}
+            />
+            <PaymentFilterBar
+              index={index}
+              value={filter}
+              onChange={setFilter}
+            />
+            <PaymentListToolbar
+              event={event}
+              filter={filter}
+              groups={groups}
+              selection={selection}
+              onSelect={selectGroups}
+            />
+          </Stack>
+        }
+        emptyState={
+          <PaymentsEmptyState
+            eventId={event.id}
+            filter={filter}
+            hasQuery={query.trim() !== ''}
+            onClearFilter={() => setFilter('all')}
+          />
+        }
+      />
+      <PartyLedgerSheet
+        event={event}
+        member={member}
+        party={payment ? undefined : party}
+        onClose={closeTarget}
+      />
+      <PaymentReviewSheet
+        event={event}
+        member={member}
+        party={party}
+        payment={payment}
+        onClose={closeTarget}
+      />
+      <Sheet
+        isOpen={openSheet === 'totals'}
+        title={t('panelPayments.totals.title')}
+        onClose={closeSheet}
+      >
+        <TotalsDetails payments={payments} totals={totals} format={format} />
+      </Sheet>
+      <Sheet
+        isOpen={openSheet === 'export'}
+        title={t('panelPayments.csv.title')}
+        onClose={closeSheet}
+      >
+        <CsvExport event={event} parties={parties} onExported={closeSheet} />
+      </Sheet>
+    </PanelTabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.sm },
+});

@@ -1,0 +1,42 @@
+import { createContext, useContext, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { confirm } from '@/components/ui/confirm';
+import { Sheet } from '@/components/ui/Sheet';
+import type { SheetProps } from '@/components/ui/SheetPanel';
+
+const UnsavedTextContext = createContext<
+  ((hasUnsavedText: boolean) => void) | null
+>(null);
+
+/** Reports `hasUnsavedText` to the enclosing `GuardedSheet`, if there is one. */
+export function useSheetGuard(hasUnsavedText: boolean): void {
+  const setHasUnsavedText = useContext(UnsavedTextContext);
+  useEffect(() => {
+    if (!hasUnsavedText) return;
+    setHasUnsavedText?.(true);
+    return () => setHasUnsavedText?.(false);
+  }, [hasUnsavedText, setHasUnsavedText]);
+}
+
+/** A `Sheet` that asks before closing while a form inside it holds unsaved text. */
+export function GuardedSheet({ onClose, ...sheetProps }: SheetProps) {
+  const { t } = useTranslation();
+  const [hasUnsavedText, setHasUnsavedText] = useState(false);
+
+  async function requestClose() {
+    const shouldClose =
+      !hasUnsavedText ||
+      (await confirm({
+        title: t('payments.discardTitle'),
+        confirmLabel: t('common.discard'),
+        isDestructive: true,
+      }));
+    if (shouldClose) onClose();
+  }
+
+  return (
+    <UnsavedTextContext value={setHasUnsavedText}>
+      <Sheet {...sheetProps} onClose={() => void requestClose()} />
+    </UnsavedTextContext>
+  );
+}

@@ -1,0 +1,23 @@
+import { WaitingMark } from '@/components/offline/WaitingMark';
+import { getPaymentStatus, needsReview } from '@/domain/payments/status';
+import type { Payment } from '@/schemas/payment';
+import { PaymentStatusBadge } from './PaymentStatusBadge';
+
+type PaymentBadgesProps = {
+  payment: Payment;
+  /** The state comes from a queued command that the server has not confirmed. */
+  isUnconfirmed?: boolean;
+};
+
+export function PaymentBadges({
+  payment,
+  isUnconfirmed = false,
+}: PaymentBadgesProps) {
+  return (
+    <>
+      <PaymentStatusBadge status={getPaymentStatus(payment)} />
+      {isUnconfirmed && <WaitingMark />}
+      {needsReview(payment) && <PaymentStatusBadge status="flagged" />}
+    </>
+  );
+}

@@ -1,0 +1,153 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PinnedOutboxAlerts } from '@/components/offline/PinnedOutboxAlerts';
+import { GuardedSheet } from '@/components/payments/GuardedSheet';
+import { useOpenPayment } from '@/components/payments/useOpenPayment';
+import { AppScreen } from '@/components/shell/AppScreen';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FadeIn } from '@/components/ui/FadeIn';
+import { Text } from '@/components/ui/Text';
+import { isDeclared, isOwed } from '@/domain/payments/status';
+import { getUnconfirmedPaymentIds } from '@/domain/payments/unconfirmedPayments';
+import { useEventFormat } from '@/hooks/useEventFormat';
+import type { MemberEvent } from '@/hooks/useMemberships';
+import type { PartyView } from '@/hooks/useOwnParty';
+import type { Payment } from '@/schemas/payment';
+import { BalanceCard } from './BalanceCard';
+import { DeclarationForm } from './DeclarationForm';
+import { DeclaredBanner } from './DeclaredBanner';
+import { HowToPay } from './HowToPay';
+import { OwnPaymentSheet } from './OwnPaymentSheet';
+import { PersonPaymentList } from './PersonPaymentList';
+import { usePaymentMarks, type Declaration } from './usePaymentMarks';
+
+type MyPaymentsProps = MemberEvent &
+  Pick<PartyView, 'party' | 'pendingCommands'>;
+
+export function MyPayments({
+  event,
+  member,
+  party,
+  pendingCommands,
+}: MyPaymentsProps) {
+  const { t } = useTranslation();
+  const format = useEventFormat(event);
+  const { declarePayments, withdrawPayments } = usePaymentMarks(
+    event.id,
+    party,
+  );
+  const [openPayment, setOpenPaymentId] = useOpenPayment(party);
+  const [isDeclaring, setIsDeclaring] = useState(false);
+
+  const isActive = event.status === 'active';
+  const hasPayments = party.payments.length > 0;
+  const owedPayments = party.payments.filter(isOwed);
+  const declaredPayments = party.payments.filter(isDeclared);
+  const unconfirmedIds = getUnconfirmedPaymentIds(pendingCommands);
+  const canDeclare = isActive && owedPayments.length > 0;
+  if (isDeclaring && !canDeclare) setIsDeclaring(false);
+
+  function closeSheets() {
+    setIsDeclaring(false);
+    setOpenPaymentId(null);
+  }
+
+  function handleDeclare(declaration: Declaration) {
+    closeSheets();
+    declarePayments(declaration);
+  }
+
+  function handleWithdraw(payments: Payment[]) {
+    closeSheets();
+    withdrawPayments(payments);
+  }
+
+  return (
+    <AppScreen
+      title={t('payments.title')}
+      subtitle={event.title}
+      testID="my-payments"
+      banner={<PinnedOutboxAlerts eventId={event.id} />}
+      footer={
+        canDeclare && (
+          <Button
+            label={t(
+              owedPayments.length > 1
+                ? 'payments.mark.all'
+                : 'payments.mark.title',
+            )}
+            icon="check"
+            onPress={() => setIsDeclaring(true)}
+          />
+        )
+      }
+    >
+      {!isActive && (
+        <Banner
+          tone="warning"
+          icon="slash"
+          title={t('payments.cancelledTitle')}
+          message={t('payments.cancelledMessage')}
+        />
+      )}
+      {hasPayments ? (
+        <FadeIn>
+          <BalanceCard
+            event={event}
+            payments={party.payments}
+            format={format}
+          />
+        </FadeIn>
+      ) : (
+        <EmptyState
+          icon="credit-card"
+          title={t('payments.emptyTitle')}
+          message={t('payments.emptyMessage')}
+        />
+      )}
+      {isActive && declaredPayments.length > 0 && (
+        <DeclaredBanner
+          payments={declaredPayments}
+          format={format}
+          onWithdraw={handleWithdraw}
+        />
+      )}
+      <PersonPaymentList
+        event={event}
+        party={party}
+        unconfirmedIds={unconfirmedIds}
+        format={format}
+        onOpenPayment={setOpenPaymentId}
+      />
+      {isActive && hasPayments && <HowToPay event={event} party={party} />}
+      <Text variant="caption" tone="secondary" align="center">
+        {t('payments.disclaimer')}
+      </Text>
+
+      <GuardedSheet
+        isOpen={isDeclaring}
+        title={t('payments.mark.title')}
+        onClose={closeSheets}
+      >
+        <DeclarationForm
+          event={event}
+          party={party}
+          payments={owedPayments}
+          onSubmit={handleDeclare}
+        />
+      </GuardedSheet>
+      <OwnPaymentSheet
+        event={event}
+        member={member}
+        party={party}
+        payment={openPayment}
+        unconfirmedIds={unconfirmedIds}
+        onDeclare={handleDeclare}
+        onWithdraw={handleWithdraw}
+        onClose={closeSheets}
+      />
+    </AppScreen>
+  );
+}

@@ -1,0 +1,93 @@
+import { useTranslation } from 'react-i18next';
+import { GuardedSheet } from '@/components/payments/GuardedSheet';
+import { PaymentDetails } from '@/components/payments/PaymentDetails';
+import { PaymentHistory } from '@/components/payments/PaymentHistory';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Divider';
+import { formatPaymentSubject } from '@/domain/payments/paymentPersons';
+import { isDeclared, isOwed, needsReview } from '@/domain/payments/status';
+import type { MemberEvent } from '@/hooks/useMemberships';
+import type { Party } from '@/schemas/party';
+import type { Payment } from '@/schemas/payment';
+import { DeclarationForm } from './DeclarationForm';
+import type { Declaration } from './usePaymentMarks';
+
+type OwnPaymentSheetProps = MemberEvent & {
+  party: Party;
+  /** The sheet is open while this is defined. */
+  payment: Payment | undefined;
+  unconfirmedIds: ReadonlySet<string>;
+  onDeclare: (declaration: Declaration) => void;
+  onWithdraw: (payments: Payment[]) => void;
+  onClose: () => void;
+};
+
+export function OwnPaymentSheet({
+  event,
+  member,
+  party,
+  payment,
+  unconfirmedIds,
+  onDeclare,
+  onWithdraw,
+  onClose,
+}: OwnPaymentSheetProps) {
+  const { t } = useTranslation();
+  const isEditable = event.status === 'active';
+
+  return (
+    <GuardedSheet
+      isOpen={payment !== undefined}
+      title={payment ? formatPaymentSubject(party, payment, t) : ''}
+      onClose={onClose}
+    >
+      {payment && (
+        <>
+          <PaymentDetails
+            event={event}
+            member={member}
+            party={party}
+            payment={payment}
+            isUnconfirmed={unconfirmedIds.has(payment.id)}
+          />
+          {needsReview(payment) && (
+            <Banner
+              message={t(
+                isOwed(payment)
+                  ? 'payments.flags.debtAdvice'
+                  : 'payments.flags.creditAdvice',
+              )}
+            />
+          )}
+          {isEditable && isOwed(payment) && (
+            <>
+              <Divider />
+              <DeclarationForm
+                event={event}
+                party={party}
+                payments={[payment]}
+                onSubmit={onDeclare}
+              />
+            </>
+          )}
+          {isEditable && isDeclared(payment) && (
+            <Button
+              label={t('payments.withdraw.one')}
+              icon="rotate-ccw"
+              variant="secondary"
+              onPress={() => onWithdraw([payment])}
+            />
+          )}
+          <Divider />
+          <PaymentHistory
+            event={event}
+            member={member}
+            party={party}
+            payment={payment}
+          />
+        </>
+      )}
+    </GuardedSheet>
+  );
+}

@@ -1,0 +1,40 @@
+import type { TFunction } from 'i18next';
+import type { Party } from '@/schemas/party';
+import type { Payment } from '@/schemas/payment';
+import { joinDetails } from '@/domain/party/describeAnswers';
+import type { PaymentGroup } from './paymentList';
+import { formatItemTitle } from './paymentPersons';
+
+/** Returns `null` for an active party. */
+export function describeDeparture(
+  { status }: Party,
+  t: TFunction,
+): string | null {
+  return status === 'active'
+    ? null
+    : t(`panelPayments.partyStatuses.${status}`);
+}
+
+/** Words the party's reference and what the group's payments are for. */
+export function describeGroup(
+  { party, payments }: PaymentGroup,
+  t: TFunction,
+): string {
+  const [firstPayment] = payments;
+  const items =
+    firstPayment && payments.length === 1
+      ? formatItemTitle(party, firstPayment, t)
+      : t('panelPayments.itemCount', { count: payments.length });
+  return joinDetails([party.reference, describeDeparture(party, t), items]);
+}
+
+/** Words the method and the guest's note. */
+export function describeDeclaration(
+  { method, note }: Payment,
+  t: TFunction,
+): string {
+  return joinDetails([
+    method && t(`ledger.methods.${method}`),
+    note && t('payments.quotedNote', { note }),
+  ]);
+}

@@ -1,0 +1,143 @@
+import type { Party } from '@/schemas/party';
+import type { Payment } from '@/schemas/payment';
+import { getPartyName } from '@/domain/party/persons';
+import { normalizeForSearch } from '@/domain/search';
+import { buildPaymentSearchText, createPaymentMatcher } from './paymentSearch';
+import {
+  getPaymentStatus,
+  isDeclared,
+  isOverdue,
+  isOwed,
+  needsReview,
+} from './status';
+
+export const PAYMENT_FILTERS = [
+  'all',
+  'unpaid',
+  'declared',
+  'validated',
+  'review',
+] as const;
+export type PaymentFilter = (typeof PAYMENT_FILTERS)[number];
+
+export type PaymentIndexEntry = {
+  party: Party;
+  sortKey: string;
+  searchText: string;
+  paymentsByFilter: Record<PaymentFilter, Payment[]>;
+};
+
+/** Some of one party's payments. */
+export type PaymentGroup = { party: Party; payments: Payment[] };
+
+export type PaymentListRow =
+  | ({ type: 'party'; key: string } & PaymentGroup)
+  | { type: 'payment'; key: string; party: Party; payment: Payment };
+
+/** The filters whose payments each await a decision, and so get a row of their own. */
+const ITEMIZED_FILTERS: PaymentFilter[] = ['declared', 'review'];
+
+// An unchanged party keeps its identity between snapshots, so a live change rebuilds one entry.
+const entryCache = new WeakMap<Party, PaymentIndexEntry>();
+
+function getIndexEntry(party: Party): PaymentIndexEntry {
+  const cachedEntry = entryCache.get(party);
+  if (cachedEntry) return cachedEntry;
+  const { payments } = party;
+  const entry = {
+    party,
+    sortKey: normalizeForSearch(getPartyName(party)),
+    searchText: buildPaymentSearchText(party),
+    paymentsByFilter: {
+      all: payments,
+      unpaid: payments.filter(isOwed),
+      declared: payments.filter(isDeclared),
+      validated: payments.filter(
+        (payment) => getPaymentStatus(payment) === 'validated',
+      ),
+      review: payments.filter(needsReview),
+    },
+  };
+  entryCache.set(party, entry);
+  return entry;
+}
+
+/** Compares precomputed keys, because the list is sorted again on every live change. */
+function compareSortKeys(
+  first: PaymentIndexEntry,
+  second: PaymentIndexEntry,
+): number {
+  if (first.sortKey === second.sortKey) return 0;
+  return first.sortKey < second.sortKey ? -1 : 1;
+}
+
+/** Returns `all` for a missing or unknown route parameter. */
+export function parsePaymentFilter(value: string | undefined): PaymentFilter {
+  return PAYMENT_FILTERS.find((filter) => filter === value) ?? 'all';
+}
+
+/** Indexes the parties that have payments: those with an overdue one first, then by shown name. */
+export function buildPaymentIndex(
+  parties: readonly Party[],
+  now: number,
+): PaymentIndexEntry[] {
+  const entries = parties
+    .filter(({ payments }) => payments.length > 0)
+    .map(getIndexEntry)
+    .sort(compareSortKeys);
+  const hasOverduePayment = ({ paymentsByFilter }: PaymentIndexEntry) =>
+    paymentsByFilter.unpaid.some((payment) => isOverdue(payment, now));
+  return [
+    ...entries.filter(hasOverduePayment),
+    ...entries.filter((entry) => !hasOverduePayment(entry)),
+  ];
+}
+
+export function countPayments(
+  index: readonly PaymentIndexEntry[],
+  filter: PaymentFilter,
+): number {
+  return index.reduce(
+    (count, entry) => count + entry.paymentsByFilter[filter].length,
+    0,
+  );
+}
+
+/** Each group's `payments` keeps its identity while its party is unchanged. */
+export function selectPaymentGroups(
+  index: readonly PaymentIndexEntry[],
+  filter: PaymentFilter,
+  query: string,
+): PaymentGroup[] {
+  return index
+    .filter(createPaymentMatcher(query))
+    .map(({ party, paymentsByFilter }) => ({
+      party,
+      payments: paymentsByFilter[filter],
+    }))
+    .filter(({ payments }) => payments.length > 0);
+}
+
+/** Flattens `groups` for a virtualized list. The row of a party with one payment stands for that payment. */
+export function buildPaymentRows(
+  groups: readonly PaymentGroup[],
+  filter: PaymentFilter,
+): PaymentListRow[] {
+  return groups.flatMap(({ party, payments }) => {
+    const partyRow: PaymentListRow = {
+      type: 'party',
+      key: party.id,
+      party,
+      payments,
+    };
+    if (payments.length === 1 || !ITEMIZED_FILTERS.includes(filter))
+      return [partyRow];
+    const paymentRows = payments.map((payment): PaymentListRow => ({
+      type: 'payment',
+      key: `${party.id}/${payment.id}`,
+      party,
+      payment,
+    }));
+    return [partyRow, ...paymentRows];
+  });
+}

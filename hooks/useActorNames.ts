@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { formatMarkedName } from '@/domain/names';
+import { getPartyName } from '@/domain/party/persons';
+import { isAdministrator } from '@/domain/roles';
+import { liveSources } from '@/lib/live/sources';
+import type { Member } from '@/schemas/member';
+import type { Party } from '@/schemas/party';
+import { useLive } from './useLive';
+
+/**
+ * Returns a function from one of `actorIds` to that member's current shown name.
+ * A former administrator's name is readable only by administrators.
+ */
+export function useActorNames(
+  member: Member,
+  party: Party,
+  actorIds: (string | null)[],
+) {
+  const { t } = useTranslation();
+  const otherIds = actorIds.filter(
+    (actorId) => actorId !== null && actorId !== party.id,
+  );
+  const administrators = useLive(
+    otherIds.length > 0 ? liveSources.administrators(member.eventId) : null,
+  ).data;
+  const findAdministrator = (actorId: string | null) =>
+    administrators?.find(({ partyId }) => partyId === actorId);
+
+  const hasFormerAdministrator =
+    administrators !== undefined && !otherIds.every(findAdministrator);
+  const parties = useLive(
+    hasFormerAdministrator && isAdministrator(member)
+      ? liveSources.parties(member.eventId)
+      : null,
+  ).data;
+
+  return function getActorName(actorId: string | null): string {
+    const administrator = findAdministrator(actorId);
+    if (administrator)
+      return formatMarkedName(administrator.shownName, administrator.nameMark);
+    const actorParty =
+      actorId === party.id ? party : parties?.find(({ id }) => id === actorId);
+    return actorParty
+      ? getPartyName(actorParty)
+      : t('payments.history.unknownActor');
+  };
+}
