@@ -10,7 +10,7 @@ import {
 
 export const swatchKeySchema = z.enum(SWATCH_KEYS);
 
-const colorRuleSchema = z.object({
+export const colorRuleSchema = z.object({
   swatches: z
     .array(swatchKeySchema)
     .max(LIMITS.dressCodeColors, 'dressCode.errors.tooManyColors'),
@@ -18,7 +18,7 @@ const colorRuleSchema = z.object({
   reason: createOptionalLineSchema(LIMITS.labelLength),
 });
 
-const themeSchema = z.discriminatedUnion('kind', [
+export const themeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('allWhite') }),
   z.object({
     kind: z.literal('costume'),
@@ -34,7 +34,7 @@ const themeSchema = z.discriminatedUnion('kind', [
   }),
 ]);
 
-const dressCodeDetailsSchema = z.object({
+export const dressCodeDetailsSchema = z.object({
   /** `'none'` is the host's explicit "No dress code"; `null` is not set. */
   formality: z.enum([...FORMALITY_LEVELS, 'none']).nullable(),
   theme: themeSchema.nullable(),

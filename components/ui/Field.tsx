@@ -4,6 +4,7 @@ import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useInvalidFieldRef } from '@/components/ui/useInvalidFieldRef';
 import { radii, sizes } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -32,12 +33,14 @@ export function Field({
   const validBorderColor = isFocused ? colors.primary : colors.controlBorder;
   const borderColor = error ? colors.danger : validBorderColor;
   const message = error || hint;
+  const outlineRef = useInvalidFieldRef(Boolean(error));
   useAnnouncement(error);
 
   return (
     <Stack gap="xs">
       {label ? <Text variant="label">{label}</Text> : null}
       <View
+        ref={outlineRef}
         style={[
           styles.outline,
           { backgroundColor: colors.surface, borderColor },

@@ -1,9 +1,10 @@
-import { type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
+import useLatestCallback from 'use-latest-callback';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
@@ -27,6 +28,10 @@ type SortableListProps<Item> = {
   scrollRef?: AnimatedRef<ScrollView>;
 };
 
+/**
+ * With stable `getLabel` and `renderItem`, only changed items render again. A
+ * row receives its item one render late, so a text input in it needs local state.
+ */
 export function SortableList<Item>({
   items,
   getKey,
@@ -37,54 +42,56 @@ export function SortableList<Item>({
 }: SortableListProps<Item>) {
   const { t } = useTranslation();
 
-  function moveItem(fromIndex: number, toIndex: number) {
+  const moveItem = useLatestCallback((fromIndex: number, toIndex: number) => {
     if (fromIndex === toIndex) return;
     const reorderedItems = [...items];
     const movedItems = reorderedItems.splice(fromIndex, 1);
     reorderedItems.splice(toIndex, 0, ...movedItems);
     onReorder(reorderedItems, fromIndex, toIndex);
-  }
+  });
 
-  function createControls(item: Item, index: number): SortableControls {
-    const label = getLabel(item, index);
-    return {
-      index,
-      dragHandle: (
-        <Sortable.Handle>
-          <View testID="drag-handle" style={styles.handle}>
-            <Icon name="menu" tone="secondary" />
-          </View>
-        </Sortable.Handle>
-      ),
-      moveButtons: (
-        <Row gap="none">
-          <IconButton
-            icon="arrow-up"
-            tone="neutral"
-            label={t('common.moveUp', { label })}
-            isDisabled={index === 0}
-            onPress={() => moveItem(index, index - 1)}
-          />
-          <IconButton
-            icon="arrow-down"
-            tone="neutral"
-            label={t('common.moveDown', { label })}
-            isDisabled={index === items.length - 1}
-            onPress={() => moveItem(index, index + 1)}
-          />
-        </Row>
-      ),
-    };
-  }
+  const lastIndex = items.length - 1;
+  const renderRow = useCallback(
+    ({ item, index }: { item: Item; index: number }) => {
+      const label = getLabel(item, index);
+      return renderItem(item, {
+        index,
+        dragHandle: (
+          <Sortable.Handle>
+            <View testID="drag-handle" style={styles.handle}>
+              <Icon name="menu" tone="secondary" />
+            </View>
+          </Sortable.Handle>
+        ),
+        moveButtons: (
+          <Row gap="none">
+            <IconButton
+              icon="arrow-up"
+              tone="neutral"
+              label={t('common.moveUp', { label })}
+              isDisabled={index === 0}
+              onPress={() => moveItem(index, index - 1)}
+            />
+            <IconButton
+              icon="arrow-down"
+              tone="neutral"
+              label={t('common.moveDown', { label })}
+              isDisabled={index === lastIndex}
+              onPress={() => moveItem(index, index + 1)}
+            />
+          </Row>
+        ),
+      });
+    },
+    [getLabel, renderItem, moveItem, lastIndex, t],
+  );
 
   return (
     <GestureHandlerRootView style={styles.root}>
       <Sortable.Grid
         data={items}
         keyExtractor={getKey}
-        renderItem={({ item, index }) =>
-          renderItem(item, createControls(item, index))
-        }
+        renderItem={renderRow}
         onDragEnd={({ fromIndex, toIndex }) => moveItem(fromIndex, toIndex)}
         rowGap={spacing.md}
         scrollableRef={scrollRef}

@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import { TextField } from '@/components/ui/TextField';
+import {
+  parseOptionEntry,
+  removeDuplicateLabels,
+  splitOptionList,
+  type ListedOption,
+} from '@/domain/draft/optionList';
+import {
+  describeLimit,
+  type QuestionLimit,
+} from '@/domain/draft/questionDrafts';
+
+type PasteOptionsFormProps = {
+  existingLabels: string[];
+  findLimit: (addedCount: number) => QuestionLimit | null;
+  onAdd: (options: ListedOption[]) => void;
+};
+
+type PasteOptionsSheetProps = PasteOptionsFormProps & {
+  isOpen: boolean;
+  onClose: () => void;
+};
+
+const MAX_PREVIEW_COUNT = 8;
+
+function PasteOptionsForm({
+  existingLabels,
+  findLimit,
+  onAdd,
+}: PasteOptionsFormProps) {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const entries = splitOptionList(text);
+  // Counted before parsing, so that an oversized list is refused at once.
+  const exceededLimit = findLimit(entries.length);
+  const options = exceededLimit
+    ? []
+    : removeDuplicateLabels(entries.map(parseOptionEntry), existingLabels);
+  const hiddenCount = options.length - MAX_PREVIEW_COUNT;
+
+  function getError(): string | undefined {
+    if (exceededLimit) return describeLimit(exceededLimit, t);
+    return entries.length > 0 && options.length === 0
+      ? t('questions.paste.empty')
+      : undefined;
+  }
+
+  return (
+    <>
+      <TextField
+        label={t('questions.paste.label')}
+        placeholder={t('questions.paste.placeholder')}
+        hint={t('questions.paste.hint')}
+        value={text}
+        onChangeText={setText}
+        error={getError()}
+        multiline
+        numberOfLines={6}
+      />
+      {options.length > 0 && (
+        <Row gap="xs" isWrapping>
+          {options.slice(0, MAX_PREVIEW_COUNT).map(({ label, price }) => (
+            <Badge
+              key={label}
+              tone="primary"
+              label={price ? `${label} · ${price}` : label}
+            />
+          ))}
+          {hiddenCount > 0 && (
+            <Badge
+              label={t('questions.list.moreOptions', { count: hiddenCount })}
+            />
+          )}
+        </Row>
+      )}
+      <Button
+        label={t('questions.paste.add', { count: options.length })}
+        isDisabled={options.length === 0}
+        onPress={() => onAdd(options)}
+      />
+    </>
+  );
+}
+
+export function PasteOptionsSheet({
+  isOpen,
+  onClose,
+  ...formProps
+}: PasteOptionsSheetProps) {
+  const { t } = useTranslation();
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('questions.paste.title')}>
+      <PasteOptionsForm {...formProps} />
+    </Sheet>
+  );
+}

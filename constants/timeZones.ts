@@ -1,0 +1,42 @@
+/** Listed before anything is searched. */
+export const COMMON_TIME_ZONES = [
+  'Europe/Madrid',
+  'Atlantic/Canary',
+  'Europe/London',
+  'America/New_York',
+  'America/Mexico_City',
+  'America/Argentina/Buenos_Aires',
+];
+
+/** Spanish search terms, since the time zone database has only English names. */
+export const TIME_ZONE_ALIASES: Record<string, string> = {
+  'Africa/Cairo': 'Egipto El Cairo',
+  'Africa/Casablanca': 'Marruecos',
+  'America/Chicago': 'Estados Unidos',
+  'America/Denver': 'Estados Unidos',
+  'America/Los_Angeles': 'Estados Unidos',
+  'America/New_York': 'Estados Unidos Nueva York',
+  'America/Santo_Domingo': 'República Dominicana',
+  'America/Sao_Paulo': 'Brasil',
+  'America/Havana': 'La Habana',
+  'Asia/Bangkok': 'Tailandia',
+  'Asia/Shanghai': 'Pekín',
+  'Asia/Tokyo': 'Japón Tokio',
+  'Atlantic/Canary': 'España Islas Canarias',
+  'Australia/Sydney': 'Sídney',
+  'Europe/Amsterdam': 'Países Bajos Holanda',
+  'Europe/Athens': 'Grecia Atenas',
+  'Europe/Berlin': 'Alemania',
+  'Europe/Brussels': 'Bélgica Bruselas',
+  'Europe/Dublin': 'Irlanda',
+  'Europe/Istanbul': 'Turquía Estambul',
+  'Europe/Lisbon': 'Lisboa',
+  'Europe/London': 'Reino Unido Inglaterra Londres',
+  'Europe/Madrid': 'España',
+  'Europe/Paris': 'Francia',
+  'Europe/Prague': 'Chequia Praga',
+  'Europe/Rome': 'Italia Roma',
+  'Europe/Stockholm': 'Suecia Estocolmo',
+  'Europe/Warsaw': 'Polonia Varsovia',
+  'Europe/Zurich': 'Suiza Ginebra',
+};
