@@ -2,12 +2,21 @@ import path from 'node:path';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { createBackend, createFunctions } from '@/functions/createFunctions';
+import { createLocalFiles, createLocalFilesFunction } from './localFiles';
 import { createLocalPushSender } from './localPushSender';
+
+// `__dirname` is the bundle's directory, dev/functions/dist.
+const localFiles = createLocalFiles(
+  path.join(__dirname, '../../.emulators/files'),
+);
 
 const app = initializeApp();
 const backend = createBackend(app, {
   pushSender: createLocalPushSender(getFirestore(app)),
-  fileStore: null,
+  fileStore: localFiles,
 });
 
-module.exports = createFunctions(backend, path.join(__dirname, 'web'));
+module.exports = {
+  ...createFunctions(backend, path.join(__dirname, 'web')),
+  devFiles: createLocalFilesFunction(backend, localFiles),
+};

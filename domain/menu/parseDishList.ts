@@ -5,7 +5,7 @@ export type ParsedDish = Omit<Dish, 'id'>;
 
 const COLUMN_SEPARATOR = /(\S) *\t[\t ]*(?=\S)/g;
 const EMPHASIS_MARKER = /\*/g;
-const BULLET = /^[-–—•·●○▪◦>\s]+/;
+const LEADING_SYMBOLS = /^[-–—•·●○▪◦>|\s]+/;
 /** Requires punctuation, so that the quantity in "4 cheese pizza" is retained. */
 const NUMBERING = /^\(?\d{1,3}(?:[.):]-?(?!\d)| [-–|] |- )\s*/;
 const DESCRIPTION_SEPARATOR = /: | [-–—|] /;
@@ -27,8 +27,9 @@ export function parseDishList(text: string): ParsedDish[] {
     .map((line) =>
       line
         .replace(EMPHASIS_MARKER, '')
-        .replace(BULLET, '')
+        .replace(LEADING_SYMBOLS, '')
         .replace(NUMBERING, '')
+        .replace(LEADING_SYMBOLS, '')
         .trim(),
     )
     .filter((line) => LETTER_OR_DIGIT.test(line))

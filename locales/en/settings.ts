@@ -5,6 +5,7 @@ export const settings = {
   sections: {
     title: 'The event',
     details: 'What, when and where',
+    noVenue: 'No place yet',
     menu: 'Menu',
     dressCode: 'Dress code',
     questions: 'Questions and prices',
@@ -39,7 +40,7 @@ export const settings = {
     placeholder: 'The venue checks names at the door',
     submit: 'Ask the guests',
   },
-  access: { title: 'Access' },
+  invitationTitle: 'Invitation',
   code: {
     title: 'Replace the code',
     detail: 'If {{code}} has reached the wrong people',
@@ -67,7 +68,7 @@ export const settings = {
     placeholder: 'The bus leaves at 19:30 from the main door.',
     submit: 'Send',
   },
-  status: { title: 'If plans change' },
+  lifecycleTitle: 'If plans change',
   cancel: {
     title: 'Cancel the event',
     detail: 'Nothing is deleted, and you can reactivate it',
@@ -81,6 +82,7 @@ export const settings = {
   },
   reactivate: {
     title: 'Reactivate the event',
+    detail: 'Every answer and payment is still there',
     effect:
       'Guests can answer again, with their earlier answers and payments as they were.',
     placeholder: 'Good news: it’s back on!',
@@ -95,8 +97,8 @@ export const settings = {
       'This erases the event, its code and the answers of {{count}} people.',
     paid: 'The record of {{amount}} already paid goes too.',
     pdf: 'The PDF menu is deleted.',
-    warning:
-      'Nobody is notified and it can’t be undone. To tell your guests, cancel the event first.',
+    warning: 'Nobody is notified and it can’t be undone.',
+    cancelFirst: 'To tell your guests, cancel the event first.',
     confirm: 'Delete for good',
     keep: 'Keep the event',
     deleting: 'Deleting…',
@@ -111,7 +113,7 @@ export const settings = {
     addTitle: 'Add an administrator',
     search: 'Search guests',
     promote: 'Promote',
-    promoteLabel: 'Make {{name}} an administrator',
+    promoteLabel: 'Promote {{name}} to administrator',
     promoteTitle: 'Make {{name}} an administrator?',
     promoteMessage:
       'They will see everyone’s answers, payments and shared contacts, and can edit or cancel the event.',

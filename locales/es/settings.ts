@@ -7,6 +7,7 @@ export const settings: typeof english = {
   sections: {
     title: 'El evento',
     details: 'Qué, cuándo y dónde',
+    noVenue: 'Aún sin lugar',
     menu: 'Menú',
     dressCode: 'Código de vestimenta',
     questions: 'Preguntas y precios',
@@ -41,7 +42,7 @@ export const settings: typeof english = {
     placeholder: 'En la puerta piden los nombres',
     submit: 'Pedirlo a los invitados',
   },
-  access: { title: 'Acceso' },
+  invitationTitle: 'Invitación',
   code: {
     title: 'Cambiar el código',
     detail: 'Si {{code}} ha llegado a quien no debía',
@@ -69,7 +70,7 @@ export const settings: typeof english = {
     placeholder: 'El autobús sale a las 19:30 de la puerta principal.',
     submit: 'Enviar',
   },
-  status: { title: 'Si cambian los planes' },
+  lifecycleTitle: 'Si cambian los planes',
   cancel: {
     title: 'Cancelar el evento',
     detail: 'No se borra nada y puedes reactivarlo',
@@ -83,6 +84,7 @@ export const settings: typeof english = {
   },
   reactivate: {
     title: 'Reactivar el evento',
+    detail: 'Las respuestas y los pagos siguen ahí',
     effect:
       'Los invitados podrán volver a responder, con sus respuestas y pagos tal como estaban.',
     placeholder: '¡Buenas noticias: seguimos adelante!',
@@ -97,8 +99,8 @@ export const settings: typeof english = {
       'Se borran el evento, su código y las respuestas de {{count}} personas.',
     paid: 'También el registro de lo ya pagado ({{amount}}).',
     pdf: 'Se elimina el menú en PDF.',
-    warning:
-      'No se avisa a nadie y no se puede deshacer. Para avisar a tus invitados, cancela antes el evento.',
+    warning: 'No se avisa a nadie y no se puede deshacer.',
+    cancelFirst: 'Para avisar a tus invitados, cancela antes el evento.',
     confirm: 'Eliminar para siempre',
     keep: 'Conservar el evento',
     deleting: 'Eliminando…',

@@ -1,0 +1,146 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { PersonAvatar } from '@/components/people/PersonAvatar';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Divider';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { SearchField } from '@/components/ui/SearchField';
+import { Section } from '@/components/ui/Section';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import {
+  listPromotionCandidates,
+  type PromotionCandidate,
+} from '@/domain/promotionCandidates';
+import { createSearchMatcher } from '@/domain/search';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import type { Member } from '@/schemas/member';
+import type { Party } from '@/schemas/party';
+import { AdministratorList } from './AdministratorList';
+import { useRoleChange } from './useRoleChange';
+
+type AdministratorsViewProps = {
+  member: Member;
+  administrators: Member[];
+  parties: Party[];
+};
+
+export function AdministratorsView({
+  member,
+  administrators,
+  parties,
+}: AdministratorsViewProps) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const [query, setQuery] = useState('');
+  const { promoteGuest, demoteAdministrator, pendingPartyId, errorMessage } =
+    useRoleChange(member);
+  const candidates = useMemo(
+    () => listPromotionCandidates(parties, administrators),
+    [parties, administrators],
+  );
+  const matchesQuery = createSearchMatcher(query);
+
+  async function promoteCandidate({ party, name }: PromotionCandidate) {
+    if (await promoteGuest(party.id, name)) setQuery('');
+  }
+
+  function renderCandidate({ item }: { item: PromotionCandidate }) {
+    const { party, name } = item;
+    return (
+      <ListRow
+        isFlush
+        title={name}
+        leading={
+          <PersonAvatar
+            name={party.persons[0].name}
+            nameMark={party.nameMark}
+          />
+        }
+        action={
+          <Button
+            variant="ghost"
+            icon="shield"
+            isSmall
+            label={t('settings.administrators.promote')}
+            aria-label={t('settings.administrators.promoteLabel', { name })}
+            isLoading={pendingPartyId === party.id}
+            isDisabled={pendingPartyId !== null}
+            onPress={() => void promoteCandidate(item)}
+          />
+        }
+      />
+    );
+  }
+
+  const header = (
+    <Stack gap="xl" style={styles.header}>
+      <Text tone="secondary">{t('settings.administrators.explanation')}</Text>
+      <AdministratorList
+        administrators={administrators}
+        ownPartyId={member.partyId}
+        isBusy={pendingPartyId !== null}
+        onDemote={(partyId, name) => void demoteAdministrator(partyId, name)}
+      />
+      {candidates.length > 0 && (
+        <Section title={t('settings.administrators.addTitle')}>
+          <SearchField
+            label={t('settings.administrators.search')}
+            value={query}
+            onChangeText={setQuery}
+          />
+        </Section>
+      )}
+    </Stack>
+  );
+
+  const emptyState =
+    candidates.length > 0 ? (
+      <EmptyState
+        icon="search"
+        title={t('settings.administrators.noMatchTitle')}
+        message={t('settings.administrators.noMatchMessage')}
+      />
+    ) : (
+      <EmptyState
+        icon="users"
+        title={t('settings.administrators.emptyTitle')}
+        message={t('settings.administrators.emptyMessage')}
+        action={{
+          label: t('settings.invite.title'),
+          icon: 'user-plus',
+          onPress: () =>
+            navigation.navigate('Share', { eventId: member.eventId }),
+        }}
+      />
+    );
+
+  return (
+    <>
+      {errorMessage && <Banner tone="danger" message={errorMessage} />}
+      <FlashList
+        data={candidates.filter(({ searchText }) => matchesQuery(searchText))}
+        keyExtractor={({ party }) => party.id}
+        renderItem={renderCandidate}
+        ItemSeparatorComponent={Divider}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.sm },
+  // The side padding leaves room for the search field's focus ring.
+  content: { paddingHorizontal: spacing.xxs, paddingBottom: spacing.xl },
+});

@@ -1,0 +1,53 @@
+import type { TFunction } from 'i18next';
+import type { Language } from '@/constants/languages';
+import type { EventContent, Menu } from '@/schemas/event';
+import { summarizeDressCode } from '@/domain/dressCode/summary';
+import { formatAmount } from '@/domain/money';
+
+type SummaryOptions = { t: TFunction; language: Language };
+
+function joinParts(parts: (string | false)[]): string | null {
+  return parts.filter(Boolean).join(' · ') || null;
+}
+
+function summarizeMenu(
+  { menuType, dishes }: Menu,
+  t: TFunction,
+): string | null {
+  return {
+    none: null,
+    dishes: t('menu.dishes.count', { count: dishes.length }),
+    pdf: t('menu.pdf.fileTitle'),
+    link: t('menu.link.title'),
+  }[menuType];
+}
+
+/** Returns one line for each editable section, or `null` for an empty one. */
+export function summarizeSections(
+  event: EventContent,
+  { t, language }: SummaryOptions,
+) {
+  const { priceCents } = event.attendance;
+  return {
+    details: event.venueName ?? event.address ?? t('settings.sections.noVenue'),
+    menu: summarizeMenu(event, t),
+    dressCode: summarizeDressCode(event, t),
+    questions: joinParts([
+      t('settings.sections.questionCount', { count: event.questions.length }),
+      priceCents !== null &&
+        t('settings.sections.pricePerPerson', {
+          amount: formatAmount(priceCents, event.currency, language),
+        }),
+    ]),
+    howToPay: joinParts(
+      event.paymentInstructions.map(({ method }) =>
+        t(`ledger.methods.${method}`),
+      ),
+    ),
+    schedule: joinParts([
+      event.hostNote !== null && t('settings.sections.hostNote'),
+      event.schedule.length > 0 &&
+        t('settings.sections.scheduleCount', { count: event.schedule.length }),
+    ]),
+  };
+}
