@@ -35,10 +35,9 @@ export function AttendanceControl({
   const { t } = useTranslation();
   const { format, submitCommand } = editor;
   const state = getAttendanceState(person, { ...editor, places });
-  const { going, restriction } = state;
+  const { going, canGo, restriction } = state;
   const { priceCents } = going.option;
   const reply = going.isWaiting ? null : person.attending;
-  const canGo = going.isSelected || (!going.isFull && restriction === null);
   const title =
     editor.isOwnParty && person.isSelf
       ? t('answer.attendanceSelf')

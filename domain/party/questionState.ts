@@ -8,6 +8,7 @@ import { getGoingEntry, isQuestionClosed } from '@/domain/questions';
 import { getQueuePosition } from '@/domain/waitingList';
 import { findAnswerRestriction, type CommandContext } from './commandContext';
 import { findTargetQuestionId, listCommandsForPerson } from './commandTargets';
+import { formatAnswer } from './describeAnswers';
 import { getHeldOptionIds, isWaitingFor } from './persons';
 import { isAnswered } from './progress';
 
@@ -33,7 +34,8 @@ export type QuestionState = {
   isClosed: boolean;
   isAnswered: boolean;
   isPending: boolean;
-  text: string;
+  /** The free text, or the labels of the chosen options. */
+  answerText: string;
   options: OptionState[];
 };
 
@@ -115,12 +117,16 @@ export function getQuestionState(
         (command) =>
           findTargetQuestionId(command, context.event) === question.id,
       ),
-    text: person.texts[question.id] ?? '',
+    answerText: formatAnswer(person, question),
     options,
   };
 }
 
-export type AttendanceState = QuestionState & { going: OptionState };
+export type AttendanceState = QuestionState & {
+  going: OptionState;
+  /** The person is going, or could say so now. */
+  canGo: boolean;
+};
 
 export function getAttendanceState(
   person: Person,
@@ -133,5 +139,7 @@ export function getAttendanceState(
   );
   const [going] = state.options;
   if (!going) throw new Error('The attendance question has no going option');
-  return { ...state, going };
+  const canGo =
+    going.isSelected || (!going.isFull && state.restriction === null);
+  return { ...state, going, canGo };
 }

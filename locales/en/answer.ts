@@ -6,7 +6,6 @@ export const answer = {
   attendanceSelf: 'Are you going?',
   attendanceOther: 'Is {{name}} going?',
   marksGoing: 'Choosing an option marks {{name}} as going.',
-  noQuestions: 'There’s nothing else to answer.',
   questionsHidden: 'The questions appear once {{name}} is going.',
   required: 'Required',
   answered: 'Answered',
@@ -14,6 +13,7 @@ export const answer = {
   adminOnly: 'Set by administrators',
   notAssigned: 'Not decided yet',
   notAnswered: 'Not answered',
+  textPlaceholder: 'Write here',
   kinds: {
     single: 'Choose one',
     multiple: 'Choose any',
@@ -38,6 +38,7 @@ export const answer = {
     'Answer {{count}} required questions to finish, starting with “{{prompt}}”.',
   tooLongError: 'Shorten the answer to “{{prompt}}” so that it can be saved.',
   discardTitle: 'Discard what you typed?',
+  discardMessage: 'An answer is too long to be saved. Shorten it to keep it.',
   keepEditing: 'Keep editing',
   total: 'Total',
   personTotal: 'Total for {{name}}',

@@ -3,6 +3,9 @@ export const event = {
   hostedBy: 'Hosted by {{name}}',
   share: 'Share the invitation',
   settings: 'Event settings',
+  settingsDetail: 'Details, questions, updates',
+  invite: 'Invite guests',
+  inviteDetail: 'By link, code or QR',
   openPanel: 'Open the organizer panel',
   banners: {
     cancelledTitle: 'This event is cancelled',
@@ -90,7 +93,6 @@ export const event = {
   appearAsDetail: 'Change your name for this event',
   fullNameRequest: 'The organizer asks for your full name: “{{reason}}”',
   fullNameShared: 'Administrators also see your full name',
-  decide: 'Your choice',
   calendar: {
     action: 'Add to calendar',
     dressCode: 'Dress code: {{summary}}',

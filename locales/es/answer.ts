@@ -8,7 +8,6 @@ export const answer: typeof english = {
   attendanceSelf: '¿Vas a ir?',
   attendanceOther: '¿Va a ir {{name}}?',
   marksGoing: 'Al elegir una opción, {{name}} pasa a asistir.',
-  noQuestions: 'No hay nada más que responder.',
   questionsHidden: 'Las preguntas aparecerán cuando {{name}} asista.',
   required: 'Obligatoria',
   answered: 'Respondida',
@@ -16,6 +15,7 @@ export const answer: typeof english = {
   adminOnly: 'La decide la organización',
   notAssigned: 'Aún sin decidir',
   notAnswered: 'Sin responder',
+  textPlaceholder: 'Escribe aquí',
   kinds: {
     single: 'Elige una',
     multiple: 'Elige las que quieras',
@@ -40,6 +40,8 @@ export const answer: typeof english = {
     'Responde {{count}} preguntas obligatorias para terminar, empezando por «{{prompt}}».',
   tooLongError: 'Acorta la respuesta a «{{prompt}}» para poder guardarla.',
   discardTitle: '¿Descartar lo que has escrito?',
+  discardMessage:
+    'Una respuesta es demasiado larga para guardarla. Acórtala para no perderla.',
   keepEditing: 'Seguir editando',
   total: 'Total',
   personTotal: 'Total de {{name}}',

@@ -5,6 +5,9 @@ export const event: typeof english = {
   hostedBy: 'Organiza {{name}}',
   share: 'Compartir la invitación',
   settings: 'Ajustes del evento',
+  settingsDetail: 'Datos, preguntas, avisos',
+  invite: 'Invitar',
+  inviteDetail: 'Con enlace, código o QR',
   openPanel: 'Abrir el panel',
   banners: {
     cancelledTitle: 'Este evento se ha cancelado',
@@ -92,7 +95,6 @@ export const event: typeof english = {
   appearAsDetail: 'Cambia tu nombre en este evento',
   fullNameRequest: 'Quien organiza te pide el nombre completo: «{{reason}}»',
   fullNameShared: 'Los administradores ven también tu nombre completo',
-  decide: 'Tú decides',
   calendar: {
     action: 'Añadir al calendario',
     dressCode: 'Código de vestimenta: {{summary}}',

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { findAnswerRestriction } from '@/domain/party/commandContext';
+import { listMissingQuestions } from '@/domain/party/progress';
+import { isPendingItem } from '@/domain/party/replayCommands';
+import { useAction } from '@/hooks/useAction';
+import type { PartyEditor } from '@/hooks/usePartyCommands';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import type { Outbox } from '@/lib/outbox';
+import type { Person } from '@/schemas/party';
+import type { Question } from '@/schemas/question';
+import type { TextDrafts } from './useTextDrafts';
+
+type FinishOptions = {
+  editor: PartyEditor;
+  person: Person;
+  drafts: TextDrafts;
+  /** Called with the first question that stops the user from finishing. */
+  onBlocked: (question: Question) => void;
+};
+
+/** Sends the queued items, and resolves to whether all of them succeeded. */
+async function deliverQueue(outbox: Outbox): Promise<boolean> {
+  const countFailures = () =>
+    outbox.store.getState().items.filter((item) => !isPendingItem(item)).length;
+  const failureCount = countFailures();
+  await outbox.flushQueue();
+  return countFailures() <= failureCount;
+}
+
+/** The Answer screen's "Done". It waits for the network only for another party, whose queue is not durable. */
+export function useFinishAnswering({
+  editor,
+  person,
+  drafts,
+  onBlocked,
+}: FinishOptions) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const [blockedPersonId, setBlockedPersonId] = useState<string | null>(null);
+  const { context, isOwnParty, outbox } = editor;
+
+  const invalidQuestion = context.event.questions.find(
+    ({ id }) => id === drafts.invalidQuestionId,
+  );
+  const missingQuestions = listMissingQuestions(person, context.event).filter(
+    (question) =>
+      person.attending === 'yes' &&
+      findAnswerRestriction(question, context) === null,
+  );
+  const flaggedQuestions =
+    blockedPersonId === person.id ? missingQuestions : [];
+
+  const finishing = useAction(async () => {
+    drafts.saveDrafts();
+    const blockingQuestion = invalidQuestion ?? missingQuestions[0];
+    if (blockingQuestion) {
+      setBlockedPersonId(person.id);
+      onBlocked(blockingQuestion);
+    } else if (
+      (isOwnParty || (await deliverQueue(outbox))) &&
+      navigation.isFocused()
+    ) {
+      navigation.goBack();
+    }
+  });
+
+  function describeError(): string | null {
+    if (invalidQuestion)
+      return t('answer.tooLongError', { prompt: invalidQuestion.prompt });
+    const [question] = flaggedQuestions;
+    return question
+      ? t('answer.missingError', {
+          count: flaggedQuestions.length,
+          prompt: question.prompt,
+        })
+      : null;
+  }
+
+  return {
+    finish: finishing.run,
+    isFinishing: finishing.isPending,
+    flaggedQuestions,
+    errorMessage: describeError(),
+  };
+}

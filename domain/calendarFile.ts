@@ -1,0 +1,50 @@
+import type { TFunction } from 'i18next';
+import { createEvent } from 'ics';
+import type { EventRecord } from '@/schemas/event';
+import { summarizeDressCode } from './dressCode/summary';
+import { buildEventLink } from './eventCode';
+import { getPlaceUrl } from './maps';
+
+const DEFAULT_DURATION_MS = 3 * 60 * 60 * 1000;
+
+function buildDescription(
+  event: EventRecord,
+  linkOrigin: string,
+  t: TFunction,
+): string {
+  const summary = summarizeDressCode(event, t);
+  return [
+    summary && t('event.calendar.dressCode', { summary }),
+    event.hostNote,
+    getPlaceUrl(event),
+    buildEventLink(linkOrigin, event.code),
+  ]
+    .filter(Boolean)
+    .join('\n\n');
+}
+
+/** Returns the event as iCalendar text. Importing a later export updates the same entry. */
+export function buildCalendarFile(
+  event: EventRecord,
+  linkOrigin: string,
+  t: TFunction,
+): string {
+  const { startsAt, endsAt, lat, lng } = event;
+  const { error, value } = createEvent({
+    productId: '-//Brindalo//Brindalo//EN',
+    uid: `${event.id}@brindalo`,
+    sequence: Math.round((event.updatedAt - event.createdAt) / 1000),
+    status: event.status === 'cancelled' ? 'CANCELLED' : 'CONFIRMED',
+    title: event.title,
+    start: startsAt,
+    end: endsAt ?? startsAt + DEFAULT_DURATION_MS,
+    location: [event.venueName, event.address].filter(Boolean).join(', '),
+    ...(lat !== null && lng !== null && { geo: { lat, lon: lng } }),
+    description: buildDescription(event, linkOrigin, t),
+  });
+  if (!value)
+    throw new Error(`Event ${event.id} is not valid as an iCalendar entry`, {
+      cause: error,
+    });
+  return value;
+}
