@@ -1,4 +1,10 @@
-import { ScrollView } from 'react-native';
+import { useRef } from 'react';
+import {
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -39,6 +45,9 @@ export function ChipGroup<Value extends string | number>(
   props: ChipGroupProps<Value>,
 ) {
   const { label, isLabelHidden, options, isScrollable, error } = props;
+  const windowWidth = useWindowDimensions().width;
+  const scrollRef = useRef<ScrollView>(null);
+  const hasRevealedSelection = useRef(false);
 
   function isSelected(value: Value) {
     return props.isMultiple
@@ -53,21 +62,42 @@ export function ChipGroup<Value extends string | number>(
     else props.onChange([...props.values, value]);
   }
 
+  /** Centers the initially selected chip, which could otherwise start out of sight. */
+  function revealSelection({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (hasRevealedSelection.current) return;
+    hasRevealedSelection.current = true;
+    const x = layout.x - Math.max(0, windowWidth - layout.width) / 2;
+    scrollRef.current?.scrollTo({ x: Math.max(0, x), animated: false });
+  }
+
+  function renderChip({ value, ...chipProps }: ChoiceOption<Value>) {
+    const chip = (
+      <Chip
+        key={value}
+        {...chipProps}
+        role={props.isMultiple ? 'checkbox' : 'radio'}
+        isSelected={isSelected(value)}
+        onPress={() => selectValue(value)}
+      />
+    );
+    if (!isScrollable) return chip;
+    return (
+      <View
+        key={value}
+        onLayout={isSelected(value) ? revealSelection : undefined}
+      >
+        {chip}
+      </View>
+    );
+  }
+
   const chips = (
     <Row
       role={props.isMultiple ? 'group' : 'radiogroup'}
       aria-label={label}
       isWrapping={!isScrollable}
     >
-      {options.map(({ value, ...chipProps }) => (
-        <Chip
-          key={value}
-          {...chipProps}
-          role={props.isMultiple ? 'checkbox' : 'radio'}
-          isSelected={isSelected(value)}
-          onPress={() => selectValue(value)}
-        />
-      ))}
+      {options.map(renderChip)}
     </Row>
   );
 
