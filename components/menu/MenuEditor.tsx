@@ -25,7 +25,7 @@ type MenuEditorProps = {
   /** Receives only the selected type's content, as typed; the caller parses it with `menuSchema`. */
   onChange: (value: Menu) => void;
   shouldShowErrors: boolean;
-  /** Receives `true` during an upload. */
+  /** Receives `true` during an upload, and after a failed one until it is retried or dismissed. */
   onBusyChange: (isBusy: boolean) => void;
 };
 
@@ -42,7 +42,6 @@ export function MenuEditor({
   const { t } = useTranslation();
   const { fileStore } = getAppServices();
   const getError = useSchemaErrors(menuSchema, value, shouldShowErrors);
-  const [isUploading, setIsUploading] = useState(false);
   // An empty menu has the type `none`, so the selection needs its own state.
   const [lastSelectedType, setLastSelectedType] = useState<MenuType>('dishes');
   // Retained so that selecting a type again restores its content.
@@ -75,11 +74,6 @@ export function MenuEditor({
     changeContent({ menuPdfKey });
   }
 
-  function handleBusyChange(isBusy: boolean) {
-    setIsUploading(isBusy);
-    onBusyChange(isBusy);
-  }
-
   return (
     <Stack gap="lg">
       <SegmentedControl
@@ -93,7 +87,6 @@ export function MenuEditor({
         }))}
         value={selectedType}
         onChange={selectType}
-        isDisabled={isUploading}
       />
       {deselectedMenus.map(
         ({ menuType }) =>
@@ -114,7 +107,7 @@ export function MenuEditor({
           eventId={eventId}
           pdfKey={value.menuPdfKey}
           onChange={changePdf}
-          onBusyChange={handleBusyChange}
+          onBusyChange={onBusyChange}
         />
       )}
       {selectedType === 'link' && (

@@ -28,27 +28,36 @@ export function PdfEditor({
   onBusyChange,
 }: PdfEditorProps) {
   const { t } = useTranslation();
-  const { state, progress, chooseFile, startUpload } = usePdfUpload({
-    fileStore,
-    eventId,
-    onUploaded: onChange,
-  });
-  const isUploading = state.status === 'uploading';
+  const { state, progress, chooseFile, startUpload, abandonUpload } =
+    usePdfUpload({
+      fileStore,
+      eventId,
+      onUploaded: onChange,
+    });
+  const isBusy = state.status === 'uploading' || state.status === 'failed';
   const reportBusy = useEffectEvent(onBusyChange);
 
   useEffect(() => {
-    if (!isUploading) return;
+    if (!isBusy) return;
     reportBusy(true);
     return () => reportBusy(false);
-  }, [isUploading]);
+  }, [isBusy]);
 
-  if (isUploading) {
+  if (state.status === 'uploading') {
     return (
       <Card>
         <CardHeader
           icon="upload-cloud"
           tone="primary"
           title={state.file.fileName}
+          action={
+            <IconButton
+              icon="x"
+              tone="neutral"
+              label={t('menu.pdf.cancel')}
+              onPress={abandonUpload}
+            />
+          }
           subtitle={t('menu.pdf.progress', {
             percent: Math.round(progress * 100),
           })}
@@ -76,6 +85,7 @@ export function PdfEditor({
           tone="danger"
           title={t('menu.pdf.uploadFailed', { fileName: state.file.fileName })}
           message={describeRefusal(state.refusal, t)}
+          onDismiss={abandonUpload}
           action={{
             label: t('common.retry'),
             icon: 'refresh-cw',

@@ -22,7 +22,7 @@ type PdfUploadOptions = {
   onUploaded: (key: string) => void;
 };
 
-/** Picks and uploads a PDF. An upload that completes after unmounting is removed. */
+/** Picks and uploads a PDF. An upload that completes after `abandonUpload` or unmounting is removed. */
 export function usePdfUpload({
   fileStore,
   eventId,
@@ -41,17 +41,22 @@ export function usePdfUpload({
       await ensureSignedIn();
       const key = await fileStore.put(eventId, {
         bytes: file.bytes,
-        onProgress: setProgress,
+        onProgress(fraction) {
+          if (!isAbandoned) setProgress(fraction);
+        },
       });
-      if (isAbandoned) removeUnsavedPdf(key, null);
-      else reportUpload(key);
+      if (isAbandoned) {
+        removeUnsavedPdf(key, null);
+        return;
+      }
+      reportUpload(key);
+      setState({ status: 'idle' });
     }
 
-    uploadFile().then(
-      () => setState({ status: 'idle' }),
-      (error: unknown) =>
-        setState({ status: 'failed', file, refusal: toRefusal(error) }),
-    );
+    uploadFile().catch((error: unknown) => {
+      if (!isAbandoned)
+        setState({ status: 'failed', file, refusal: toRefusal(error) });
+    });
     return () => {
       isAbandoned = true;
     };
@@ -73,5 +78,9 @@ export function usePdfUpload({
     }
   }
 
-  return { state, progress, chooseFile, startUpload };
+  function abandonUpload() {
+    setState({ status: 'idle' });
+  }
+
+  return { state, progress, chooseFile, startUpload, abandonUpload };
 }

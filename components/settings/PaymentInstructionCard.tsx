@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { METHOD_ICONS } from '@/components/payments/methodIcons';
 import { Card } from '@/components/ui/Card';
 import { CardHeader } from '@/components/ui/CardHeader';
-import type { IconName } from '@/components/ui/Icon';
 import { TextField } from '@/components/ui/TextField';
 import type { PaymentMethod } from '@/constants/payments';
 import {
@@ -14,15 +14,6 @@ type PaymentInstructionCardProps = {
   value: PaymentInstruction;
   onChange: (value: PaymentInstruction) => void;
   shouldShowErrors: boolean;
-};
-
-const METHOD_ICONS: Record<PaymentMethod, IconName> = {
-  cash: 'dollar-sign',
-  card: 'credit-card',
-  bizum: 'smartphone',
-  transfer: 'repeat',
-  link: 'link',
-  other: 'more-horizontal',
 };
 
 const DESTINATION_INPUT_PROPS = {

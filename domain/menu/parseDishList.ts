@@ -1,13 +1,10 @@
 import type { Dish } from '@/schemas/event';
 import { cleanParagraph } from '@/schemas/text';
+import { removeListMarkers } from '@/domain/listMarkers';
 
 export type ParsedDish = Omit<Dish, 'id'>;
 
 const COLUMN_SEPARATOR = /(\S) *\t[\t ]*(?=\S)/g;
-const EMPHASIS_MARKER = /\*/g;
-const LEADING_SYMBOLS = /^[-–—•·●○▪◦>|\s]+/;
-/** Requires punctuation, so that the quantity in "4 cheese pizza" is retained. */
-const NUMBERING = /^\(?\d{1,3}(?:[.):]-?(?!\d)| [-–|] |- )\s*/;
 const DESCRIPTION_SEPARATOR = /: | [-–—|] /;
 const LETTER_OR_DIGIT = /[\p{L}\d]/u;
 
@@ -24,14 +21,7 @@ function parseDishLine(line: string): ParsedDish {
 export function parseDishList(text: string): ParsedDish[] {
   return cleanParagraph(text.replace(COLUMN_SEPARATOR, '$1 | '))
     .split('\n')
-    .map((line) =>
-      line
-        .replace(EMPHASIS_MARKER, '')
-        .replace(LEADING_SYMBOLS, '')
-        .replace(NUMBERING, '')
-        .replace(LEADING_SYMBOLS, '')
-        .trim(),
-    )
+    .map(removeListMarkers)
     .filter((line) => LETTER_OR_DIGIT.test(line))
     .map(parseDishLine);
 }

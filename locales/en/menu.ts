@@ -36,6 +36,7 @@ export const menu = {
     choose: 'Choose a PDF',
     uploading: 'Uploading the PDF',
     progress: 'Uploading… {{percent}}%',
+    cancel: 'Cancel the upload',
     attached: 'Uploaded',
     fileTitle: 'PDF menu',
     open: 'Open the PDF',

@@ -39,6 +39,7 @@ export const menu: typeof english = {
     choose: 'Elegir un PDF',
     uploading: 'Subiendo el PDF',
     progress: 'Subiendo… {{percent}} %',
+    cancel: 'Cancelar la subida',
     attached: 'Subido',
     fileTitle: 'Menú en PDF',
     open: 'Abrir el PDF',
