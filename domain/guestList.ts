@@ -30,7 +30,7 @@ const HEADERLESS_DELIMITERS = ['\t', ';'];
 const MAX_TITLE_ROW_COUNT = 4;
 const MAX_ROW_LENGTH = 2000;
 
-const LINE_BREAK = /\r\n?|[\v\u0085\u2028\u2029]/g;
+export const LINE_BREAK = /\r\n?|[\v\u0085\u2028\u2029]/g;
 const LIST_MARKER = /^(?:\d|[-*•–·] )/;
 // These three patterns apply to `normalizeForSearch` output.
 const TITLE =

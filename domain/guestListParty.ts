@@ -10,7 +10,7 @@ export type PartyNames = {
 
 export type PartyResult = PartyNames | { error: ValidationKey };
 
-const PHONE = /\(?\+?\d(?:[ ().-]{0,2}\d){6,}\)?/g;
+export const PHONE = /\(?\+?\d(?:[ ().-]{0,2}\d){6,}\)?/g;
 const CONTACT_LABEL = /\b(?:tel|tlf|tfno|phone|m[oó]vil|e-?mail|correo)[.:]+/gi;
 /** +1 and +7 are the only one-digit calling codes; ten digits follow them. */
 const ONE_DIGIT_CODE_PHONE = /^\(?\+[17](?:\D*\d){10}\)?$/;

@@ -106,6 +106,7 @@ export function ChipGroup<Value extends string | number>(
       {!isLabelHidden && <Text variant="label">{label}</Text>}
       {isScrollable ? (
         <ScrollView
+          ref={scrollRef}
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import type { PaymentTotals } from '@/domain/payments/totals';
+
+type OwedAmountProps = {
+  totals: Pick<PaymentTotals, 'owedCents' | 'overdueCents'>;
+  formatCents: (cents: number) => string;
+};
+
+export function OwedAmount({
+  totals: { owedCents, overdueCents },
+  formatCents,
+}: OwedAmountProps) {
+  const { t } = useTranslation();
+  return (
+    <Stack gap="none" align="flex-end">
+      <Text weight="semibold" tone={overdueCents > 0 ? 'danger' : 'default'}>
+        {formatCents(owedCents)}
+      </Text>
+      {overdueCents > 0 && (
+        <Row gap="xs">
+          <Icon name="alert-circle" size={12} tone="danger" />
+          <Text variant="small" tone="danger">
+            {overdueCents === owedCents
+              ? t('panel.overdue')
+              : t('panel.summary.overdueAmount', {
+                  amount: formatCents(overdueCents),
+                })}
+          </Text>
+        </Row>
+      )}
+    </Stack>
+  );
+}

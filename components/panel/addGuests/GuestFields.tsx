@@ -1,0 +1,67 @@
+import { useFieldArray } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { Stack } from '@/components/ui/Stack';
+import { Stepper } from '@/components/ui/Stepper';
+import { LIMITS } from '@/constants/limits';
+import { isNameInEvent } from '@/domain/panel/guestImport';
+import type { Party } from '@/schemas/party';
+import type { GuestForm } from './useGuestForm';
+
+type GuestFieldsProps = { form: GuestForm; parties: Party[] };
+
+const NAME_INPUT_PROPS = {
+  autoCapitalize: 'words',
+  autoComplete: 'off',
+  autoCorrect: false,
+} as const;
+
+export function GuestFields({
+  form: { control, typedName, isPending },
+  parties,
+}: GuestFieldsProps) {
+  const { t } = useTranslation();
+  const { fields, append, remove } = useFieldArray({
+    control,
+    name: 'companions',
+  });
+
+  function setCompanionCount(count: number) {
+    if (count > fields.length) append({ name: '' }, { shouldFocus: false });
+    else remove(count);
+  }
+
+  return (
+    <Stack gap="lg">
+      <FormTextField
+        {...NAME_INPUT_PROPS}
+        control={control}
+        name="name"
+        label={t('guestList.name')}
+        hint={
+          !isPending && isNameInEvent(typedName, parties)
+            ? t('guestList.nameInEvent')
+            : undefined
+        }
+      />
+      <ListGroup>
+        <Stepper
+          label={t('guestList.companions')}
+          value={fields.length}
+          max={LIMITS.companionsPerParty}
+          onChange={setCompanionCount}
+        />
+      </ListGroup>
+      {fields.map(({ id }, index) => (
+        <FormTextField
+          key={id}
+          {...NAME_INPUT_PROPS}
+          control={control}
+          name={`companions.${index}.name`}
+          label={t('guestList.companionName', { number: index + 1 })}
+        />
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,54 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PersonAvatar } from '@/components/people/PersonAvatar';
+import { useOpenLink } from '@/components/shell/useOpenLink';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { buildEmailLink, buildPhoneLink } from '@/domain/panel/contactLinks';
+import { getPartyName } from '@/domain/party/persons';
+import { formatPhone } from '@/schemas/contact';
+import type { Party } from '@/schemas/party';
+
+type ContactRowProps = { party: Party; phone?: string; email?: string };
+
+export const ContactRow = memo(function ContactRow({
+  party,
+  phone,
+  email,
+}: ContactRowProps) {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const name = getPartyName(party);
+
+  return (
+    <ListRow
+      testID="contact-row"
+      title={name}
+      subtitle={[phone && formatPhone(phone), email].filter(Boolean).join('\n')}
+      leading={
+        <PersonAvatar name={party.persons[0].name} nameMark={party.nameMark} />
+      }
+      action={
+        <>
+          {email ? (
+            <IconButton
+              icon="mail"
+              label={t('panel.contacts.email', { name })}
+              isTinted
+              onPress={() => openLink(buildEmailLink(email))}
+            />
+          ) : null}
+          {phone ? (
+            <IconButton
+              icon="phone"
+              tone="teal"
+              label={t('panel.contacts.call', { name })}
+              isTinted
+              onPress={() => openLink(buildPhoneLink(phone))}
+            />
+          ) : null}
+        </>
+      }
+    />
+  );
+});

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { Sheet } from '@/components/ui/Sheet';
+import type { EventRecord } from '@/schemas/event';
+import type { Party } from '@/schemas/party';
+import { MergeCandidateList } from './MergeCandidateList';
+import { MergeReview } from './MergeReview';
+import type { PartyMerge } from './usePartyMerge';
+
+type MergeSheetProps = {
+  event: EventRecord;
+  party: Party;
+  parties: Party[];
+  merge: PartyMerge;
+};
+
+export function MergeSheet({ event, party, parties, merge }: MergeSheetProps) {
+  const { t } = useTranslation();
+  const { isOpen, otherParty, likelyDuplicates, selectOtherParty, closeSheet } =
+    merge;
+  return (
+    <Sheet isOpen={isOpen} onClose={closeSheet} title={t('panel.merge.title')}>
+      {otherParty ? (
+        <MergeReview
+          event={event}
+          pair={[party, otherParty]}
+          onChooseOther={() => selectOtherParty(null)}
+          onMerged={closeSheet}
+        />
+      ) : (
+        <MergeCandidateList
+          party={party}
+          parties={parties}
+          likelyDuplicates={likelyDuplicates}
+          onSelect={selectOtherParty}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,151 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GroupedList, type RowGroup } from '@/components/panel/GroupedList';
+import { NoMatchState } from '@/components/panel/NoMatchState';
+import { OptionFill } from '@/components/panel/OptionFill';
+import { describeCompanions, PartyRow } from '@/components/panel/PartyRow';
+import { AppScreen } from '@/components/shell/AppScreen';
+import { Badge } from '@/components/ui/Badge';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SearchField } from '@/components/ui/SearchField';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Sheet } from '@/components/ui/Sheet';
+import {
+  listGoingPersons,
+  searchParties,
+  type Attendee,
+} from '@/domain/panel/attendees';
+import {
+  getOptionResponses,
+  listGoingAttendees,
+  listWithoutAnswer,
+} from '@/domain/panel/responses';
+import { groupByParty, type SeatingGroup } from '@/domain/panel/seating';
+import { getPartyName } from '@/domain/party/persons';
+import type { Party } from '@/schemas/party';
+import type { Question } from '@/schemas/question';
+import { SeatPicker } from './SeatPicker';
+
+type SeatingViewProps = {
+  eventId: string;
+  question: Question;
+  parties: Party[];
+};
+
+function SeatingRow({
+  party,
+  persons,
+  onPress,
+}: SeatingGroup & { onPress: () => void }) {
+  const { t } = useTranslation();
+  const companionNames = persons
+    .filter(({ isSelf }) => !isSelf)
+    .map(({ name }) => name);
+  const hasGuest = companionNames.length < persons.length;
+  return (
+    <PartyRow
+      party={party}
+      subtitle={
+        hasGuest
+          ? describeCompanions(companionNames, t)
+          : t('panel.seating.companionsOnly', {
+              names: companionNames.join(', '),
+            })
+      }
+      trailing={<Badge label={t('panel.people', { count: persons.length })} />}
+      onPress={onPress}
+    />
+  );
+}
+
+export function SeatingView({ eventId, question, parties }: SeatingViewProps) {
+  const { t } = useTranslation();
+  const unassigned = listWithoutAnswer(parties, question);
+  const [filter, setFilter] = useState<'unassigned' | 'assigned'>(
+    unassigned.length > 0 ? 'unassigned' : 'assigned',
+  );
+  const [query, setQuery] = useState('');
+  const [openPartyId, setOpenPartyId] = useState<string | null>(null);
+  const closeSheet = () => setOpenPartyId(null);
+  const openParty = parties.find(
+    (party) => party.id === openPartyId && listGoingPersons(party).length > 0,
+  );
+
+  const matchingParties = new Set(searchParties(parties, query));
+  const listRows = (attendees: Attendee[]) =>
+    groupByParty(attendees.filter(({ party }) => matchingParties.has(party)));
+  const groups: RowGroup<SeatingGroup>[] =
+    filter === 'unassigned'
+      ? [{ id: question.id, rows: listRows(unassigned) }]
+      : question.options.map((option) => ({
+          id: option.id,
+          header: (
+            <OptionFill option={option} parties={parties} isGroupHeader />
+          ),
+          rows: listRows(getOptionResponses(parties, option.id).holders),
+        }));
+
+  return (
+    <AppScreen
+      testID="seating-screen"
+      title={t('panel.tools.seating')}
+      subtitle={question.prompt}
+      isScrollable={false}
+    >
+      <SegmentedControl
+        label={t('panel.filter')}
+        value={filter}
+        onChange={setFilter}
+        options={[
+          {
+            value: 'unassigned',
+            label: `${t('panel.seating.unassigned')} · ${unassigned.length}`,
+          },
+          {
+            value: 'assigned',
+            label: `${t('panel.seating.assigned')} · ${listGoingAttendees(parties).length - unassigned.length}`,
+          },
+        ]}
+      />
+      <SearchField
+        label={t('panel.search')}
+        value={query}
+        onChangeText={setQuery}
+      />
+      <GroupedList
+        groups={groups.filter(({ rows }) => query === '' || rows.length > 0)}
+        scrollResetKey={`${filter}/${query}`}
+        renderRow={(group) => (
+          <SeatingRow {...group} onPress={() => setOpenPartyId(group.id)} />
+        )}
+        empty={
+          query ? (
+            <NoMatchState />
+          ) : (
+            <EmptyState
+              icon="check-circle"
+              tone="success"
+              title={t('panel.seating.doneTitle')}
+              message={t('panel.seating.doneMessage')}
+            />
+          )
+        }
+      />
+      <Sheet
+        isOpen={openParty !== undefined}
+        onClose={closeSheet}
+        title={openParty ? getPartyName(openParty) : question.prompt}
+      >
+        {openParty && (
+          <SeatPicker
+            eventId={eventId}
+            question={question}
+            party={openParty}
+            parties={parties}
+            onDone={closeSheet}
+          />
+        )}
+      </Sheet>
+    </AppScreen>
+  );
+}

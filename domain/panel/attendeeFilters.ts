@@ -1,0 +1,60 @@
+import { memoizeByIdentity } from '@/domain/memoizeByIdentity';
+import { listMissingQuestions } from '@/domain/party/progress';
+import type { EventRecord } from '@/schemas/event';
+import type { Party } from '@/schemas/party';
+import { listAttendees, listPartyAttendees, type Attendee } from './attendees';
+import type { LikelyDuplicates } from './duplicates';
+
+export const ATTENDEE_FILTERS = [
+  'all',
+  'yes',
+  'unanswered',
+  'duplicates',
+  'waiting',
+  'unknown',
+  'no',
+  'notJoined',
+  'former',
+] as const;
+export type AttendeeFilter = (typeof ATTENDEE_FILTERS)[number];
+export type AttendeesByFilter = Record<AttendeeFilter, Attendee[]>;
+
+const getUnansweredPredicate = memoizeByIdentity((event: EventRecord) =>
+  memoizeByIdentity(
+    ({ person }: Attendee) => listMissingQuestions(person, event).length > 0,
+  ),
+);
+
+/** Whether the person is undecided, or is going with a required question left open. */
+export function isUnanswered(attendee: Attendee, event: EventRecord): boolean {
+  return getUnansweredPredicate(event)(attendee);
+}
+
+export function groupAttendeesByFilter(
+  event: EventRecord,
+  parties: Party[],
+  duplicates: LikelyDuplicates,
+): AttendeesByFilter {
+  const groups: AttendeesByFilter = {
+    all: listAttendees(parties),
+    yes: [],
+    unanswered: [],
+    duplicates: [],
+    waiting: [],
+    unknown: [],
+    no: [],
+    notJoined: [],
+    former: parties
+      .filter(({ status }) => status !== 'active')
+      .flatMap(listPartyAttendees),
+  };
+  for (const attendee of groups.all) {
+    const { party, person, status } = attendee;
+    groups[status].push(attendee);
+    if (isUnanswered(attendee, event)) groups.unanswered.push(attendee);
+    if (person.isSelf && !party.hasMember) groups.notJoined.push(attendee);
+    if (person.isSelf && duplicates.has(party.id))
+      groups.duplicates.push(attendee);
+  }
+  return groups;
+}

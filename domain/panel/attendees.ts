@@ -1,0 +1,92 @@
+import type { TFunction } from 'i18next';
+import { memoizeByIdentity } from '@/domain/memoizeByIdentity';
+import {
+  getAttendanceStatus,
+  getPartyName,
+  type AttendanceStatus,
+} from '@/domain/party/persons';
+import { createSearchMatcher, normalizeForSearch } from '@/domain/search';
+import type { Party, Person } from '@/schemas/party';
+
+/** One person of a party. Its identity lasts as long as the party's, so rows can be memoized on it. */
+export type Attendee = {
+  id: string;
+  party: Party;
+  person: Person;
+  status: AttendanceStatus;
+  /** A companion's text includes their guest's shown name. */
+  searchText: string;
+};
+
+export const listPartyAttendees = memoizeByIdentity(
+  (party: Party): Attendee[] =>
+    party.persons.map((person) => {
+      const otherName = person.isSelf
+        ? (party.sharedFullName ?? '')
+        : person.name;
+      return {
+        id: `${party.id}/${person.id}`,
+        party,
+        person,
+        status: getAttendanceStatus(person),
+        searchText: normalizeForSearch(`${getPartyName(party)} ${otherName}`),
+      };
+    }),
+);
+
+// Precomputed keys avoid `Intl.Collator`, which on Hermes crosses into native code for each comparison.
+const getSortEntry = memoizeByIdentity((party: Party) => ({
+  party,
+  sortKey: normalizeForSearch(party.persons[0].name),
+}));
+
+/** Returns the parties that have not left or been removed, sorted by shown name. */
+export const listActiveParties = memoizeByIdentity(
+  (parties: Party[]): Party[] =>
+    parties
+      .filter(({ status }) => status === 'active')
+      .map(getSortEntry)
+      .sort((first, second) => {
+        if (first.sortKey === second.sortKey)
+          return first.party.nameMark - second.party.nameMark;
+        return first.sortKey < second.sortKey ? -1 : 1;
+      })
+      .map(({ party }) => party),
+);
+
+/** Returns everybody in an active party, each guest followed by their companions. */
+export const listAttendees = memoizeByIdentity((parties: Party[]): Attendee[] =>
+  listActiveParties(parties).flatMap(listPartyAttendees),
+);
+
+export function searchAttendees(
+  attendees: Attendee[],
+  query: string,
+): Attendee[] {
+  if (query === '') return attendees;
+  const isMatch = createSearchMatcher(query);
+  return attendees.filter(({ searchText }) => isMatch(searchText));
+}
+
+export function searchParties(parties: Party[], query: string): Party[] {
+  if (query === '') return parties;
+  const isMatch = createSearchMatcher(query);
+  return parties.filter((party) =>
+    listPartyAttendees(party).some(({ searchText }) => isMatch(searchText)),
+  );
+}
+
+/** Example: "Ana, with Pepe" for Pepe's companion Ana. */
+export function formatAttendeeName(
+  { party, person }: Attendee,
+  t: TFunction,
+): string {
+  const guest = getPartyName(party);
+  return person.isSelf
+    ? guest
+    : t('panel.companionName', { name: person.name, guest });
+}
+
+export function listGoingPersons(party: Party): Person[] {
+  return party.persons.filter(({ attending }) => attending === 'yes');
+}

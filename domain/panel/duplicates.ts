@@ -1,0 +1,92 @@
+import { memoizeByIdentity } from '@/domain/memoizeByIdentity';
+import { normalizeForSearch } from '@/domain/search';
+import type { Party } from '@/schemas/party';
+import { listActiveParties } from './attendees';
+
+/** The parties that each party probably duplicates, by party id. Symmetric. */
+export type LikelyDuplicates = ReadonlyMap<string, Party[]>;
+
+/** Bounds the pairs per party and key, which keeps the search linear. */
+const MAX_MATCH_COUNT = 3;
+const WORD_SEPARATOR = /[\s,.'-]+/;
+
+function joinWords(words: string[]): string {
+  return [...words].sort().join(' ');
+}
+
+/** "ana garcia lopez" yields "ana", "ana g", "ana garcia", "ana garcia l" and "ana lopez". */
+function listShortKeys(words: string[]): string[] {
+  const [firstWord = '', ...laterWords] = words;
+  return laterWords.flatMap((word, index) => {
+    const prefix = words.slice(0, index + 1);
+    return [prefix, [...prefix, word.charAt(0)], [firstWord, word]].map(
+      joinWords,
+    );
+  });
+}
+
+const getNameKeys = memoizeByIdentity((party: Party) => {
+  const wordLists = [party.persons[0].name, party.sharedFullName ?? '']
+    .map((name) =>
+      normalizeForSearch(name).split(WORD_SEPARATOR).filter(Boolean),
+    )
+    .filter((words) => words.length > 0);
+  return {
+    fullKeys: [...new Set([party.nameKey, ...wordLists.map(joinWords)])],
+    shortKeys: [...new Set(wordLists.flatMap(listShortKeys))],
+  };
+});
+
+function addToIndex(index: Map<string, Party[]>, key: string, party: Party) {
+  const bucket = index.get(key);
+  if (bucket) bucket.push(party);
+  else index.set(key, [party]);
+}
+
+export function getPairKey(first: Party, second: Party): string {
+  return [first.id, second.id].sort().join('/');
+}
+
+/**
+ * Pairs parties with the same name, ignoring case, accents and word order. A
+ * shortened name ("Ana G.") counts only between a party that an administrator
+ * added and one that joined, and only if it fits few parties.
+ */
+export function findLikelyDuplicates(
+  parties: Party[],
+  dismissedPairKeys: readonly string[] = [],
+): LikelyDuplicates {
+  const duplicates = new Map<string, Party[]>();
+  const visitedPairKeys = new Set(dismissedPairKeys);
+  const partiesByFullKey = new Map<string, Party[]>();
+  const partiesByShortKey = new Map<string, Party[]>();
+
+  function addPair(first: Party, second: Party) {
+    const pairKey = getPairKey(first, second);
+    if (visitedPairKeys.has(pairKey)) return;
+    visitedPairKeys.add(pairKey);
+    addToIndex(duplicates, first.id, second);
+    addToIndex(duplicates, second.id, first);
+  }
+
+  for (const party of listActiveParties(parties)) {
+    const { fullKeys, shortKeys } = getNameKeys(party);
+    for (const key of fullKeys) {
+      for (const match of partiesByFullKey.get(key)?.slice(-MAX_MATCH_COUNT) ??
+        [])
+        addPair(match, party);
+      addToIndex(partiesByFullKey, key, party);
+    }
+    for (const key of shortKeys) addToIndex(partiesByShortKey, key, party);
+  }
+
+  for (const [key, shortNamedParties] of partiesByFullKey) {
+    const matches = partiesByShortKey.get(key);
+    if (!matches || matches.length > MAX_MATCH_COUNT) continue;
+    for (const party of shortNamedParties) {
+      for (const match of matches)
+        if (match.hasMember !== party.hasMember) addPair(match, party);
+    }
+  }
+  return duplicates;
+}

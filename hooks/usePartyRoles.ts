@@ -1,0 +1,16 @@
+import { useCallback } from 'react';
+import { liveSources } from '@/lib/live/sources';
+import type { Role } from '@/schemas/member';
+import type { Party } from '@/schemas/party';
+import { useLive } from './useLive';
+
+/** Returns a function that gives the role of a party's guest, from the membership records. */
+export function usePartyRoles(eventId: string): (party: Party) => Role {
+  const administrators = useLive(liveSources.administrators(eventId)).data;
+  return useCallback(
+    (party) =>
+      administrators?.find(({ partyId }) => partyId === party.id)?.role ??
+      'guest',
+    [administrators],
+  );
+}
