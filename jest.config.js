@@ -21,6 +21,7 @@ const UNTRANSPILED_PACKAGES = [
   '@gorhom',
   '@shopify',
   'nanoid',
+  'uuid',
 ];
 
 // Node projects contain no JSX, so they skip the much slower Expo preset.
