@@ -1,6 +1,5 @@
-import { useEffect, useState } from 'react';
 import { Animated, type DimensionValue } from 'react-native';
-import { HAS_NATIVE_DRIVER, useReducedMotion } from '@/components/ui/motion';
+import { usePulseStyle } from '@/components/ui/usePulseStyle';
 import { radii } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -16,33 +15,14 @@ export function Skeleton({
   radius = radii.sm,
 }: SkeletonProps) {
   const { colors } = useTheme();
-  const isMotionReduced = useReducedMotion();
-  const [opacity] = useState(() => new Animated.Value(1));
-
-  useEffect(() => {
-    if (isMotionReduced) return;
-    const fadeTo = (toValue: number) =>
-      Animated.timing(opacity, {
-        toValue,
-        duration: 700,
-        useNativeDriver: HAS_NATIVE_DRIVER,
-      });
-    const animation = Animated.loop(
-      Animated.sequence([fadeTo(0.45), fadeTo(1)]),
-    );
-    animation.start();
-    return () => animation.stop();
-  }, [isMotionReduced, opacity]);
+  const pulseStyle = usePulseStyle();
 
   return (
     <Animated.View
-      style={{
-        height,
-        width,
-        opacity,
-        borderRadius: radius,
-        backgroundColor: colors.track,
-      }}
+      style={[
+        { height, width, borderRadius: radius, backgroundColor: colors.track },
+        pulseStyle,
+      ]}
     />
   );
 }

@@ -5,6 +5,8 @@ import { create } from 'zustand';
 /** Browsers have no native animation driver. */
 export const HAS_NATIVE_DRIVER = Platform.OS !== 'web';
 
+export const PULSE = { durationMs: 700, minOpacity: 0.45 };
+
 /** True until the system setting has been read, so nothing animates against it. */
 export const useReducedMotion = create<boolean>(() => true);
 
