@@ -101,11 +101,32 @@ export function createOutbox({ storage, deviceId, sendItem }: OutboxOptions) {
     return getItems().find(({ status }) => status === 'queued');
   }
 
+  /** Whether a stored item is new to this tab, or another tab has already had the reply to it. */
+  function shouldAdopt(storedItem: OutboxItem): boolean {
+    const itemId = getItemId(storedItem);
+    const item = getItems().find(
+      (candidate) => getItemId(candidate) === itemId,
+    );
+    return (
+      !knownIds.has(itemId) ||
+      (item?.status === 'queued' && storedItem.status !== 'queued')
+    );
+  }
+
+  /** A later stamp also covers an earlier command that was refused, perhaps in another tab. */
+  async function acknowledgeItem(item: OutboxItem): Promise<void> {
+    store.setState({ items: listOtherItems(item) });
+    const storedItem = await storage?.read(
+      RECORD_PREFIX + getItemId(item),
+      outboxItemSchema,
+    );
+    if (storedItem && !isPendingItem(storedItem)) publishItem(storedItem);
+    else discardItem(item);
+  }
+
   async function sendQueuedItems(): Promise<void> {
     clearTimeout(retryTimeout);
-    (await readStoredItems())
-      .filter((item) => !knownIds.has(getItemId(item)))
-      .forEach(publishItem);
+    (await readStoredItems()).filter(shouldAdopt).forEach(publishItem);
     let item = findQueuedItem();
     while (item && (await deliverItem(item))) item = findQueuedItem();
     activeFlush = null;
@@ -152,7 +173,7 @@ export function createOutbox({ storage, deviceId, sendItem }: OutboxOptions) {
             isPendingItem(item) &&
             isStampApplied(party, item.stamp),
         )
-        .forEach(discardItem);
+        .forEach((item) => void acknowledgeItem(item));
     },
     dispose(): void {
       isDisposed = true;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findAnswerRestriction } from '@/domain/party/commandContext';
-import { listMissingQuestions } from '@/domain/party/progress';
+import { isAnswered } from '@/domain/party/progress';
 import { isPendingItem } from '@/domain/party/replayCommands';
 import { useAction } from '@/hooks/useAction';
 import type { PartyEditor } from '@/hooks/usePartyCommands';
@@ -9,6 +9,7 @@ import { useRootNavigation } from '@/hooks/useRootNavigation';
 import type { Outbox } from '@/lib/outbox';
 import type { Person } from '@/schemas/party';
 import type { Question } from '@/schemas/question';
+import { cleanParagraph } from '@/schemas/text';
 import type { TextDrafts } from './useTextDrafts';
 
 type FinishOptions = {
@@ -43,11 +44,22 @@ export function useFinishAnswering({
   const invalidQuestion = context.event.questions.find(
     ({ id }) => id === drafts.invalidQuestionId,
   );
-  const missingQuestions = listMissingQuestions(person, context.event).filter(
-    (question) =>
-      person.attending === 'yes' &&
-      findAnswerRestriction(question, context) === null,
-  );
+  // A draft counts, because on a phone "Done" is pressed while the field still has the focus.
+  function isMissing(question: Question): boolean {
+    if (
+      person.attending !== 'yes' ||
+      !question.required ||
+      question.isAdminOnly
+    )
+      return false;
+    if (findAnswerRestriction(question, context) !== null) return false;
+    const draft = drafts.findDraft(question.id);
+    return draft === undefined
+      ? !isAnswered(person, question)
+      : cleanParagraph(draft) === '';
+  }
+
+  const missingQuestions = context.event.questions.filter(isMissing);
   const flaggedQuestions =
     blockedPersonId === person.id ? missingQuestions : [];
 

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -25,6 +25,7 @@ export function useTextDrafts(
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const [drafts, setDrafts] = useState<TextDraft[]>([]);
+  const lastSavedDrafts = useRef(drafts);
   const invalidDraft = drafts.find(isInvalid);
   const isDraftFor = (draft: TextDraft, questionId: string) =>
     draft.personId === personId && draft.questionId === questionId;
@@ -37,6 +38,9 @@ export function useTextDrafts(
   );
 
   const saveDrafts = useLatestCallback(() => {
+    // The screen can unmount before it renders without the drafts that were just saved.
+    if (drafts === lastSavedDrafts.current) return;
+    lastSavedDrafts.current = drafts;
     for (const draft of drafts) {
       const { success, data: text } = textAnswerSchema.safeParse(draft.text);
       const savedText =

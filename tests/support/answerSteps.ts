@@ -1,0 +1,47 @@
+import escapeStringRegexp from 'escape-string-regexp';
+import { openAsUser } from './accountSteps';
+import { expect } from './browser';
+import { buildCompanionCommand } from './guestParty';
+
+/** Opens a member's own Answer screen on a new device. */
+export async function openAnswers(
+  openDevice,
+  event,
+  member,
+  deviceOptions = {},
+) {
+  const page = await openAsUser(
+    openDevice,
+    member,
+    `/events/${event.eventId}/answer/${member.partyId}`,
+    deviceOptions,
+  );
+  await expect(page.getByTestId('answer-screen')).toBeVisible();
+  return page;
+}
+
+/** Finds a control by the start of its name; a row's name continues with its details. */
+export function getByLabelStart(scope, role, label) {
+  return scope.getByRole(role, {
+    name: new RegExp(`^${escapeStringRegexp(label)}`),
+  });
+}
+
+export function getOption(page, label) {
+  return getByLabelStart(page, 'radio', label);
+}
+
+/** Screens lower in the stack keep their hidden copy of an alert. */
+export function getOutboxAlert(page) {
+  return page.getByTestId('outbox-alert').filter({ visible: true });
+}
+
+/** Returns the option ids that the server holds for one person of a member's party. */
+export async function readChosenOptionIds(member, personIndex = 0) {
+  const { persons } = await member.readParty();
+  return persons[personIndex]?.answers.map(({ optionId }) => optionId);
+}
+
+export function addCompanion(member, name) {
+  return member.submit(buildCompanionCommand(name));
+}
