@@ -7,7 +7,7 @@ import { callFunction } from '@/lib/firebase/callFunction';
 import { messageSchema, optionalMessageSchema } from '@/schemas/callables';
 import type { EventRecord } from '@/schemas/event';
 import type { Notice } from '@/schemas/notice';
-import { MessageSheet } from './MessageSheet';
+import { MessageSheet, type Consequence } from './MessageSheet';
 
 export type Announcement = 'update' | 'cancel' | 'reactivate';
 
@@ -31,13 +31,20 @@ export function AnnouncementSheets({
   const { formatCents } = useEventFormat(event);
   const unconfirmedUpdate = useRef<{ noticeId: string; body: string }>(null);
   const eventId = event.id;
-  const recipients = t('settings.update.recipients', {
-    count: size.otherMemberCount,
-  });
-  const paidSentences =
-    size.paidCents > 0
-      ? [t('settings.cancel.paid', { amount: formatCents(size.paidCents) })]
-      : [];
+  const notification: Consequence = {
+    icon: 'bell',
+    text: t('settings.update.recipients', { count: size.otherMemberCount }),
+  };
+  const cancellationConsequences: Consequence[] = [
+    notification,
+    { icon: 'lock', text: t('settings.cancel.effect') },
+  ];
+  if (size.paidCents > 0) {
+    cancellationConsequences.push({
+      icon: 'credit-card',
+      text: t('settings.cancel.paid', { amount: formatCents(size.paidCents) }),
+    });
+  }
 
   async function sendUpdate(body: string) {
     // A retry of the same text reuses its id, so a lost reply never sends it twice.
@@ -69,7 +76,7 @@ export function AnnouncementSheets({
         isOpen={openAnnouncement === 'update'}
         onClose={onClose}
         title={t('settings.update.title')}
-        explanation={recipients}
+        consequences={[notification]}
         fieldLabel={t('settings.update.message')}
         placeholder={t('settings.update.placeholder')}
         schema={messageSchema}
@@ -80,11 +87,7 @@ export function AnnouncementSheets({
         isOpen={openAnnouncement === 'cancel'}
         onClose={onClose}
         title={t('settings.cancel.title')}
-        explanation={[
-          recipients,
-          t('settings.cancel.effect'),
-          ...paidSentences,
-        ].join(' ')}
+        consequences={cancellationConsequences}
         fieldLabel={t('settings.cancel.message')}
         placeholder={t('settings.cancel.placeholder')}
         schema={optionalMessageSchema}
@@ -96,7 +99,10 @@ export function AnnouncementSheets({
         isOpen={openAnnouncement === 'reactivate'}
         onClose={onClose}
         title={t('settings.reactivate.title')}
-        explanation={`${recipients} ${t('settings.reactivate.effect')}`}
+        consequences={[
+          notification,
+          { icon: 'unlock', text: t('settings.reactivate.effect') },
+        ]}
         fieldLabel={t('settings.cancel.message')}
         placeholder={t('settings.reactivate.placeholder')}
         schema={optionalMessageSchema}

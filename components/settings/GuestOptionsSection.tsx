@@ -52,13 +52,6 @@ export function GuestOptionsSection({
         />
       )}
       <ListGroup>
-        <Stepper
-          label={t('settings.guests.companionLimit')}
-          detail={t('settings.guests.companionLimitDetail')}
-          value={options.companionLimit}
-          max={LIMITS.companionsPerParty}
-          onChange={(companionLimit) => void saveOptions({ companionLimit })}
-        />
         <SwitchRow
           icon="eye-off"
           label={t('settings.guests.hideGuestList')}
@@ -88,12 +81,22 @@ export function GuestOptionsSection({
             void saveOptions({ isJoiningOpen: !isClosed })
           }
         />
+        <Stepper
+          label={t('settings.guests.companionLimit')}
+          detail={t('settings.guests.companionLimitDetail')}
+          value={options.companionLimit}
+          max={LIMITS.companionsPerParty}
+          onChange={(companionLimit) => void saveOptions({ companionLimit })}
+        />
       </ListGroup>
       <MessageSheet
         isOpen={isReasonSheetOpen}
         onClose={() => setIsReasonSheetOpen(false)}
         title={t('settings.fullNames.title')}
-        explanation={t('settings.fullNames.explanation')}
+        consequences={[
+          { icon: 'bell', text: t('settings.fullNames.notification') },
+          { icon: 'user-check', text: t('settings.fullNames.consent') },
+        ]}
         fieldLabel={t('settings.fullNames.reason')}
         placeholder={t('settings.fullNames.placeholder')}
         schema={reasonSchema}

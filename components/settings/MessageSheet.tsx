@@ -4,16 +4,23 @@ import * as z from 'zod';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
+import type { IconName } from '@/components/ui/Icon';
+import { IconChip } from '@/components/ui/IconChip';
+import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
+import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { LIMITS } from '@/constants/limits';
 import { useAction } from '@/hooks/useAction';
+
+/** One consequence of submitting the form. */
+export type Consequence = { icon: IconName; text: string };
 
 type MessageSheetProps<Message> = {
   isOpen: boolean;
   onClose: () => void;
   title: string;
-  explanation: string;
+  consequences: Consequence[];
   fieldLabel: string;
   placeholder: string;
   schema: z.ZodType<Message, string | null>;
@@ -28,7 +35,7 @@ export function MessageSheet<Message extends string | null>({
   isOpen,
   onClose,
   title,
-  explanation,
+  consequences,
   fieldLabel,
   placeholder,
   schema,
@@ -57,7 +64,18 @@ export function MessageSheet<Message extends string | null>({
 
   return (
     <Sheet isOpen={isOpen} onClose={closeSheet} title={title}>
-      <Text tone="secondary">{explanation}</Text>
+      <Stack gap="sm">
+        {consequences.map(({ icon, text }) => (
+          <Row key={icon} gap="md">
+            <IconChip icon={icon} size={32} />
+            <Stack flex={1}>
+              <Text variant="label" weight="regular">
+                {text}
+              </Text>
+            </Stack>
+          </Row>
+        ))}
+      </Stack>
       <FormTextField
         control={control}
         name="message"

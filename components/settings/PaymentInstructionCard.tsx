@@ -4,6 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { CardHeader } from '@/components/ui/CardHeader';
 import { TextField } from '@/components/ui/TextField';
 import type { PaymentMethod } from '@/constants/payments';
+import { parsePhone } from '@/schemas/contact';
 import {
   paymentInstructionSchema,
   type PaymentInstruction,
@@ -17,8 +18,8 @@ type PaymentInstructionCardProps = {
 };
 
 const DESTINATION_INPUT_PROPS = {
-  bizum: { inputMode: 'tel', placeholder: '612 34 56 78' },
-  transfer: { autoCapitalize: 'characters', placeholder: 'ES00 0000 0000 …' },
+  bizum: { inputMode: 'tel' },
+  transfer: { autoCapitalize: 'characters' },
   link: { inputMode: 'url', autoCapitalize: 'none', placeholder: 'https://' },
 } as const;
 
@@ -26,6 +27,18 @@ function hasDestination(
   method: PaymentMethod,
 ): method is keyof typeof DESTINATION_INPUT_PROPS {
   return method in DESTINATION_INPUT_PROPS;
+}
+
+/** Only a hint, because Bizum also has short codes for charities. */
+function hasUnusualBizumNumber({
+  method,
+  destination,
+}: PaymentInstruction): boolean {
+  return (
+    method === 'bizum' &&
+    destination !== null &&
+    parsePhone(destination, 'ES') === null
+  );
 }
 
 export function PaymentInstructionCard({
@@ -57,6 +70,11 @@ export function PaymentInstructionCard({
       {hasDestination(method) && (
         <TextField
           label={t(`settings.howToPay.destinations.${method}`)}
+          hint={
+            hasUnusualBizumNumber(value)
+              ? t('settings.howToPay.bizumUnusual')
+              : undefined
+          }
           autoCorrect={false}
           {...DESTINATION_INPUT_PROPS[method]}
           {...getFieldProps('destination')}
@@ -70,6 +88,7 @@ export function PaymentInstructionCard({
       />
       <TextField
         label={t('settings.howToPay.note')}
+        placeholder={t('settings.howToPay.notePlaceholder')}
         multiline
         {...getFieldProps('note')}
       />

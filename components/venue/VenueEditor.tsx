@@ -39,7 +39,7 @@ export function VenueEditor({
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const getError = useSchemaErrors(venueSchema, value, shouldShowErrors);
-  // The name and address at the time when the pin or pasted link was set.
+  // The name and address that the pin or pasted link belonged to before the current edit.
   const [locatedText, setLocatedText] = useState<VenueText>(value);
   const [clearedLocation, setClearedLocation] = useState<VenueLocation | null>(
     null,
@@ -99,14 +99,15 @@ export function VenueEditor({
         autoCapitalize="words"
         value={value.venueName ?? ''}
         onChangeText={(text) => changeText({ venueName: text || null })}
+        onFocus={() => setLocatedText(value)}
         error={getError('venueName')}
       />
       <TextField
         label={t('place.address')}
         placeholder={t('place.addressPlaceholder')}
-        autoComplete="street-address"
         value={value.address ?? ''}
         onChangeText={changeAddress}
+        onFocus={() => setLocatedText(value)}
         error={getError('address')}
       />
       {clearedLocation && (

@@ -1,7 +1,7 @@
 export const place = {
   title: 'Where',
   venueName: 'Venue name',
-  venueNamePlaceholder: 'Casa Lucio',
+  venueNamePlaceholder: 'E.g. Casa Lucio',
   address: 'Address',
   addressPlaceholder: 'Street, number and town',
   findOnMap: 'Find on map',

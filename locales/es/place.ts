@@ -3,7 +3,7 @@ import type { place as english } from '@/locales/en/place';
 export const place: typeof english = {
   title: 'Dónde',
   venueName: 'Nombre del lugar',
-  venueNamePlaceholder: 'Casa Lucio',
+  venueNamePlaceholder: 'Ej.: Casa Lucio',
   address: 'Dirección',
   addressPlaceholder: 'Calle, número y localidad',
   findOnMap: 'Buscar en el mapa',

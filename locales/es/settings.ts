@@ -18,8 +18,8 @@ export const settings: typeof english = {
     questionCount_other: '{{count}} preguntas',
     pricePerPerson: '{{amount}} por persona',
     hostNote: 'Una nota para los invitados',
-    scheduleCount_one: '{{count}} momento',
-    scheduleCount_other: '{{count}} momentos',
+    scheduleCount_one: '{{count}} momento en el programa',
+    scheduleCount_other: '{{count}} momentos en el programa',
   },
   guests: {
     title: 'Invitados',
@@ -36,10 +36,11 @@ export const settings: typeof english = {
     title: 'Pedir nombres completos',
     detail: 'Cada invitado decide si comparte el suyo',
     currentReason: 'Tu motivo: {{reason}}',
-    explanation:
-      'Quienes usan un apodo verán tu motivo y decidirán si los administradores de este evento ven su nombre completo. Pueden retirarlo cuando quieran.',
+    notification: 'Los invitados reciben un aviso con tu motivo.',
+    consent:
+      'Quien usa un apodo decide si los administradores de este evento ven su nombre completo, y puede retirarlo.',
     reason: '¿Para qué los necesitas?',
-    placeholder: 'En la puerta piden los nombres',
+    placeholder: 'Ej.: En la puerta piden los nombres',
     submit: 'Pedirlo a los invitados',
   },
   invitationTitle: 'Invitación',
@@ -67,7 +68,7 @@ export const settings: typeof english = {
     recipients_one: 'Se avisará a {{count}} persona.',
     recipients_other: 'Se avisará a {{count}} personas.',
     message: 'Tu mensaje',
-    placeholder: 'El autobús sale a las 19:30 de la puerta principal.',
+    placeholder: 'Ej.: El autobús sale a las 19:30 de la puerta principal.',
     submit: 'Enviar',
   },
   lifecycleTitle: 'Si cambian los planes',
@@ -78,7 +79,7 @@ export const settings: typeof english = {
       'Los invitados no podrán responder ni marcar pagos. Sus respuestas se guardan por si lo reactivas.',
     paid: 'Lo ya pagado ({{amount}}) sigue registrado; Brindalo no devuelve dinero.',
     message: 'Mensaje para los invitados (opcional)',
-    placeholder: 'Lo sentimos. Buscaremos otra fecha.',
+    placeholder: 'Ej.: Lo sentimos. Buscaremos otra fecha.',
     bannerTitle: 'Este evento está cancelado',
     bannerMessage: 'Los invitados pueden verlo, pero no responder.',
   },
@@ -87,7 +88,7 @@ export const settings: typeof english = {
     detail: 'Las respuestas y los pagos siguen ahí',
     effect:
       'Los invitados podrán volver a responder, con sus respuestas y pagos tal como estaban.',
-    placeholder: '¡Buenas noticias: seguimos adelante!',
+    placeholder: 'Ej.: ¡Seguimos adelante!',
   },
   delete: {
     title: 'Eliminar el evento',
@@ -143,6 +144,9 @@ export const settings: typeof english = {
     collector: 'Quién cobra',
     collectorPlaceholder: 'Nombre o titular',
     note: 'Instrucciones (opcional)',
+    notePlaceholder: 'Lo que deban saber antes de pagar',
+    bizumUnusual:
+      'Revísalo: un número de Bizum suele ser un móvil de 9 cifras.',
     destinations: {
       bizum: 'Número de Bizum',
       transfer: 'IBAN',
@@ -153,9 +157,9 @@ export const settings: typeof english = {
     item: 'Momento {{number}}',
     time: 'Hora',
     label: 'Qué pasa',
-    labelPlaceholder: 'Cóctel de bienvenida',
+    labelPlaceholder: 'Ej.: Cóctel de bienvenida',
     location: 'Dónde (opcional)',
-    locationPlaceholder: 'En la terraza',
+    locationPlaceholder: 'Ej.: En la terraza',
     add: 'Añadir un momento',
     empty:
       'Cuenta qué pasa y a qué hora: la ceremonia, la cena, el último autobús.',
