@@ -12,19 +12,38 @@ const PROBE_TIMEOUT_MS = 10_000;
 /** A listener starts from its cache, so it counts as disconnected only after this long. */
 const LISTENER_GRACE_MS = 5000;
 
-/** While offline, calls the back end until it replies. `callFunction` records each outcome. */
+/** `callFunction` records the outcome in `connectionStore`. */
+async function probeBackend(): Promise<void> {
+  await Promise.allSettled([
+    callFunction('checkConnection', {}, PROBE_TIMEOUT_MS),
+  ]);
+}
+
+/** While offline, calls the back end until it replies. */
 function startProbing(): () => void {
   let isProbing = false;
   const interval = setInterval(async () => {
-    const state = connectionStore.getState();
-    if (isProbing || !state.hasNetwork || !isOffline(state)) return;
+    if (isProbing || !isOffline(connectionStore.getState())) return;
     isProbing = true;
-    await Promise.allSettled([
-      callFunction('checkConnection', {}, PROBE_TIMEOUT_MS),
-    ]);
+    await probeBackend();
     isProbing = false;
   }, PROBE_INTERVAL_MS);
   return () => clearInterval(interval);
+}
+
+/**
+ * The operating system's report only triggers a probe, because it can be wrong
+ * both ways: a network may lead nowhere, and a back end on loopback needs none.
+ */
+function startWatchingNetwork(): () => void {
+  let hadNetwork = true;
+  // NetInfo's own reachability check would call a third party's host.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return NetInfo.addEventListener(({ isConnected }) => {
+    const hasNetwork = isConnected !== false;
+    if (!hasNetwork || !hadNetwork) void probeBackend();
+    hadNetwork = hasNetwork;
+  });
 }
 
 function startWatchingListeners(userId: string): () => void {
@@ -54,12 +73,8 @@ function startWatchingListeners(userId: string): () => void {
 
 /** Keeps `connectionStore` up to date. Returns a function that stops. */
 export function monitorConnection(userId: string): () => void {
-  // NetInfo's own reachability check would call a third party's host.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
   const stopFunctions = [
-    NetInfo.addEventListener(({ isConnected }) =>
-      connectionStore.setState({ hasNetwork: isConnected !== false }),
-    ),
+    startWatchingNetwork(),
     subscribeToReconnect(() => void restartFirestoreNetwork()),
     startWatchingListeners(userId),
     startProbing(),
