@@ -1,5 +1,6 @@
 import type { Party } from '@/schemas/party';
 import type { Payment } from '@/schemas/payment';
+import { memoizeByIdentity } from '@/domain/memoizeByIdentity';
 import { getPartyName } from '@/domain/party/persons';
 import { normalizeForSearch } from '@/domain/search';
 import { buildPaymentSearchText, createPaymentMatcher } from './paymentSearch';
@@ -31,20 +32,18 @@ export type PaymentIndexEntry = {
 export type PaymentGroup = { party: Party; payments: Payment[] };
 
 export type PaymentListRow =
-  | ({ type: 'party'; key: string } & PaymentGroup)
-  | { type: 'payment'; key: string; party: Party; payment: Payment };
+  | ({ type: 'party'; id: string } & PaymentGroup)
+  | { type: 'payment'; id: string; party: Party; payment: Payment };
+
+export type PaymentSection = { id: string; rows: PaymentListRow[] };
 
 /** The filters whose payments each await a decision, and so get a row of their own. */
 const ITEMIZED_FILTERS: PaymentFilter[] = ['declared', 'review'];
 
 // An unchanged party keeps its identity between snapshots, so a live change rebuilds one entry.
-const entryCache = new WeakMap<Party, PaymentIndexEntry>();
-
-function getIndexEntry(party: Party): PaymentIndexEntry {
-  const cachedEntry = entryCache.get(party);
-  if (cachedEntry) return cachedEntry;
+const getIndexEntry = memoizeByIdentity((party: Party): PaymentIndexEntry => {
   const { payments } = party;
-  const entry = {
+  return {
     party,
     sortKey: normalizeForSearch(getPartyName(party)),
     searchText: buildPaymentSearchText(party),
@@ -58,9 +57,7 @@ function getIndexEntry(party: Party): PaymentIndexEntry {
       review: payments.filter(needsReview),
     },
   };
-  entryCache.set(party, entry);
-  return entry;
-}
+});
 
 /** Compares precomputed keys, because the list is sorted again on every live change. */
 function compareSortKeys(
@@ -118,26 +115,31 @@ export function selectPaymentGroups(
     .filter(({ payments }) => payments.length > 0);
 }
 
-/** Flattens `groups` for a virtualized list. The row of a party with one payment stands for that payment. */
-export function buildPaymentRows(
+function buildPartyRow({ party, payments }: PaymentGroup): PaymentListRow {
+  return { type: 'party', id: party.id, party, payments };
+}
+
+/** The row of a party with one payment stands for that payment. */
+function buildItemizedSection(group: PaymentGroup): PaymentSection {
+  const { party, payments } = group;
+  const paymentRows = payments.map((payment): PaymentListRow => ({
+    type: 'payment',
+    id: payment.id,
+    party,
+    payment,
+  }));
+  return {
+    id: party.id,
+    rows: [buildPartyRow(group), ...(payments.length > 1 ? paymentRows : [])],
+  };
+}
+
+/** Returns a section for each party under an itemized filter, and otherwise one section of party rows. */
+export function buildPaymentSections(
   groups: readonly PaymentGroup[],
   filter: PaymentFilter,
-): PaymentListRow[] {
-  return groups.flatMap(({ party, payments }) => {
-    const partyRow: PaymentListRow = {
-      type: 'party',
-      key: party.id,
-      party,
-      payments,
-    };
-    if (payments.length === 1 || !ITEMIZED_FILTERS.includes(filter))
-      return [partyRow];
-    const paymentRows = payments.map((payment): PaymentListRow => ({
-      type: 'payment',
-      key: `${party.id}/${payment.id}`,
-      party,
-      payment,
-    }));
-    return [partyRow, ...paymentRows];
-  });
+): PaymentSection[] {
+  return ITEMIZED_FILTERS.includes(filter)
+    ? groups.map(buildItemizedSection)
+    : [{ id: 'parties', rows: groups.map(buildPartyRow) }];
 }

@@ -1,6 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { PanelTabScreen } from '@/components/panel/PanelTabScreen';
 import { PaymentReviewSheet } from '@/components/payments/review/PaymentReviewSheet';
 import type { PanelData } from '@/components/shell/PartiesGate';
@@ -8,8 +7,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Stack } from '@/components/ui/Stack';
-import { useTabBarInset } from '@/components/ui/useTabBarInset';
-import { spacing } from '@/constants/theme';
 import {
   buildPaymentIndex,
   parsePaymentFilter,
@@ -47,7 +44,6 @@ export function PaymentsTab({
 }: PaymentsTabProps) {
   const { t } = useTranslation();
   const format = useEventFormat(event);
-  const tabBarInset = useTabBarInset();
   const [filter, setFilter] = useState(parsePaymentFilter(initialFilter));
   const [query, setQuery] = useState('');
   const [selection, setSelection] = useState<PaymentSelection>(new Set());
@@ -134,11 +130,11 @@ export function PaymentsTab({
         filter={filter}
         format={format}
         selection={filter === 'declared' ? selection : null}
-        bottomInset={hasFooter ? 0 : tabBarInset}
+        hasTabBar={!hasFooter}
         onSelect={selectGroups}
         onOpen={openTarget}
         header={
-          <Stack gap="sm" style={styles.header}>
+          <Stack gap="sm">
             <TotalsCard
               totals={totals}
               format={format}
@@ -163,7 +159,7 @@ export function PaymentsTab({
             />
           </Stack>
         }
-        emptyState={
+        empty={
           <PaymentsEmptyState
             eventId={event.id}
             filter={filter}
@@ -202,7 +198,3 @@ export function PaymentsTab({
     </PanelTabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { paddingBottom: spacing.sm },
-});

@@ -1,0 +1,152 @@
+import { expect, test } from '@/tests/support/browser';
+import {
+  expectTotals,
+  getPartyRow,
+  getPaymentRow,
+  getSheet,
+  openMyPayments,
+  openPaymentsTab,
+  openRow,
+  pressButton,
+  selectFilter,
+  submitDeclaration,
+} from '@/tests/support/paymentPages';
+import {
+  addDiningCompanion,
+  declareFish,
+  IBAN,
+  publishPricedEvent,
+  setAnswer,
+} from '@/tests/support/paymentScenario';
+import { joinGuest } from '@/tests/support/scenario';
+
+let event;
+let guest;
+
+test.beforeEach(async () => {
+  event = await publishPricedEvent();
+  guest = await joinGuest(event, 'Marta Gil');
+});
+
+test('check 8: a payment marked as paid by card is validated and leaves the unpaid filter', async ({
+  page,
+  openDevice,
+  t,
+}) => {
+  await addDiningCompanion(guest, 'Ana', 'fish');
+  const panel = await openDevice();
+  await Promise.all([
+    openMyPayments(page, event, guest),
+    openPaymentsTab(panel, event),
+  ]);
+  await selectFilter(panel, t, 'unpaid');
+  await expect(getPartyRow(panel, 'Marta Gil')).toContainText('€35.00');
+
+  await pressButton(page, 'Mark as paid');
+  await submitDeclaration(page, t, 'card');
+  await selectFilter(panel, t, 'declared');
+  await expect(getPartyRow(panel, 'Marta Gil')).toContainText('Card');
+  await pressButton(panel, 'Validate €35.00: Marta Gil');
+
+  await expect(
+    getPaymentRow(page.getByRole('group', { name: 'Ana' }), 'Fish'),
+  ).toContainText('Validated');
+  await selectFilter(panel, t, 'validated');
+  await expect(getPartyRow(panel, 'Marta Gil')).toContainText('Validated');
+  await selectFilter(panel, t, 'unpaid');
+  await expect(panel.getByText('Nobody owes anything')).toBeVisible();
+});
+
+test('a whole party is marked as paid, method by method, and taken back', async ({
+  page,
+  t,
+}) => {
+  await setAnswer(guest, 'menu', ['meat']);
+  await setAnswer(guest, 'transport', ['bus']);
+  await addDiningCompanion(guest, 'Ana', 'fish');
+  await openMyPayments(page, event, guest);
+
+  await pressButton(page, 'Mark all as paid');
+  await submitDeclaration(page, t, 'bizum', 'Both menus');
+  await expectTotals(page, { declared: '€75.00', owed: '€8.00' });
+  await openRow(getPaymentRow(page, 'Bus'));
+  await submitDeclaration(page, t, 'cash');
+  await expectTotals(page, { declared: '€83.00', owed: '€0.00' });
+
+  await pressButton(page, 'Take back all 3 marks');
+  await pressButton(page, 'Take back');
+  await expectTotals(page, { declared: '€0.00', owed: '€83.00' });
+  await openRow(getPaymentRow(page, 'Meat'));
+  await expect(page.getByTestId('history-entry')).toContainText([
+    'Marta Gil took back a mark of €40.00',
+    'Marta Gil marked €40.00 as paid',
+  ]);
+});
+
+test('a rejected payment shows the reason and can be declared again', async ({
+  page,
+  openDevice,
+  t,
+}) => {
+  await declareFish(guest);
+  const panel = await openDevice();
+  await Promise.all([
+    openMyPayments(page, event, guest),
+    openPaymentsTab(panel, event),
+  ]);
+
+  await openRow(getPartyRow(panel, 'Marta Gil'));
+  await pressButton(getSheet(panel), 'Reject');
+  await panel
+    .getByRole('textbox', { name: 'Reason' })
+    .fill('Nothing has arrived');
+  await pressButton(getSheet(panel), 'Reject €35.00');
+  await expect(getPaymentRow(page, 'Rejected')).toContainText(
+    'Reason: Nothing has arrived',
+  );
+  await expectTotals(panel, { owed: '€35.00' });
+
+  await pressButton(page, 'Mark as paid');
+  await submitDeclaration(page, t, 'transfer');
+  await expectTotals(panel, { declared: '€35.00', owed: '€0.00' });
+});
+
+test(
+  'a mark made offline waits and is sent on reconnect',
+  { tag: '@offline' },
+  async ({ openDevice, t }) => {
+    await setAnswer(guest, 'menu', ['fish']);
+    const page = await openDevice({ expectsNetworkFailures: true });
+    await openMyPayments(page, event, guest);
+
+    await page.context().setOffline(true);
+    await pressButton(page, 'Mark as paid');
+    await submitDeclaration(page, t, 'card');
+    await expect(getPaymentRow(page, 'Declared')).toContainText(
+      t('offline.waiting'),
+    );
+
+    await page.context().setOffline(false);
+    await expect
+      .poll(async () => (await guest.readParty()).payments[0].state)
+      .toBe('declared');
+    await expect(getPaymentRow(page, 'Declared')).not.toContainText(
+      /Waiting|Sending/,
+    );
+  },
+);
+
+test('How to pay copies the IBAN and the reference', async ({ openDevice }) => {
+  await setAnswer(guest, 'menu', ['fish']);
+  const page = await openDevice({
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  const readClipboard = () =>
+    page.evaluate(() => navigator.clipboard.readText());
+  await openMyPayments(page, event, guest);
+
+  await pressButton(page, 'Copy IBAN');
+  await expect.poll(readClipboard).toBe(IBAN);
+  await pressButton(page, 'Copy Your reference');
+  await expect.poll(readClipboard).toBe((await guest.readParty()).reference);
+});
