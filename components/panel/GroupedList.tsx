@@ -91,6 +91,7 @@ export function GroupedList<Row extends { id: string }>({
       <View
         style={[
           styles.cell,
+          content.type === 'row' && styles.rowCell,
           { backgroundColor: colors.surface, borderColor: colors.border },
           isFirst && styles.firstCell,
           isLast && styles.lastCell,
@@ -128,6 +129,8 @@ const styles = StyleSheet.create({
   header: { paddingBottom: spacing.md },
   title: { paddingTop: spacing.sm, paddingBottom: spacing.md },
   cell: { borderLeftWidth: 1, borderRightWidth: 1, borderBottomWidth: 1 },
+  // FlashList ignores a one-point change in height, so rows of one and two lines must match or they overlap.
+  rowCell: { minHeight: 56, justifyContent: 'center' },
   firstCell: {
     borderTopWidth: 1,
     borderTopLeftRadius: radii.card,

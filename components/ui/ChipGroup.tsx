@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import {
   ScrollView,
+  StyleSheet,
   useWindowDimensions,
   View,
   type LayoutChangeEvent,
@@ -10,6 +11,7 @@ import { type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { sizes } from '@/constants/theme';
 
 export type ChoiceOption<Value> = {
   value: Value;
@@ -110,6 +112,8 @@ export function ChipGroup<Value extends string | number>(
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
+          style={styles.scrollView}
+          contentContainerStyle={styles.scrollContent}
         >
           {chips}
         </ScrollView>
@@ -124,3 +128,9 @@ export function ChipGroup<Value extends string | number>(
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  // Chips scroll to the screen's edges, through its side padding.
+  scrollView: { marginHorizontal: -sizes.screenPadding },
+  scrollContent: { paddingHorizontal: sizes.screenPadding },
+});

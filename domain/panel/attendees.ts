@@ -90,3 +90,27 @@ export function formatAttendeeName(
 export function listGoingPersons(party: Party): Person[] {
   return party.persons.filter(({ attending }) => attending === 'yes');
 }
+
+/** Some of one party's people. `id` is the party's. */
+export type PartySubset = {
+  id: string;
+  party: Party;
+  hasGuest: boolean;
+  companionNames: string[];
+};
+
+export function groupByParty(attendees: Attendee[]): PartySubset[] {
+  const subsets = new Map<Party, PartySubset>();
+  for (const { party, person } of attendees) {
+    const subset = subsets.get(party) ?? {
+      id: party.id,
+      party,
+      hasGuest: false,
+      companionNames: [],
+    };
+    if (person.isSelf) subset.hasGuest = true;
+    else subset.companionNames.push(person.name);
+    subsets.set(party, subset);
+  }
+  return [...subsets.values()];
+}

@@ -29,7 +29,7 @@ export const exports = {
     noAnswer: 'No answer yet',
     prices: 'Prices',
     total: 'Total',
-    moreNames: 'show {{count}} more',
+    moreNames: '{{names}} and {{count}} more',
     groupBy: 'Group by',
     noGrouping: 'Totals only',
     contents: 'What to include',

@@ -31,7 +31,7 @@ export const guestList = {
   skippedTitle_one: '{{count}} line skipped',
   skippedTitle_other: '{{count}} lines skipped',
   skippedDetail: 'Titles, headings and totals aren’t guests.',
-  line: 'Line {{lineNumber}}: {{text}}',
+  line: 'Line {{lineNumber}}',
   repetition: {
     inEvent: 'Already in the event',
     inList: 'Repeated in this list',

@@ -31,7 +31,7 @@ export const exports: typeof english = {
     noAnswer: 'Sin respuesta',
     prices: 'Precios',
     total: 'Total',
-    moreNames: 'ver {{count}} más',
+    moreNames: '{{names}} y {{count}} más',
     groupBy: 'Agrupar por',
     noGrouping: 'Solo totales',
     contents: 'Qué incluir',

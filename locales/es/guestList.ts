@@ -34,7 +34,7 @@ export const guestList: typeof english = {
   skippedTitle_one: '{{count}} línea omitida',
   skippedTitle_other: '{{count}} líneas omitidas',
   skippedDetail: 'Los títulos, encabezados y totales no son invitados.',
-  line: 'Línea {{lineNumber}}: {{text}}',
+  line: 'Línea {{lineNumber}}',
   repetition: {
     inEvent: 'Ya está en el evento',
     inList: 'Se repite en la lista',

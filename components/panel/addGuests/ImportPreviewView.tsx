@@ -68,10 +68,8 @@ export function ImportPreviewView({
     if ('text' in row)
       return (
         <ListRow
-          title={t('guestList.line', {
-            lineNumber: row.lineNumber,
-            text: row.text,
-          })}
+          title={row.text}
+          trailing={t('guestList.line', { lineNumber: row.lineNumber })}
           subtitle={'error' in row ? t(row.error) : undefined}
         />
       );

@@ -2,9 +2,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AttendeeRow } from '@/components/panel/AttendeeRow';
-import { AttendanceBadge } from '@/components/people/AttendanceBadge';
+import { AttendeeStatusBadge } from '@/components/panel/AttendeeStatusBadge';
 import { RoleBadge } from '@/components/people/RoleBadge';
-import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -38,14 +37,7 @@ export const AttendeeStatusRow = memo(function AttendeeStatusRow({
   const badges = (
     <>
       {person.isSelf && <RoleBadge role={partyRole} />}
-      {party.status === 'active' ? (
-        <AttendanceBadge status={status} />
-      ) : (
-        <Badge
-          icon="log-out"
-          label={t(`panel.attendees.statuses.${party.status}`)}
-        />
-      )}
+      <AttendeeStatusBadge attendee={attendee} />
     </>
   );
 
@@ -56,9 +48,11 @@ export const AttendeeStatusRow = memo(function AttendeeStatusRow({
         person.isSelf &&
           party.sharedFullName !== person.name &&
           party.sharedFullName,
-        missingCount > 0 &&
-          t('panel.responses.missing', { count: missingCount }),
-        person.isSelf && !party.hasMember && t('panel.notJoined'),
+        missingCount > 0 && t('event.party.missing', { count: missingCount }),
+        missingCount === 0 &&
+          person.isSelf &&
+          !party.hasMember &&
+          t('panel.notJoined'),
       ])}
       trailing={
         isWide ? (

@@ -1,9 +1,15 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
 import type { SheetRow } from '@/domain/catering/buildSheet';
-import { formatAttendeeName } from '@/domain/panel/attendees';
+import { groupByParty, type Attendee } from '@/domain/panel/attendees';
 import { joinDetails } from '@/domain/party/describeAnswers';
+import { getPartyName } from '@/domain/party/persons';
 
 type SheetRowViewProps = {
   row: SheetRow;
@@ -11,23 +17,33 @@ type SheetRowViewProps = {
   onExpand: () => void;
 };
 
-const MAX_UNCOLLAPSED_NAME_COUNT = 8;
-const COLLAPSED_NAME_COUNT = 3;
+const MAX_UNCOLLAPSED_NAME_COUNT = 10;
+const COLLAPSED_NAME_COUNT = 4;
+
+/** Example: "Pepe (Ana, Teo) · Marta, with Luis". */
+function formatNames(attendees: Attendee[], t: TFunction): string {
+  return joinDetails(
+    groupByParty(attendees).map(({ party, hasGuest, companionNames }) => {
+      const guest = getPartyName(party);
+      const name = companionNames.join(', ');
+      if (!hasGuest) return t('panel.companionName', { name, guest });
+      return name === '' ? guest : `${guest} (${name})`;
+    }),
+  );
+}
 
 export function SheetRowView({ row, isExpanded, onExpand }: SheetRowViewProps) {
   const { t } = useTranslation();
   const { label, detail, value, attendees, originalText } = row;
   const isCollapsed =
     !isExpanded && attendees.length > MAX_UNCOLLAPSED_NAME_COUNT;
-  const names = (
-    isCollapsed ? attendees.slice(0, COLLAPSED_NAME_COUNT) : attendees
-  ).map((attendee) => formatAttendeeName(attendee, t));
-  const subtitle = joinDetails([
-    ...names,
-    isCollapsed &&
-      t('exports.sheet.moreNames', { count: attendees.length - names.length }),
-    detail,
-  ]);
+  const names = isCollapsed
+    ? t('exports.sheet.moreNames', {
+        names: formatNames(attendees.slice(0, COLLAPSED_NAME_COUNT), t),
+        count: attendees.length - COLLAPSED_NAME_COUNT,
+      })
+    : formatNames(attendees, t);
+  const subtitle = joinDetails([names, detail]);
 
   return (
     <ListRow
@@ -40,9 +56,14 @@ export function SheetRowView({ row, isExpanded, onExpand }: SheetRowViewProps) {
       }
       trailing={
         value !== '' && (
-          <Text variant="cardTitle" tone="primary">
-            {value}
-          </Text>
+          <Stack gap="none" align="flex-end" style={styles.value}>
+            <Text variant="cardTitle" tone="primary">
+              {value}
+            </Text>
+            {isCollapsed && (
+              <Icon name="chevron-down" size={18} tone="secondary" />
+            )}
+          </Stack>
         )
       }
       hasChevron={false}
@@ -50,3 +71,7 @@ export function SheetRowView({ row, isExpanded, onExpand }: SheetRowViewProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  value: { paddingLeft: spacing.sm },
+});

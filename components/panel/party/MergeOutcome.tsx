@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { describeCompanions } from '@/components/panel/PartyRow';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
@@ -25,6 +24,10 @@ export function MergeOutcome({ event, target, source }: MergeOutcomeProps) {
     newlyFlaggedCents,
   } = previewMerge(target, source, event, createId);
   const names = { target: getPartyName(target), source: getPartyName(source) };
+  const companionNames = mergedParty.persons
+    .slice(1)
+    .map(({ name }) => name)
+    .join(', ');
   const lines: [IconName, string | false][] = [
     [
       'git-merge',
@@ -32,10 +35,8 @@ export function MergeOutcome({ event, target, source }: MergeOutcomeProps) {
     ],
     [
       'users',
-      describeCompanions(
-        mergedParty.persons.slice(1).map(({ name }) => name),
-        t,
-      ),
+      companionNames !== '' &&
+        t('panel.merge.companions', { names: companionNames }),
     ],
     [
       'user-minus',

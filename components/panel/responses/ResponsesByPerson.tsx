@@ -1,9 +1,9 @@
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AttendeeRow } from '@/components/panel/AttendeeRow';
+import { AttendeeStatusBadge } from '@/components/panel/AttendeeStatusBadge';
 import { GroupedList } from '@/components/panel/GroupedList';
 import { NoMatchState } from '@/components/panel/NoMatchState';
-import { AttendanceBadge } from '@/components/people/AttendanceBadge';
 import { Badge } from '@/components/ui/Badge';
 import {
   listAttendees,
@@ -36,7 +36,7 @@ const PersonResponseRow = memo(function PersonResponseRow({
     return (
       <AttendeeRow
         attendee={attendee}
-        trailing={<AttendanceBadge status={status} />}
+        trailing={<AttendeeStatusBadge attendee={attendee} />}
         onPress={openAnswers}
       />
     );

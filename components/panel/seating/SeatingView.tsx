@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupedList, type RowGroup } from '@/components/panel/GroupedList';
 import { NoMatchState } from '@/components/panel/NoMatchState';
@@ -11,16 +11,17 @@ import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import {
+  groupByParty,
   listGoingPersons,
   searchParties,
   type Attendee,
+  type PartySubset,
 } from '@/domain/panel/attendees';
 import {
   getOptionResponses,
   listGoingAttendees,
   listWithoutAnswer,
 } from '@/domain/panel/responses';
-import { groupByParty, type SeatingGroup } from '@/domain/panel/seating';
 import { getPartyName } from '@/domain/party/persons';
 import type { Party } from '@/schemas/party';
 import type { Question } from '@/schemas/question';
@@ -32,31 +33,29 @@ type SeatingViewProps = {
   parties: Party[];
 };
 
-function SeatingRow({
+type SeatingRowProps = {
+  party: Party;
+  subtitle: string;
+  personCount: number;
+  onOpen: (partyId: string) => void;
+};
+
+const SeatingRow = memo(function SeatingRow({
   party,
-  persons,
-  onPress,
-}: SeatingGroup & { onPress: () => void }) {
+  subtitle,
+  personCount,
+  onOpen,
+}: SeatingRowProps) {
   const { t } = useTranslation();
-  const companionNames = persons
-    .filter(({ isSelf }) => !isSelf)
-    .map(({ name }) => name);
-  const hasGuest = companionNames.length < persons.length;
   return (
     <PartyRow
       party={party}
-      subtitle={
-        hasGuest
-          ? describeCompanions(companionNames, t)
-          : t('panel.seating.companionsOnly', {
-              names: companionNames.join(', '),
-            })
-      }
-      trailing={<Badge label={t('panel.people', { count: persons.length })} />}
-      onPress={onPress}
+      subtitle={subtitle}
+      trailing={<Badge label={t('panel.people', { count: personCount })} />}
+      onPress={() => onOpen(party.id)}
     />
   );
-}
+});
 
 export function SeatingView({ eventId, question, parties }: SeatingViewProps) {
   const { t } = useTranslation();
@@ -74,7 +73,7 @@ export function SeatingView({ eventId, question, parties }: SeatingViewProps) {
   const matchingParties = new Set(searchParties(parties, query));
   const listRows = (attendees: Attendee[]) =>
     groupByParty(attendees.filter(({ party }) => matchingParties.has(party)));
-  const groups: RowGroup<SeatingGroup>[] =
+  const groups: RowGroup<PartySubset>[] =
     filter === 'unassigned'
       ? [{ id: question.id, rows: listRows(unassigned) }]
       : question.options.map((option) => ({
@@ -115,8 +114,19 @@ export function SeatingView({ eventId, question, parties }: SeatingViewProps) {
       <GroupedList
         groups={groups.filter(({ rows }) => query === '' || rows.length > 0)}
         scrollResetKey={`${filter}/${query}`}
-        renderRow={(group) => (
-          <SeatingRow {...group} onPress={() => setOpenPartyId(group.id)} />
+        renderRow={({ party, hasGuest, companionNames }) => (
+          <SeatingRow
+            party={party}
+            subtitle={
+              hasGuest
+                ? describeCompanions(companionNames, t)
+                : t('panel.seating.companionsOnly', {
+                    names: companionNames.join(', '),
+                  })
+            }
+            personCount={companionNames.length + (hasGuest ? 1 : 0)}
+            onOpen={setOpenPartyId}
+          />
         )}
         empty={
           query ? (

@@ -39,7 +39,7 @@ export function MoneySection({ event, money, onOpenPayments }: SummaryProps) {
           max: expectedCents,
           segments: [
             { value: validatedCents, tone: 'success' },
-            { value: declaredCents, tone: 'warning' },
+            { value: declaredCents, tone: 'info' },
             { value: overdueCents, tone: 'danger' },
           ],
         }}
@@ -56,7 +56,7 @@ export function MoneySection({ event, money, onOpenPayments }: SummaryProps) {
           <LegendRow
             testID="money-declared"
             label={t('panel.summary.declared')}
-            tone="warning"
+            tone="info"
             onPress={() => onOpenPayments('declared')}
           >
             <Text weight="semibold">{formatCents(declaredCents)}</Text>
