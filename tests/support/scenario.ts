@@ -7,8 +7,7 @@ import {
   DEV_PROJECT_ID,
   EMULATOR_ENVIRONMENT,
 } from '@/dev/emulatorSettings';
-import { documentPaths } from '@/domain/documentPaths';
-import { buildContent } from './eventContent';
+import { createScenario } from './createScenario';
 
 /** The Admin SDK on the Firestore emulator; it bypasses the security rules. */
 export function getAdminFirestore() {
@@ -28,59 +27,12 @@ export function createLogin() {
   return { email: `${randomUUID()}@example.com`, password: 'correct horse' };
 }
 
-/** Returns `user` with shortcuts to their party. A guest's person id is their party id. */
-async function describeMember(user, eventId) {
-  const { partyId } = await readDocument(
-    documentPaths.member(eventId, user.userId),
-  );
-  return {
-    ...user,
-    partyId,
-    submit: (command) =>
-      user.call('submitAnswer', {
-        eventId,
-        partyId: null,
-        command,
-        stamp: null,
-      }),
-    readParty: () => readDocument(documentPaths.party(eventId, partyId)),
-  };
-}
-
-/** Publishes an event through the Functions emulator. */
-export async function publishEvent(
-  fields = {},
-  { user = undefined, name = 'Olga Ortiz' } = {},
-) {
-  const organizer = user ?? (await createEmulatorUser(createLogin()));
-  const content = buildContent(fields);
-  const { eventId, code } = await organizer.call('createEvent', {
-    eventId: randomUUID(),
-    content,
-    nameChoice: { name, isNickname: false },
-  });
-  return {
-    eventId,
-    code,
-    content,
-    organizer: await describeMember(organizer, eventId),
-  };
-}
-
-/** Joins `event` through the Functions emulator, as a new anonymous user unless `user` is given. */
-export async function joinGuest(
-  event,
-  name,
-  { user = undefined, attending = 'yes', isNickname = false } = {},
-) {
-  const guest = user ?? (await createEmulatorUser());
-  await guest.call('joinEvent', {
-    code: event.code,
-    nameChoice: { name, isNickname },
-    attending,
-  });
-  return describeMember(guest, event.eventId);
-}
+/** Both go through the Functions emulator. */
+export const { publishEvent, joinGuest } = createScenario({
+  createUser: (kind) =>
+    createEmulatorUser(kind === 'linked' ? createLogin() : undefined),
+  readDocument,
+});
 
 /** Stores `user` as the page's saved Firebase Auth user. Call it before the first `goto`. */
 export async function signInDevice(page, user) {
