@@ -129,3 +129,11 @@ export function hostBackend(projectId = `demo-${randomUUID().slice(0, 8)}`) {
     stop: () => deleteApp(app),
   };
 }
+
+/** Resolves to the code with which a call was refused, or to `ok`. */
+export function getOutcome(call) {
+  return call.then(
+    () => 'ok',
+    (error) => error.details?.code ?? Promise.reject(error),
+  );
+}
