@@ -28,6 +28,7 @@ import { useDraftContext } from './useDraftContext';
 import { useLanguage } from './useLanguage';
 import { useLive } from './useLive';
 import { useNow } from './useNow';
+import { usePlaces } from './usePlaces';
 import { useQuestionSelection } from './useQuestionSelection';
 
 type EventEditOptions = {
@@ -57,11 +58,7 @@ export function useEventEdit(
   const partiesState = useLive(
     shouldCheckAnswers ? liveSources.parties(event.id) : null,
   );
-  const placesState = useLive(
-    shouldCheckAnswers ? liveSources.places(event.id) : null,
-  );
-  const places =
-    (placesState.status === 'ready' && placesState.data) || EMPTY_PLACES;
+  const places = usePlaces(event.id, shouldCheckAnswers) ?? EMPTY_PLACES;
   const context = useDraftContext(draft, places);
   const questionSelection = useQuestionSelection(draft, updateDraft);
   const isDirty = !dequal(draft, uneditedDraft);

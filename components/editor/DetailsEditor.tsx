@@ -9,14 +9,15 @@ import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Stack } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
+import { useValidationMessage } from '@/components/ui/useValidationMessage';
 import { VenueEditor } from '@/components/venue/VenueEditor';
 import { fromWallClock, toWallClock } from '@/domain/dates';
 import { changeTimeZone } from '@/domain/draft/eventDraft';
 import type { FieldErrors } from '@/domain/draft/parseDraft';
-import { useValidationMessage } from '@/components/ui/useValidationMessage';
 import { useNow } from '@/hooks/useNow';
 import { getDeviceTimeZone } from '@/lib/deviceTimeZone';
 import type { DraftEditorProps } from '@/types/editor';
+import { CoverPreview } from './CoverPreview';
 import { TimeZoneField } from './TimeZoneField';
 
 type DetailsEditorProps = DraftEditorProps & {
@@ -61,6 +62,7 @@ export function DetailsEditor({
 
   return (
     <>
+      <CoverPreview draft={draft} />
       <Stack gap="lg">
         <Row gap="md" align="flex-start">
           <Stack flex={1}>

@@ -78,7 +78,7 @@ export function ImpactSheet({
       <Banner
         tone="warning"
         icon="users"
-        message={summary.filter(Boolean).join(' ')}
+        message={summary.filter(Boolean).join('\n')}
       />
       <ListGroup>
         {parties.slice(0, MAX_LISTED_PARTIES).map((party) => (

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { formatAmount } from '@/domain/money';
+import { joinDetails } from '@/domain/party/describeAnswers';
 import type { Option } from '@/schemas/question';
 import type { DraftContext } from './parseDraft';
 
@@ -10,10 +11,9 @@ export function describeTerms(
   t: TFunction,
 ): string {
   const takenCount = takenCounts[id];
-  const details = [
-    priceCents && formatAmount(priceCents, currency, locale),
-    capacity && t('questions.options.capacity', { count: capacity }),
-    takenCount && t('questions.options.taken', { count: takenCount }),
-  ];
-  return details.filter(Boolean).join(' · ');
+  return joinDetails([
+    priceCents ? formatAmount(priceCents, currency, locale) : null,
+    capacity ? t('questions.options.capacity', { count: capacity }) : null,
+    takenCount ? t('questions.options.taken', { count: takenCount }) : null,
+  ]);
 }

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import { dequal } from 'dequal';
 import { formatEventTime } from '@/domain/dates';
 import { summarizeDressCode } from '@/domain/dressCode/summary';
+import { joinDetails } from '@/domain/party/describeAnswers';
 import type { EventContent } from '@/schemas/event';
 import type { ConflictField, EditConflict } from './editConflicts';
 
@@ -53,5 +54,5 @@ export function describeConflict(
     hostNote: [current.hostNote],
     schedule: current.schedule.map(({ time, label }) => `${time} ${label}`),
   };
-  return details[field].filter(Boolean).join(' · ');
+  return joinDetails(details[field]);
 }

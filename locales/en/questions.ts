@@ -3,7 +3,7 @@ export const questions = {
     title: 'Price and places',
     subtitle: 'For everyone who goes, you included.',
     price: 'Price per person',
-    capacity: 'Limit of people',
+    capacity: 'Total places',
     moreOptions: 'Reply-by date and currency',
     deadline: 'Reply by (optional)',
   },

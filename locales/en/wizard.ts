@@ -36,6 +36,7 @@ export const wizard = {
     title: 'Title',
     emoji: 'Emoji',
     start: 'Starts',
+    noDate: 'No date yet',
     end: 'Ends (optional)',
     moreTimeOptions: 'End time and time zone',
     venue: 'Where',
@@ -84,8 +85,8 @@ export const wizard = {
       '{{count}} person loses an answer and will be asked to choose again.',
     unanswered_other:
       '{{count}} people lose an answer and will be asked to choose again.',
-    owedIncrease: '{{amount}} more will be owed.',
-    owedDecrease: '{{amount}} will no longer be owed.',
+    owedIncrease: 'Some guests will owe more: {{amount}} in all.',
+    owedDecrease: 'Some guests will owe less: {{amount}} in all.',
     refund:
       '{{amount}} already paid will be flagged for you to return or keep.',
     partyUnanswered: 'Must choose again: {{names}}',

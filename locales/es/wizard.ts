@@ -37,6 +37,7 @@ export const wizard: typeof english = {
     title: 'Título',
     emoji: 'Emoji',
     start: 'Empieza',
+    noDate: 'Aún sin fecha',
     end: 'Termina (opcional)',
     moreTimeOptions: 'Hora de fin y zona horaria',
     venue: 'Dónde',
@@ -87,8 +88,8 @@ export const wizard: typeof english = {
       '{{count}} persona pierde una respuesta y tendrá que volver a elegir.',
     unanswered_other:
       '{{count}} personas pierden una respuesta y tendrán que volver a elegir.',
-    owedIncrease: 'Lo pendiente de pago sube {{amount}}.',
-    owedDecrease: 'Lo pendiente de pago baja {{amount}}.',
+    owedIncrease: 'Hay invitados que deberán más: {{amount}} en total.',
+    owedDecrease: 'Hay invitados que deberán menos: {{amount}} en total.',
     refund:
       'Un importe ya pagado de {{amount}} quedará por revisar, para devolverlo o conservarlo.',
     partyUnanswered: 'Debe volver a elegir: {{names}}',
