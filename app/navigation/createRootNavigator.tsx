@@ -4,15 +4,21 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy, Suspense, type ComponentType, type ReactElement } from 'react';
+import { createElement, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { JoinScreen } from '@/app/stack/JoinScreen';
 import { ErrorBoundary } from '@/components/shell/ErrorBoundary';
 import { LoadingScreen } from '@/components/shell/LoadingScreen';
 import { useTheme } from '@/hooks/useTheme';
 import { getAppConfig } from '@/lib/firebase/client';
 import type { RootStackParams, RouteProps } from '@/types/routes';
-import type { DeferredAppLoader, DeferredRouteName } from './deferredApp';
+import {
+  deferredAppStore,
+  loadDeferredApp,
+  type DeferredAppLoader,
+  type DeferredRouteName,
+} from './deferredApp';
 import { createLinking, ROUTE_PATHS } from './linking';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
@@ -22,36 +28,34 @@ const DEFERRED_ROUTE_NAMES = Object.keys(ROUTE_PATHS).filter(
 );
 
 function renderScreenLayout({ children }: { children: ReactElement }) {
-  return (
-    <ErrorBoundary>
-      <Suspense fallback={<LoadingScreen />}>{children}</Suspense>
-    </ErrorBoundary>
-  );
+  return <ErrorBoundary>{children}</ErrorBoundary>;
 }
 
-function createDeferredScreen<Name extends DeferredRouteName>(
-  name: Name,
-  loadDeferredApp: DeferredAppLoader,
-) {
-  const component = lazy<ComponentType<RouteProps<Name>>>(async () => ({
-    default: (await loadDeferredApp()).screens[name],
-  }));
-  return <Stack.Screen key={name} name={name} component={component} />;
+function createDeferredScreen<Name extends DeferredRouteName>(name: Name) {
+  function DeferredScreen(props: RouteProps<Name>) {
+    const { app } = useStore(deferredAppStore);
+    return app ? (
+      createElement<RouteProps<Name>>(app.screens[name], props)
+    ) : (
+      <LoadingScreen />
+    );
+  }
+  return <Stack.Screen key={name} name={name} component={DeferredScreen} />;
 }
 
-export function createRootNavigator(loadDeferredApp: DeferredAppLoader) {
+export function createRootNavigator(importApp: DeferredAppLoader) {
   const linking = createLinking(getAppConfig().linkOrigin);
-  const deferredScreens = DEFERRED_ROUTE_NAMES.map((name) =>
-    createDeferredScreen(name, loadDeferredApp),
-  );
-  const BackgroundTasks = lazy(async () => ({
-    default: (await loadDeferredApp()).BackgroundTasks,
-  }));
+  const deferredScreens = DEFERRED_ROUTE_NAMES.map(createDeferredScreen);
 
   return function RootNavigator() {
     const { t } = useTranslation();
     const { colors, isDark } = useTheme();
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    const { app } = useStore(deferredAppStore);
+
+    useEffect(() => {
+      void loadDeferredApp(importApp);
+    }, []);
 
     return (
       <NavigationContainer
@@ -70,9 +74,7 @@ export function createRootNavigator(loadDeferredApp: DeferredAppLoader) {
           {deferredScreens}
           <Stack.Screen name="Join" component={JoinScreen} />
         </Stack.Navigator>
-        <Suspense>
-          <BackgroundTasks />
-        </Suspense>
+        {app && <app.BackgroundTasks />}
       </NavigationContainer>
     );
   };

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { createStore } from 'zustand/vanilla';
 import type { RootStackParams, RouteProps } from '@/types/routes';
 
 export type DeferredRouteName = Exclude<keyof RootStackParams, 'Join'>;
@@ -18,3 +19,21 @@ export type DeferredApp = {
 };
 
 export type DeferredAppLoader = () => Promise<DeferredApp>;
+
+const RETRY_DELAY_MS = 3000;
+
+export const deferredAppStore = createStore<{ app: DeferredApp | null }>(
+  () => ({ app: null }),
+);
+
+/** Retries a failed download, so that a dropped connection leaves Join and its typed name on screen. */
+export async function loadDeferredApp(
+  importApp: DeferredAppLoader,
+): Promise<void> {
+  try {
+    deferredAppStore.setState({ app: await importApp() });
+  } catch (error) {
+    console.warn('The deferred chunk failed to load', error);
+    setTimeout(() => void loadDeferredApp(importApp), RETRY_DELAY_MS);
+  }
+}
