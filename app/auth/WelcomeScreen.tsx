@@ -4,12 +4,14 @@ import { GoogleButton } from '@/components/account/GoogleButton';
 import { WelcomeIllustration } from '@/components/brand/WelcomeIllustration';
 import { Wordmark } from '@/components/brand/Wordmark';
 import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Divider';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { FeatureCards } from '@/components/welcome/FeatureCards';
+import { spacing } from '@/constants/theme';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 
 /** A fraction of the window's height, so that Create and Join need no scrolling on a small phone. */
@@ -60,9 +62,17 @@ export function WelcomeScreen() {
           variant="secondary"
           onPress={() => navigation.navigate('Join')}
         />
-        <Text variant="caption" tone="secondary" align="center">
-          {t('home.welcome.accountDivider')}
-        </Text>
+        <Row gap="md" style={styles.divider}>
+          <Stack flex={1}>
+            <Divider />
+          </Stack>
+          <Text variant="caption" tone="secondary">
+            {t('home.welcome.accountDivider')}
+          </Text>
+          <Stack flex={1}>
+            <Divider />
+          </Stack>
+        </Row>
         <GoogleButton />
         <Button
           label={t('home.welcome.continueWithEmail')}
@@ -78,4 +88,5 @@ export function WelcomeScreen() {
 
 const styles = StyleSheet.create({
   introduction: { flexGrow: 1 },
+  divider: { paddingVertical: spacing.sm },
 });

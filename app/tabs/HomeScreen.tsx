@@ -5,6 +5,7 @@ import { EmptyIllustration } from '@/components/brand/EmptyIllustration';
 import { CreateJoinSheet } from '@/components/home/CreateJoinSheet';
 import { HomeEvents } from '@/components/home/HomeEvents';
 import { HomeHeader } from '@/components/home/HomeHeader';
+import { OutboxAlerts } from '@/components/offline/OutboxAlerts';
 import { AppScreen } from '@/components/shell/AppScreen';
 import { PendingState } from '@/components/shell/PendingState';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -61,6 +62,7 @@ export function HomeScreen() {
         }
       >
         <HomeHeader />
+        <OutboxAlerts />
         <HomeContent />
       </AppScreen>
       <CreateJoinSheet

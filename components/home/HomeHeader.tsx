@@ -29,7 +29,7 @@ export function HomeHeader() {
         </Text>
       </Stack>
       <IconButton
-        icon="maximize"
+        icon="camera"
         label={t('join.scan.title')}
         isTinted
         onPress={() => navigation.navigate('Scan')}

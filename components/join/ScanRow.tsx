@@ -10,7 +10,7 @@ export function ScanRow({ onPress }: ScanRowProps) {
   return (
     <ListGroup>
       <ListRow
-        icon="maximize"
+        icon="camera"
         tone="yellow"
         title={t('join.scan.title')}
         subtitle={t('join.scan.subtitle')}

@@ -18,6 +18,10 @@ const SCANNER_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr'] };
 const FRAME_PATH =
   'M15 30v-9a6 6 0 0 1 6-6h9M70 15h9a6 6 0 0 1 6 6v9M85 70v9a6 6 0 0 1-6 6h-9M30 85h-9a6 6 0 0 1-6-6v-9';
 
+/** Extends past the view box, so that it dims a viewfinder of any aspect ratio. */
+const MASK_PATH =
+  'M-500-500h1100v1100h-1100zM21 15h58a6 6 0 0 1 6 6v58a6 6 0 0 1-6 6h-58a6 6 0 0 1-6-6v-58a6 6 0 0 1 6-6z';
+
 export function QrScanner({ hasPermission, onScan, onError }: QrScannerProps) {
   const isFocused = useIsFocused();
   const [isDecoderReady, setIsDecoderReady] = useState(false);
@@ -45,6 +49,7 @@ export function QrScanner({ hasPermission, onScan, onError }: QrScannerProps) {
         height="100%"
         style={StyleSheet.absoluteFill}
       >
+        <Path d={MASK_PATH} fill={fixedColors.coverChip} fillRule="evenodd" />
         <Path
           d={FRAME_PATH}
           fill="none"

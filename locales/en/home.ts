@@ -20,7 +20,7 @@ export const home = {
   create: 'Create an event',
   createDetail: 'Start from a template',
   join: 'Join an event',
-  joinDetail: 'With a code, link or QR',
+  joinDetail: 'Code, link or QR',
   createOrJoin: 'Create or join',
   emptyTitle: 'Nothing to toast yet',
   emptyMessage:

@@ -13,7 +13,7 @@ export const invitation = {
     full: {
       title: 'All places are taken',
       message:
-        'Join the waiting list and a place is yours when your turn comes. You pay nothing until then.',
+        'Freed places go to the waiting list, in order. You pay nothing until you get one.',
     },
     repliesClosed: {
       title: 'The date to reply has passed',

@@ -14,7 +14,7 @@ export const join = {
   nicknamePlaceholder: 'Your nickname',
   isNickname: 'This is a nickname',
   eventNickname: 'Nickname for this event',
-  seenByGuests: 'The hosts see this name, and other guests if you’re going.',
+  seenByGuests: 'Seen by the hosts and, if you go, by other guests.',
   seenByHosts: 'Only the hosts see this name.',
   replies: {
     yes: 'Join, I’m going',
@@ -25,11 +25,11 @@ export const join = {
   follow: 'Join without a place',
   signIn: 'Have an account? Sign in',
   claim: {
-    party_zero: 'Personal invitation for {{name}}',
-    party_one: 'Personal invitation for {{name}} and {{count}} companion',
-    party_other: 'Personal invitation for {{name}} and {{count}} companions',
+    party_zero: 'For {{name}}',
+    party_one: 'For {{name}} and {{count}} companion',
+    party_other: 'For {{name}} and {{count}} companions',
     message:
-      'Its answers and payments become yours. The link works once, so only accept it if this is you.',
+      'Accept only if this is you. The link works once, and holds your answers and payments.',
     mergeMessage:
       'You’re already in this event. Accepting merges this invitation into yours and keeps its payments.',
     submit: 'Accept the invitation',

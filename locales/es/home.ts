@@ -22,7 +22,7 @@ export const home: typeof english = {
   create: 'Crear un evento',
   createDetail: 'Empieza con una plantilla',
   join: 'Unirse a un evento',
-  joinDetail: 'Con código, enlace o QR',
+  joinDetail: 'Código, enlace o QR',
   createOrJoin: 'Crear o unirse',
   emptyTitle: 'Aún no hay nada por lo que brindar',
   emptyMessage:

@@ -15,7 +15,7 @@ export const invitation: typeof english = {
     full: {
       title: 'No quedan plazas',
       message:
-        'Apúntate a la lista de espera y tendrás plaza cuando llegue tu turno. Hasta entonces no pagas nada.',
+        'Las que se liberen irán a la lista de espera, por orden. No pagas hasta tener la tuya.',
     },
     repliesClosed: {
       title: 'El plazo para responder ha terminado',

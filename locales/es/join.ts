@@ -27,11 +27,11 @@ export const join: typeof english = {
   follow: 'Unirme sin plaza',
   signIn: '¿Tienes cuenta? Inicia sesión',
   claim: {
-    party_zero: 'Invitación personal para {{name}}',
-    party_one: 'Invitación personal para {{name}} y {{count}} acompañante',
-    party_other: 'Invitación personal para {{name}} y {{count}} acompañantes',
+    party_zero: 'Para {{name}}',
+    party_one: 'Para {{name}} y {{count}} acompañante',
+    party_other: 'Para {{name}} y {{count}} acompañantes',
     message:
-      'Sus respuestas y pagos pasarán a ser tuyos. El enlace solo sirve una vez: acéptalo únicamente si eres tú.',
+      'Acepta solo si eres tú. El enlace sirve una vez y guarda tus respuestas y pagos.',
     mergeMessage:
       'Ya estás en este evento. Al aceptar, esta invitación se une a la tuya y se conservan sus pagos.',
     submit: 'Aceptar la invitación',
