@@ -1,41 +1,32 @@
 import { getEventNameChoice } from '@/domain/appearance';
 import { documentPaths } from '@/domain/documentPaths';
 import { reactivateParty } from '@/domain/party/attendance';
-import type { Member } from '@/schemas/member';
 import type { Backend, EventScope } from '@/functions/backend';
 import { requireParty } from '@/functions/shared/documents';
 import { assignRole, attachMember } from '@/functions/shared/members';
 import { saveParty } from '@/functions/shared/parties';
 import { absorbParty } from '@/functions/shared/partyRecords';
-import { ensureProfile, setContactAccess } from '@/functions/shared/profiles';
+import { ensureProfile } from '@/functions/shared/profiles';
 import type { Job, JobOf } from '@/functions/store/serverDocuments';
+import type { Member } from '@/schemas/member';
+import type { Party } from '@/schemas/party';
 import { closeAccountStep } from './closeAccount';
 
-/** For an event that both identities joined. The result is active if either was, with the higher role. */
-async function mergeMemberships(
+/** Returns the party that the account ends up with, unsaved. It is active if either identity's was. */
+async function combineParties(
   scope: EventScope,
-  target: Member,
   source: Member,
-): Promise<void> {
-  const storedParty = await requireParty(scope, target.partyId);
-  const targetParty = source.removed
-    ? storedParty
-    : reactivateParty(storedParty);
-  const party = await absorbParty(
+  target: Member | null,
+): Promise<Party> {
+  const sourceParty = await requireParty(scope, source.partyId);
+  if (!target) return sourceParty;
+  const targetParty = await requireParty(scope, target.partyId);
+  return absorbParty(
     scope,
-    targetParty,
-    await requireParty(scope, source.partyId),
+    source.removed ? targetParty : reactivateParty(targetParty),
+    sourceParty,
     target.partyId,
   );
-  await saveParty(scope, party);
-  await setContactAccess(
-    scope.unit,
-    target.userId,
-    scope.eventId,
-    party.status === 'active',
-  );
-  if (source.role === 'organizer' || target.role === 'guest')
-    await assignRole(scope, target.userId, source.role);
 }
 
 export function moveAccount(
@@ -45,21 +36,29 @@ export function moveAccount(
   return closeAccountStep(
     backend,
     job,
-    async (scope, member, sourceProfile) => {
+    async (scope, source, sourceProfile) => {
       const { unit, eventId, now } = scope;
-      const targetMember = await unit.get(
+      const target = await unit.get(
         documentPaths.member(eventId, job.targetUserId),
       );
-      if (targetMember) return mergeMemberships(scope, targetMember, member);
+      const party = await combineParties(scope, source, target);
 
+      if (target && !target.removed) {
+        await saveParty(scope, party);
+        const isSourceRoleHigher =
+          source.role === 'organizer' || target.role === 'guest';
+        if (isSourceRoleHigher)
+          await assignRole(scope, target.userId, source.role);
+        return;
+      }
       await attachMember(scope, {
         profile: await ensureProfile(
           unit,
           { userId: job.targetUserId, isAnonymous: false },
           now,
         ),
-        party: await requireParty(scope, member.partyId),
-        role: member.role,
+        party,
+        role: source.role,
         // The event keeps the name that it knew, so a merge reveals none of the account's names.
         nameChoice: getEventNameChoice(
           sourceProfile,

@@ -82,6 +82,22 @@ describe('mergeAccounts', () => {
     expect((await readMember(event, account)).shownName).toBe('Pepón');
   });
 
+  test('keeps the nickname in an event that the account had left', async () => {
+    const event = await publishDinner();
+    const account = await host.joinGuest(event, 'José García', {
+      user: await host.createUser('linked'),
+    });
+    await account.call('leaveEvent', { eventId: event.eventId });
+    const guest = await host.joinGuest(event, 'Pepón', { isNickname: true });
+
+    await mergeInto(guest, account);
+
+    expect(await readMember(event, account)).toMatchObject({
+      shownName: 'Pepón',
+      removed: false,
+    });
+  });
+
   test('holds no place twice and loses no payment when both were in one event', async () => {
     const event = await publishDinner();
     const guest = await joinAndPay(event, 'Pepe');
