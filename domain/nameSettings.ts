@@ -36,6 +36,18 @@ export function listRevealingEventIds(
   );
 }
 
+/** Counts the events that show the full name, or share it with their administrators. */
+export function countFullNameEvents({
+  names,
+  appearances,
+}: NameSettings): number {
+  return Object.values(appearances).filter(
+    (appearance) =>
+      appearance.shareFullName ||
+      !getEventNameChoice(names, appearance).isNickname,
+  ).length;
+}
+
 function getNameSource({
   showNickname,
 }: Appearance): EventNameValues['source'] {

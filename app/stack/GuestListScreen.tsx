@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { EmptyIllustration } from '@/components/brand/EmptyIllustration';
 import { EventCover } from '@/components/brand/EventCover';
 import { GuestListRow } from '@/components/people/GuestListRow';
@@ -76,7 +75,7 @@ function GuestList({ event, member }: MemberEvent) {
   const goingCount = places?.takenCounts[GOING_OPTION_ID] ?? 0;
 
   return (
-    <FlashList
+    <FlatList
       data={pages.members}
       keyExtractor={({ partyId }) => partyId}
       renderItem={({ item }) => (

@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 import { EmptyIllustration } from '@/components/brand/EmptyIllustration';
 import { NoticeCard } from '@/components/notices/NoticeCard';
 import { AppScreen } from '@/components/shell/AppScreen';
@@ -39,13 +39,11 @@ export function NoticesScreen({
         />
       )}
       {hasEntries && (
-        <FlashList
+        <FlatList
           data={entries}
           keyExtractor={({ notice }) => `${notice.eventId}/${notice.id}`}
           renderItem={({ item }) => <NoticeCard {...item} />}
-          // By default the list would keep a new Notice above the viewport.
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingBottom }}
+          contentContainerStyle={{ gap: spacing.md, paddingBottom }}
           showsVerticalScrollIndicator={false}
         />
       )}

@@ -71,7 +71,7 @@ function ProfileContent({ settings }: { settings: NameSettings }) {
         />
       </FadeIn>
       <FadeIn index={1}>
-        <NamesSection form={form} />
+        <NamesSection form={form} appearances={settings.appearances} />
       </FadeIn>
       <EventAppearancesSection {...settings} />
       <Section

@@ -7,7 +7,6 @@ import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/theme';
 import { formatMarkedName } from '@/domain/names';
 import { useLive } from '@/hooks/useLive';
 import type { FeedEntry } from '@/hooks/useNoticeFeed';
@@ -44,7 +43,6 @@ export function NoticeCard({ isUnread, ...entry }: FeedEntry) {
   return (
     <Card
       padding="md"
-      style={styles.card}
       testID="notice-card"
       onPress={() => navigation.navigate('Event', { eventId: event.id })}
     >
@@ -75,7 +73,5 @@ export function NoticeCard({ isUnread, ...entry }: FeedEntry) {
 }
 
 const styles = StyleSheet.create({
-  // FlashList positions its rows itself, so `gap` does not apply to them.
-  card: { marginBottom: spacing.md },
   eventTitle: { flex: 1 },
 });

@@ -1,3 +1,7 @@
+import {
+  getFocusedRouteNameFromRoute,
+  type Route,
+} from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { showToast } from '@/components/ui/showToast';
 import { useDeadlineReminders } from '@/hooks/useDeadlineReminders';
@@ -5,11 +9,12 @@ import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { usePushGateway } from '@/hooks/usePushGateway';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { watchNotificationTaps } from '@/lib/notifications/systemNotifications';
-import type { RootNavigation } from '@/types/routes';
 import type { ReceivedNotice } from '@/types/services';
 
-function isViewingEvent(navigation: RootNavigation, eventId: string): boolean {
-  const params = navigation.getState()?.routes.at(-1)?.params ?? {};
+function isEventRoute(
+  { params = {} }: Route<string>,
+  eventId: string,
+): boolean {
   return 'eventId' in params && params.eventId === eventId;
 }
 
@@ -24,8 +29,11 @@ export function useNotifications(): void {
   const handleNotice = useCallback(
     ({ eventId, title, body, isOpened }: ReceivedNotice) => {
       if (isOpened) return openEvent(eventId);
+      const route = navigation.getState().routes.at(-1);
+      // The feed already shows the Notice.
+      if (!route || getFocusedRouteNameFromRoute(route) === 'Notices') return;
       const [headline] = body.split('\n');
-      const onPress = isViewingEvent(navigation, eventId)
+      const onPress = isEventRoute(route, eventId)
         ? undefined
         : () => openEvent(eventId);
       showToast(`${title}: ${headline}`, 'info', onPress);

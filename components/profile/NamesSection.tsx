@@ -1,22 +1,29 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import type { ProfileNames } from '@/schemas/profile';
+import { countFullNameEvents, type NameSettings } from '@/domain/nameSettings';
 import type { ProfileNamesForm } from './useProfileNamesForm';
 
-function getToggleDetailKey({
-  fullName,
-  nickname,
-  showNickname,
-}: ProfileNames) {
-  if (fullName === '') return 'onlyNickname';
-  if (nickname === null) return 'nicknameMissing';
-  return showNickname ? 'showingNickname' : 'showingFullName';
+type NamesSectionProps = {
+  form: ProfileNamesForm;
+  appearances: NameSettings['appearances'];
+};
+
+function describeVisibility(settings: NameSettings, t: TFunction): string {
+  const { fullName, nickname, showNickname } = settings.names;
+  if (fullName === '') return t('profile.names.onlyNickname');
+  if (nickname === null) return t('profile.names.nicknameMissing');
+  if (!showNickname) return t('profile.names.showingFullName');
+  const count = countFullNameEvents(settings);
+  return count > 0
+    ? t('profile.names.exceptions', { count })
+    : t('profile.names.showingNickname');
 }
 
-export function NamesSection({ form }: { form: ProfileNamesForm }) {
+export function NamesSection({ form, appearances }: NamesSectionProps) {
   const { t } = useTranslation();
   const { control, typedNames, setShowNickname } = form;
 
@@ -42,7 +49,7 @@ export function NamesSection({ form }: { form: ProfileNamesForm }) {
       <ListGroup>
         <SwitchRow
           label={t('profile.names.showNickname')}
-          detail={t(`profile.names.${getToggleDetailKey(typedNames)}`)}
+          detail={describeVisibility({ names: typedNames, appearances }, t)}
           value={typedNames.showNickname}
           onChange={setShowNickname}
         />

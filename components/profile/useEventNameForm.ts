@@ -14,6 +14,7 @@ import { useAction } from '@/hooks/useAction';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { callFunction } from '@/lib/firebase/callFunction';
 import { eventNameSchema, type EventNameValues } from '@/schemas/nameForms';
+import type { Appearance, ProfileNames } from '@/schemas/profile';
 import { cleanTypedNames } from './cleanTypedNames';
 import { useRevealConfirmation } from './useRevealConfirmation';
 
@@ -46,17 +47,23 @@ export function useEventNameForm(eventId: string, settings: NameSettings) {
     applyEventNameValues(settings.names, savedValues),
   );
 
-  const saving = useAction(async (values: EventNameValues) => {
+  const saving = useAction(
+    async (names: ProfileNames, appearance: Appearance) => {
+      // In this order, a failure between the calls leaves the full name hidden.
+      await callFunction('setAppearance', { eventId, appearance });
+      if (!dequal(names, settings.names))
+        await callFunction('updateProfile', names);
+      showToast(t('common.saved'));
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  );
+
+  async function confirmAndSave(values: EventNameValues) {
     const { names, appearance } = applyEventNameValues(settings.names, values);
     const appearances = { ...settings.appearances, [eventId]: appearance };
-    if (!(await confirmReveal(settings, { names, appearances }))) return;
-    // In this order, a failure between the calls leaves the full name hidden.
-    await callFunction('setAppearance', { eventId, appearance });
-    if (!dequal(names, settings.names))
-      await callFunction('updateProfile', names);
-    showToast(t('common.saved'));
-    if (navigation.isFocused()) navigation.goBack();
-  });
+    if (await confirmReveal(settings, { names, appearances }))
+      await saving.run(names, appearance);
+  }
 
   usePreventRemove(isUnsaved && !saving.isPending, async ({ data }) => {
     const shouldDiscard = await confirm({
@@ -79,7 +86,7 @@ export function useEventNameForm(eventId: string, settings: NameSettings) {
       setValue('source', value, { shouldDirty: true }),
     setShareFullName: (value: boolean) =>
       setValue('shareFullName', value, { shouldDirty: true }),
-    saveAppearance: () => void handleSubmit((values) => saving.run(values))(),
+    saveAppearance: () => void handleSubmit(confirmAndSave)(),
   };
 }
 

@@ -28,11 +28,15 @@ export function useProfileNamesForm(settings: NameSettings) {
   };
 
   const saving = useAction(async (names: ProfileNames) => {
-    if (!(await confirmReveal(settings, { ...settings, names }))) return;
     await callFunction('updateProfile', names);
     Keyboard.dismiss();
     showToast(t('common.saved'));
   });
+
+  async function confirmAndSave(names: ProfileNames) {
+    if (await confirmReveal(settings, { ...settings, names }))
+      await saving.run(names);
+  }
 
   return {
     control,
@@ -41,7 +45,7 @@ export function useProfileNamesForm(settings: NameSettings) {
     isSaving: saving.isPending,
     errorMessage: saving.errorMessage,
     setShowNickname: (isShown: boolean) => setValue('showNickname', isShown),
-    saveNames: () => void handleSubmit((names) => saving.run(names))(),
+    saveNames: () => void handleSubmit(confirmAndSave)(),
     discardChanges() {
       saving.clearError();
       reset();

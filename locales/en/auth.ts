@@ -15,7 +15,7 @@ export const auth = {
   },
   signUp: {
     title: 'Create your account',
-    message: 'Your events, on any phone or browser. Free, with no ads.',
+    message: 'Your events, on any phone or browser.',
     submit: 'Create account',
   },
   link: {

@@ -7,6 +7,8 @@ export const profile = {
     nickname: 'Nickname',
     showNickname: 'Show my nickname',
     showingNickname: 'Your full name stays private.',
+    exceptions_one: 'Your full name still shows in {{count}} event.',
+    exceptions_other: 'Your full name still shows in {{count}} events.',
     showingFullName: 'Others see your full name.',
     nicknameMissing: 'Add a nickname to keep your full name private.',
     onlyNickname: 'You never have to give a full name.',
@@ -33,8 +35,8 @@ export const profile = {
   events: {
     title: 'In each event',
     subtitle: 'Your full name at work, a nickname among friends.',
-    asNickname: 'As {{name}} (nickname)',
-    asFullName: 'As {{name}} (full name)',
+    asNickname: 'Nickname: {{name}}',
+    asFullName: 'Full name: {{name}}',
     fullNameShared: 'Administrators see your full name',
   },
   contacts: {
@@ -84,16 +86,16 @@ export const profile = {
     eventsTitle: 'What happens to your events',
     outcomes: {
       leave: {
-        badge: 'You leave',
+        badge: 'You will leave',
         detail: 'Your party, answers and payments are removed.',
       },
       handOver: {
-        badge: 'Handed over',
+        badge: 'Will be handed over',
         detail:
           '{{name}} becomes the organizer. Your party, answers and payments are removed.',
       },
       delete: {
-        badge: 'Deleted',
+        badge: 'Will be deleted',
         detail:
           'It has no other administrator, so it’s deleted for everyone. Name one first to keep it.',
       },
@@ -115,7 +117,7 @@ export const profile = {
     signedOutMessage: 'Sign in to the account that you want to delete.',
   },
   eventName: {
-    title: 'Your name here',
+    title: 'Your name in this event',
     choiceTitle: 'What should we call you?',
     choiceSubtitle: 'This choice is for this event only.',
     sources: {

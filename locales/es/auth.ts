@@ -12,13 +12,12 @@ export const auth: typeof english = {
   modes: { signIn: 'Tengo cuenta', signUp: 'Cuenta nueva' },
   signIn: {
     title: 'Hola de nuevo',
-    message: 'Inicia sesión para ver tus eventos en este dispositivo.',
+    message: 'Inicia sesión para ver aquí tus eventos.',
     submit: 'Iniciar sesión',
   },
   signUp: {
     title: 'Crea tu cuenta',
-    message:
-      'Tus eventos, en cualquier móvil o navegador. Gratis y sin anuncios.',
+    message: 'Tus eventos, en cualquier móvil o navegador.',
     submit: 'Crear cuenta',
   },
   link: {

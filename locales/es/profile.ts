@@ -9,6 +9,8 @@ export const profile: typeof english = {
     nickname: 'Apodo',
     showNickname: 'Mostrar mi apodo',
     showingNickname: 'Tu nombre completo queda en privado.',
+    exceptions_one: 'Tu nombre completo aún se ve en {{count}} evento.',
+    exceptions_other: 'Tu nombre completo aún se ve en {{count}} eventos.',
     showingFullName: 'Los demás ven tu nombre completo.',
     nicknameMissing: 'Añade un apodo para no mostrar tu nombre completo.',
     onlyNickname: 'No hace falta que des tu nombre completo.',
@@ -35,8 +37,8 @@ export const profile: typeof english = {
   events: {
     title: 'En cada evento',
     subtitle: 'Tu nombre en el trabajo, un apodo entre amigos.',
-    asNickname: 'Como {{name}} (apodo)',
-    asFullName: 'Como {{name}} (nombre completo)',
+    asNickname: 'Apodo: {{name}}',
+    asFullName: 'Nombre: {{name}}',
     fullNameShared: 'Los administradores ven tu nombre completo',
   },
   contacts: {
@@ -86,16 +88,16 @@ export const profile: typeof english = {
     eventsTitle: 'Qué pasa con tus eventos',
     outcomes: {
       leave: {
-        badge: 'Sales del evento',
+        badge: 'Saldrás del evento',
         detail: 'Se borran tu grupo, tus respuestas y tus pagos.',
       },
       handOver: {
-        badge: 'Se traspasa',
+        badge: 'Se traspasará',
         detail:
           '{{name}} pasa a organizarlo. Se borran tu grupo, tus respuestas y tus pagos.',
       },
       delete: {
-        badge: 'Se elimina',
+        badge: 'Se eliminará',
         detail:
           'No tiene otro administrador, así que se elimina para todos. Nombra antes uno para conservarlo.',
       },
@@ -116,7 +118,7 @@ export const profile: typeof english = {
     signedOutMessage: 'Entra en la cuenta que quieres eliminar.',
   },
   eventName: {
-    title: 'Tu nombre aquí',
+    title: 'Tu nombre en el evento',
     choiceTitle: '¿Cómo te llamamos?',
     choiceSubtitle: 'Esta elección vale solo para este evento.',
     sources: {

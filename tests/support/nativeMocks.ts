@@ -40,6 +40,7 @@ jest.mock('expo-notifications', () => {
     cancelAllScheduledNotificationsAsync: jest.fn(async () => undefined),
     cancelScheduledNotificationAsync: jest.fn(async () => undefined),
     clearLastNotificationResponse: jest.fn(),
+    dismissAllNotificationsAsync: jest.fn(async () => undefined),
     getAllScheduledNotificationsAsync: jest.fn(async () => []),
     getLastNotificationResponse: jest.fn(() => null),
     getPermissionsAsync: jest.fn(async () => permission),

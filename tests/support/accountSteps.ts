@@ -1,0 +1,45 @@
+import { signInDevice } from './scenario';
+
+/** Opens `path` on a new device where `user` is signed in. */
+export async function openAsUser(openDevice, user, path, deviceOptions = {}) {
+  const page = await openDevice(deviceOptions);
+  await signInDevice(page, user);
+  await page.goto(path);
+  return page;
+}
+
+export function clickButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true }).click();
+}
+
+export function clickDialogButton(page, name) {
+  return clickButton(page.getByRole('dialog'), name);
+}
+
+export function fillField(page, name, text) {
+  return page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+export async function fillLogin(page, t, { email, password }) {
+  await fillField(page, t('auth.email'), email);
+  await page.getByLabel(t('auth.password'), { exact: true }).fill(password);
+}
+
+/** Returns the id of the signed-in user, from the app's saved session. */
+export function readSessionUserId(page) {
+  return page.evaluate(() => {
+    const key = Object.keys(localStorage).find((name) =>
+      name.endsWith('/device/session'),
+    );
+    return key && JSON.parse(localStorage.getItem(key)).id;
+  });
+}
+
+/** Stores `fullName` in the profile of a guest who joined under `nickname`. */
+export function addHiddenFullName(guest, nickname, fullName) {
+  return guest.call('updateProfile', {
+    fullName,
+    nickname,
+    showNickname: true,
+  });
+}
