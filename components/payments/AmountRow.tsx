@@ -11,7 +11,7 @@ export type AmountRowProps = {
   title: string;
   amount: string;
   /** An overdue amount is red; a waived or returned one is struck through. */
-  status: SummaryStatus;
+  status?: SummaryStatus;
   onPress: () => void;
   leading?: ReactNode;
   trailing?: ReactNode;

@@ -28,13 +28,16 @@ export function describeGroup(
   return joinDetails([party.reference, describeDeparture(party, t), items]);
 }
 
-/** Words the method and the guest's note. */
-export function describeDeclaration(
-  { method, note }: Payment,
+/** Words the distinct methods and guest's notes of `payments`. */
+export function describeDeclarations(
+  payments: readonly Payment[],
   t: TFunction,
 ): string {
-  return joinDetails([
-    method && t(`ledger.methods.${method}`),
-    note && t('payments.quotedNote', { note }),
-  ]);
+  const methods = payments.map(
+    ({ method }) => method && t(`ledger.methods.${method}`),
+  );
+  const notes = payments.map(
+    ({ note }) => note && t('payments.quotedNote', { note }),
+  );
+  return joinDetails([...new Set([...methods, ...notes])]);
 }

@@ -1,5 +1,6 @@
 export const payments = {
   title: 'My payments',
+  openEvent: 'Back to the event',
   emptyTitle: 'Nothing to pay',
   emptyMessage:
     'When you or a companion choose something with a price, it appears here.',
@@ -51,8 +52,7 @@ export const payments = {
   howToPay: {
     title: 'How to pay',
     yourReference: 'Your reference',
-    referenceHint:
-      'Put your reference in the payment’s concept, so the host knows it’s from you.',
+    referenceHint: 'Quote it when you pay, so the host knows it’s from you.',
     missing: 'There are no payment details yet. Ask {{name}} how to pay.',
     collector: 'Pay to',
     instructions: 'Instructions',

@@ -2,6 +2,7 @@ import type { payments as english } from '@/locales/en/payments';
 
 export const payments: typeof english = {
   title: 'Mis pagos',
+  openEvent: 'Volver al evento',
   emptyTitle: 'Nada que pagar',
   emptyMessage:
     'Cuando tú o un acompañante elijáis algo con precio, aparecerá aquí.',
@@ -52,8 +53,7 @@ export const payments: typeof english = {
   howToPay: {
     title: 'Cómo pagar',
     yourReference: 'Tu referencia',
-    referenceHint:
-      'Pon tu referencia en el concepto del pago para que sepan que es tuyo.',
+    referenceHint: 'Ponla en el concepto del pago para que sepan que es tuyo.',
     missing: 'Aún no hay datos de pago. Pregunta a {{name}} cómo pagar.',
     collector: 'Paga a',
     instructions: 'Instrucciones',

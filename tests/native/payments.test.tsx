@@ -225,6 +225,12 @@ describe('the Payments tab', () => {
     });
   });
 
+  test('offers no one-tap validation while the row shows an overdue amount', async () => {
+    await renderPaymentsTab([DECLARED, { dueAt: 1 }]);
+    expect(screen.getByText('Overdue €35.00')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Validate €/ })).toBeNull();
+  });
+
   test('shares the CSV as a file', async () => {
     await renderPaymentsTab([{}]);
     await pressControl('Export CSV');

@@ -96,7 +96,9 @@ test('My payments', async ({ openDevice, t }) => {
     message: null,
   });
   await page.context().setOffline(false);
-  await expect(page.getByTestId('outbox-alert')).toBeVisible();
+  await expect(
+    page.getByTestId('my-payments').getByTestId('outbox-alert'),
+  ).toBeVisible();
   await page.getByText(t('payments.cancelledMessage')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'my-payments-cancelled');
 });
@@ -143,6 +145,8 @@ test("the panel's Payments tab", async ({ page, t }) => {
   await closeSheet(page, t);
 
   await selectFilter(page, t, 'review');
+  await expect(page.getByTestId('party-payments-row')).toHaveCount(2);
+  await captureScreen(page, 'panel-payments-review');
   await openRow(getPartyRow(page, 'Marta Gil'));
   await pressButton(getSheet(page), t('panelPayments.actions.transfer'));
   await captureScreen(page, 'panel-payments-transfer');

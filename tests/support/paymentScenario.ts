@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getEndOfDay } from '@/domain/dates';
 import { documentPaths } from '@/domain/documentPaths';
 import { toPaymentItem } from '@/domain/payments/paymentRecords';
 import { isOwed } from '@/domain/payments/status';
@@ -9,7 +10,7 @@ export const IBAN = 'ES9121000418450200051332';
 
 /** Fish costs 35.00, meat 40.00 and the bus 8.00. The bus takes only cash and is overdue. */
 export function publishPricedEvent() {
-  const payDeadline = Date.now() + 20 * DAY_MS;
+  const payDeadline = getEndOfDay(Date.now() + 20 * DAY_MS, 'Europe/Madrid');
   return publishEvent({
     templateKey: 'companyDinner',
     title: 'Spring company dinner',

@@ -10,7 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { getPartyName } from '@/domain/party/persons';
 import {
-  describeDeclaration,
+  describeDeclarations,
   describeGroup,
 } from '@/domain/payments/describeGroup';
 import { summarizePayments } from '@/domain/payments/paymentSummary';
@@ -38,7 +38,10 @@ export const PartyPaymentsRow = memo(function PartyPaymentsRow({
     payments,
     format.now,
   );
+  const isUniform = statusCents === totalCents;
   const declaredPayments = payments.filter(isDeclared);
+  // One tap may only validate an amount that the row shows.
+  const canValidate = payments.every(isDeclared) || status === 'declared';
   const onlyPayment = payments.length === 1 ? payments[0] : undefined;
   const isSelectable = isSelected !== null;
 
@@ -46,7 +49,7 @@ export const PartyPaymentsRow = memo(function PartyPaymentsRow({
     <AmountRow
       title={name}
       amount={format.formatCents(totalCents)}
-      status={status}
+      status={isUniform ? status : undefined}
       isDense
       testID="party-payments-row"
       leading={
@@ -67,7 +70,7 @@ export const PartyPaymentsRow = memo(function PartyPaymentsRow({
         )
       }
       action={
-        declaredPayments.length > 0 && (
+        canValidate && (
           // The key resets the button's pending state when the list recycles this row.
           <ValidateButton
             key={party.id}
@@ -81,15 +84,11 @@ export const PartyPaymentsRow = memo(function PartyPaymentsRow({
       }
       onPress={() => onOpen(party.id, onlyPayment?.id ?? null)}
     >
-      <Row gap="xs" isWrapping>
+      <Row isWrapping style={styles.details}>
         {!isSelectable && (
           <PaymentStatusBadge
             status={status}
-            amount={
-              statusCents < totalCents
-                ? format.formatCents(statusCents)
-                : undefined
-            }
+            amount={isUniform ? undefined : format.formatCents(statusCents)}
           />
         )}
         <Text
@@ -101,9 +100,9 @@ export const PartyPaymentsRow = memo(function PartyPaymentsRow({
           {describeGroup({ party, payments }, t)}
         </Text>
       </Row>
-      {isSelectable && onlyPayment && (
-        <Text variant="caption" numberOfLines={1}>
-          {describeDeclaration(onlyPayment, t)}
+      {isSelectable && (
+        <Text variant="caption" numberOfLines={2}>
+          {describeDeclarations(payments, t)}
         </Text>
       )}
     </AmountRow>
@@ -111,6 +110,7 @@ export const PartyPaymentsRow = memo(function PartyPaymentsRow({
 });
 
 const styles = StyleSheet.create({
+  details: { columnGap: 6, rowGap: 0 },
   // Wraps below the badge when not even the reference fits beside it.
   caption: { flexGrow: 1, flexShrink: 1, flexBasis: 60 },
 });

@@ -8,7 +8,6 @@ import { Text } from '@/components/ui/Text';
 import { sizes, spacing } from '@/constants/theme';
 import { joinDetails } from '@/domain/party/describeAnswers';
 import { describeFlag } from '@/domain/payments/describeFlag';
-import { describeDeclaration } from '@/domain/payments/describeGroup';
 import {
   formatItemTitle,
   formatPaymentSubject,
@@ -71,7 +70,7 @@ export const PaymentItemRow = memo(function PaymentItemRow({
       >
         <Text variant="caption" tone="secondary" numberOfLines={2}>
           {joinDetails([
-            describeDeclaration(payment, t),
+            payment.method && t(`ledger.methods.${payment.method}`),
             describeFlag(payment, t),
           ])}
         </Text>

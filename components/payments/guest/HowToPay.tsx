@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { METHOD_ICONS } from '@/components/payments/methodIcons';
 import { useOpenLink } from '@/components/shell/useOpenLink';
 import { Card } from '@/components/ui/Card';
@@ -8,6 +9,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
 import { listOfferedMethods } from '@/domain/payments/paymentMethods';
 import type { EventRecord } from '@/schemas/event';
 import { formatIban } from '@/schemas/iban';
@@ -75,7 +77,7 @@ export function HowToPay({ event, party }: HowToPayProps) {
           : undefined
       }
     >
-      <Card gap="none">
+      <Card gap="none" style={styles.referenceCard}>
         <CopyRow
           label={t('payments.howToPay.yourReference')}
           value={party.reference}
@@ -91,3 +93,7 @@ export function HowToPay({ event, party }: HowToPayProps) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  referenceCard: { paddingTop: spacing.xs },
+});

@@ -14,6 +14,7 @@ import { getUnconfirmedPaymentIds } from '@/domain/payments/unconfirmedPayments'
 import { useEventFormat } from '@/hooks/useEventFormat';
 import type { MemberEvent } from '@/hooks/useMemberships';
 import type { PartyView } from '@/hooks/useOwnParty';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
 import type { Payment } from '@/schemas/payment';
 import { BalanceCard } from './BalanceCard';
 import { DeclarationForm } from './DeclarationForm';
@@ -33,6 +34,7 @@ export function MyPayments({
   pendingCommands,
 }: MyPaymentsProps) {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const format = useEventFormat(event);
   const { declarePayments, withdrawPayments } = usePaymentMarks(
     event.id,
@@ -105,6 +107,10 @@ export function MyPayments({
           icon="credit-card"
           title={t('payments.emptyTitle')}
           message={t('payments.emptyMessage')}
+          secondaryAction={{
+            label: t('payments.openEvent'),
+            onPress: () => navigation.popTo('Event', { eventId: event.id }),
+          }}
         />
       )}
       {isActive && declaredPayments.length > 0 && (

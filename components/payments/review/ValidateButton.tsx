@@ -27,7 +27,7 @@ export function ValidateButton({
   subject,
 }: ValidateButtonProps) {
   const { t } = useTranslation();
-  const { tones } = useTheme();
+  const { colors } = useTheme();
   const { run, isPending, errorMessage } = usePaymentReview(event);
 
   useEffect(() => {
@@ -38,7 +38,7 @@ export function ValidateButton({
     return (
       <ActivityIndicator
         aria-label={t('common.loading')}
-        color={tones.success.foreground}
+        color={colors.primary}
         style={styles.spinner}
       />
     );
@@ -50,7 +50,6 @@ export function ValidateButton({
         amount: format.formatCents(sumAmounts(payments)),
         subject,
       })}
-      tone="success"
       isTinted
       onPress={() => void run(FULL_VALIDATION, [{ party, payments }])}
     />
