@@ -49,11 +49,17 @@ function getOffsets(length: number, step: number): number[] {
   );
 }
 
+/** Returns the left edges of tiles that span `width`. One tile is centered, so a wider drawing clips to the same picture. */
+function getCenteredOffsets(width: number, tileWidth: number): number[] {
+  const left = (((width - tileWidth) / 2) % tileWidth) - tileWidth;
+  return getOffsets(width - left, tileWidth).map((offset) => left + offset);
+}
+
 function createPatternPath(motif: CoverMotif, { width, height }: CoverSize) {
   const { spacing } = COVER_PATTERN;
   const top = GARLAND_TILE.height + spacing / 4;
   const points = getOffsets(height, spacing * 0.75).flatMap((y, rowIndex) =>
-    getOffsets(width, spacing).map((x) => ({
+    getCenteredOffsets(width, spacing).map((x) => ({
       x: x + (rowIndex % 2) * (spacing / 2),
       y: top + y,
     })),
@@ -64,12 +70,8 @@ function createPatternPath(motif: CoverMotif, { width, height }: CoverSize) {
 function createGarlandPath(layer: GarlandLayer, width: number) {
   const points = layer.points.split(' ').flatMap((point) => {
     const [x = 0, y = 0] = point.split(',').map(Number);
-    // Starts one tile to the left, and centers a tile on the cover.
-    const left =
-      (((width - GARLAND_TILE.width) / 2) % GARLAND_TILE.width) -
-      GARLAND_TILE.width;
-    return getOffsets(width - left, GARLAND_TILE.width).map((offset) => ({
-      x: left + offset + x,
+    return getCenteredOffsets(width, GARLAND_TILE.width).map((offset) => ({
+      x: offset + x,
       y,
     }));
   });

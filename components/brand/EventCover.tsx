@@ -5,6 +5,7 @@ import { CoverGradient } from '@/components/brand/CoverGradient';
 import { CoverMedallion } from '@/components/brand/CoverMedallion';
 import { Stack } from '@/components/ui/Stack';
 import { GARLAND_TILE } from '@/constants/covers';
+import { UNMEASURED_COVER_SIZE } from '@/constants/invitationPage';
 import { TEMPLATE_EMOJI, type TemplateKey } from '@/constants/templateKeys';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { getCoverPaths, type CoverSize } from '@/domain/coverArt';
@@ -24,15 +25,17 @@ type EventCoverProps = {
 
 const CoverArt = memo(function CoverArt({
   templateKey,
+  initialSize,
 }: {
   templateKey: TemplateKey;
+  initialSize: CoverSize | null;
 }) {
-  const [size, setSize] = useState<CoverSize | null>(null);
+  const [size, setSize] = useState(initialSize);
 
   return (
     <View
       aria-hidden
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, styles.art]}
       onLayout={(event) => setSize(event.nativeEvent.layout)}
     >
       {size && (
@@ -70,7 +73,11 @@ export function EventCover({
         style,
       ]}
     >
-      <CoverArt templateKey={templateKey} />
+      {/* An invitation replaces the server-rendered page, so its first frame needs the art. */}
+      <CoverArt
+        templateKey={templateKey}
+        initialSize={isCentered ? UNMEASURED_COVER_SIZE : null}
+      />
       <View style={isCentered ? styles.centeredHeader : styles.header}>
         <CoverMedallion emoji={emoji} size={isCentered ? 84 : 56} />
       </View>
@@ -98,6 +105,7 @@ const styles = StyleSheet.create({
     paddingTop: GARLAND_TILE.height,
     paddingBottom: spacing.xxl,
   },
+  art: { alignItems: 'center' },
   header: { alignItems: 'flex-end' },
   centeredHeader: { alignItems: 'center' },
 });

@@ -8,7 +8,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -28,6 +28,15 @@ const FONT_SOURCES = {
   Inter_600SemiBold,
   Inter_700Bold,
 };
+
+// Without metrics the provider's first commit is empty, which would blank the server-rendered page.
+const INITIAL_METRICS =
+  Platform.OS === 'web'
+    ? {
+        frame: { x: 0, y: 0, ...Dimensions.get('window') },
+        insets: { top: 0, right: 0, bottom: 0, left: 0 },
+      }
+    : initialWindowMetrics;
 
 // On phones the splash screen covers the change from the system font to Inter.
 void SplashScreen.preventAutoHideAsync();
@@ -53,7 +62,7 @@ export function UiProvider({ children }: UiProviderProps) {
 
   return (
     <SafeAreaProvider
-      initialMetrics={initialWindowMetrics}
+      initialMetrics={INITIAL_METRICS}
       style={{ backgroundColor: colors.background }}
     >
       <FontsLoadedContext value={areFontsLoaded}>

@@ -1,0 +1,3 @@
+import type { EventPreview } from '@/schemas/event';
+
+export type EmbeddedInvitation = { code: string; preview: EventPreview };
