@@ -166,12 +166,17 @@ export function createOutbox({ storage, deviceId, sendItem }: OutboxOptions) {
     },
     /** Drops the items that `party`, a server snapshot, already includes. */
     acknowledgeSnapshot(eventId: string, party: Party): void {
-      getItems()
+      const items = getItems().filter(
+        (item) => item.eventId === eventId && isPendingItem(item),
+      );
+      const isApplied = ({ stamp }: OutboxItem) => isStampApplied(party, stamp);
+      // A merged party lacks older stamps, so an applied item also covers those sent before it.
+      const lastAppliedOrder = items.filter(isApplied).at(-1)?.order ?? 0;
+      items
         .filter(
           (item) =>
-            item.eventId === eventId &&
-            isPendingItem(item) &&
-            isStampApplied(party, item.stamp),
+            isApplied(item) ||
+            (item.status === 'sent' && item.order < lastAppliedOrder),
         )
         .forEach((item) => void acknowledgeItem(item));
     },

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DressCodeGuide } from '@/components/dressCode/DressCodeGuide';
 import { DressCodePoster } from '@/components/dressCode/DressCodePoster';
+import { EventHero } from '@/components/event/EventHero';
 import { AppScreen } from '@/components/shell/AppScreen';
 import { EventGate } from '@/components/shell/EventGate';
 import { Button } from '@/components/ui/Button';
@@ -45,6 +46,7 @@ function DressCodeContent({ event }: { event: EventRecord }) {
         />
       }
     >
+      {event.dressCodeDetails === null && <EventHero event={event} />}
       <DressCodeGuide fields={event} />
       <Sheet
         isOpen={isPreviewOpen}

@@ -1,18 +1,16 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkAccountBanner } from '@/components/account/LinkAccountBanner';
-import { DressCodeCard } from '@/components/dressCode/DressCodeCard';
 import { AdministratorTiles } from '@/components/event/AdministratorTiles';
 import { CoverDetail } from '@/components/event/CoverDetail';
+import { EventDetails } from '@/components/event/EventDetails';
 import { EventHero } from '@/components/event/EventHero';
 import { EventLinks } from '@/components/event/EventLinks';
 import { EventPhaseBanner } from '@/components/event/EventPhaseBanner';
 import { EventStatusBadge } from '@/components/event/EventStatusBadge';
 import { GuestTasks } from '@/components/event/GuestTasks';
-import { HostNote } from '@/components/event/HostNote';
 import { MyPaymentsRow } from '@/components/event/MyPaymentsRow';
-import { ScheduleSection } from '@/components/event/ScheduleSection';
 import { useMainAction } from '@/components/event/useMainAction';
-import { MenuSection } from '@/components/menu/MenuSection';
 import { EventNotices } from '@/components/notices/EventNotices';
 import { PinnedOutboxAlerts } from '@/components/offline/PinnedOutboxAlerts';
 import { LeaveEventRow } from '@/components/party/LeaveEventRow';
@@ -24,14 +22,31 @@ import { Button } from '@/components/ui/Button';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { IconButton } from '@/components/ui/IconButton';
 import { Section } from '@/components/ui/Section';
-import { VenueSection } from '@/components/venue/VenueSection';
 import { isAdministrator } from '@/domain/roles';
-import { useIsDressCodeUpdated } from '@/hooks/useDressCodeSeen';
 import type { MemberEvent } from '@/hooks/useMemberships';
 import { useNow } from '@/hooks/useNow';
 import { usePartyCommands } from '@/hooks/usePartyCommands';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import type { RouteProps } from '@/types/routes';
+
+const HostedEventHero = memo(function HostedEventHero({
+  event,
+}: Pick<MemberEvent, 'event'>) {
+  const { t } = useTranslation();
+  return (
+    <FadeIn>
+      <EventHero
+        event={event}
+        badge={<EventStatusBadge event={event} isOnCover />}
+      >
+        <CoverDetail
+          icon="user"
+          text={t('event.hostedBy', { name: event.hostName })}
+        />
+      </EventHero>
+    </FadeIn>
+  );
+});
 
 function EventContent(memberEvent: MemberEvent) {
   const { t } = useTranslation();
@@ -41,7 +56,6 @@ function EventContent(memberEvent: MemberEvent) {
   const partyState = usePartyCommands(memberEvent);
   const editor = partyState.data;
   const mainAction = useMainAction(memberEvent, editor);
-  const isDressCodeUpdated = useIsDressCodeUpdated(memberEvent);
   const eventId = event.id;
 
   return (
@@ -58,17 +72,7 @@ function EventContent(memberEvent: MemberEvent) {
       banner={<PinnedOutboxAlerts eventId={eventId} />}
       footer={mainAction && <Button {...mainAction} />}
     >
-      <FadeIn>
-        <EventHero
-          event={event}
-          badge={<EventStatusBadge event={event} isOnCover />}
-        >
-          <CoverDetail
-            icon="user"
-            text={t('event.hostedBy', { name: event.hostName })}
-          />
-        </EventHero>
-      </FadeIn>
+      <HostedEventHero event={event} />
       <EventPhaseBanner event={event} now={now} />
       {isAdministrator(member) && <AdministratorTiles eventId={eventId} />}
       {editor && <GuestTasks editor={editor} />}
@@ -89,15 +93,7 @@ function EventContent(memberEvent: MemberEvent) {
         {...memberEvent}
         isFullNameShared={Boolean(editor?.party.sharedFullName)}
       />
-      <HostNote event={event} />
-      <DressCodeCard
-        fields={event}
-        isUpdated={isDressCodeUpdated}
-        onPress={() => navigation.navigate('DressCode', { eventId })}
-      />
-      <ScheduleSection schedule={event.schedule} />
-      <VenueSection event={event} />
-      <MenuSection event={event} />
+      <EventDetails {...memberEvent} />
       <LinkAccountBanner />
       <LeaveEventRow {...memberEvent} />
     </AppScreen>

@@ -53,6 +53,7 @@ export function GuestTasks({ editor }: GuestTasksProps) {
   const { owedCents, overdueCents } = computePaymentTotals(party.payments, now);
   if (tasks.length === 0 && owedCents === 0) {
     const isAllSet =
+      !context.isAdministrator &&
       party.persons[0].attending === 'yes' &&
       pendingCommands.length === 0 &&
       getEventPhase(event, now) === 'open';

@@ -47,7 +47,7 @@ export function AttendanceControl({
       ? t('answer.pricePerPerson', { amount: format.formatCents(priceCents) })
       : null,
     describeDeposit(going.option, format, t),
-    describeEventPlaces(going.freeCount, t),
+    !going.isSelected && describeEventPlaces(going.freeCount, t),
     describeDeadline(state, format, t),
   ]);
 

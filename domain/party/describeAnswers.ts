@@ -37,7 +37,7 @@ export function listOpenQuestions(
   );
 }
 
-/** Returns `null` if the person has no questions to answer. */
+/** Returns `null` if there is nothing to report: the person has no questions, or skipped only closed optional ones. */
 export function describeAnswerStatus(
   person: Person,
   event: EventRecord,
@@ -52,9 +52,11 @@ export function describeAnswerStatus(
   if (missingCount > 0)
     return t('event.party.missing', { count: missingCount });
   const optionalCount = listOpenQuestions(person, event, now).length;
-  return optionalCount > 0
-    ? t('event.party.optional', { count: optionalCount })
-    : t('event.party.complete');
+  if (optionalCount > 0)
+    return t('event.party.optional', { count: optionalCount });
+  return guestQuestions.every((question) => isAnswered(person, question))
+    ? t('event.party.complete')
+    : null;
 }
 
 /** Words what administrators have assigned. The prompt is left out where the answer repeats it: "Table 4". */

@@ -36,8 +36,17 @@ function isBackendUrl(url) {
   return Object.values(EMULATOR_PORTS).includes(Number(url.port));
 }
 
+function isFirestoreUrl(url) {
+  return Number(url.port) === EMULATOR_PORTS.firestore;
+}
+
+/** Firestore's requests hang instead of failing: after a failure its SDK probes www.google.com. */
+function blockRequest(route) {
+  if (!isFirestoreUrl(new URL(route.request().url()))) return route.abort();
+}
+
 function blockBackend(page) {
-  return page.context().route(isBackendUrl, (route) => route.abort());
+  return page.context().route(isBackendUrl, blockRequest);
 }
 
 function restoreBackend(page) {
@@ -144,10 +153,7 @@ test('a payment mark whose reply is lost after the server committed is applied o
   );
   await expect(page.getByTestId('payment-row')).toBeVisible();
   // Without Firestore no snapshot acknowledges the command, so the app has to send it again.
-  await page.route(
-    (url) => Number(url.port) === EMULATOR_PORTS.firestore,
-    (route) => route.abort(),
-  );
+  await page.route(isFirestoreUrl, blockRequest);
   await page.reload();
   await page.route(
     '**/submitAnswer',

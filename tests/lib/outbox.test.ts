@@ -130,6 +130,15 @@ test('a snapshot drops only the items that it includes', async () => {
   expect(outbox.getItems()).toMatchObject([{ stamp: { sequence: 2 } }]);
 });
 
+test('a sent item whose stamp the party lacks is dropped with a later applied item', async () => {
+  await openOutbox({ deviceId: 'before-merge' }).enqueueAnswers('beef');
+  const outbox = openOutbox();
+  await outbox.flushQueue();
+  await outbox.enqueueAnswers('fish');
+  outbox.acknowledgeSnapshot('dinner', buildSnapshot(1));
+  expect(outbox.getItems()).toEqual([]);
+});
+
 test('a snapshot with a later stamp keeps a refusal', async () => {
   const outbox = openOutbox({ refusalCode: 'optionFull' });
   await outbox.enqueueAnswers('beef');

@@ -29,6 +29,7 @@ import { renderLinkedApp } from '@/tests/support/renderLinkedApp';
 
 jest.mock('@/lib/sharing', () => ({ shareFile: jest.fn() }));
 jest.mock('@/lib/createId', () => ({ createId: () => crypto.randomUUID() }));
+jest.useFakeTimers();
 
 const ANSWER_PATH = `/answer/${GUEST_ID}`;
 const ADD_ANA = buildCompanionCommand('Ana');

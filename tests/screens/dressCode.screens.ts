@@ -43,7 +43,7 @@ test('the dress code page for every level and theme', async ({
   await clickButton(page, t('event.dressCode.share'));
   await expect(page.getByTestId('dress-code-poster')).toBeVisible();
   await captureScreen(page, 'dress-code-share');
-  await page.keyboard.press('Escape');
+  await clickButton(page.getByRole('dialog'), t('common.close'));
   await expect(page.getByRole('dialog')).toBeHidden();
 
   // The levels and themes share their markup, so an audit needs only the first few.
