@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessSection } from '@/components/settings/AccessSection';
 import {
   AnnouncementSheets,
   type Announcement,
@@ -8,7 +9,6 @@ import { EditSectionRows } from '@/components/settings/EditSectionRows';
 import { EventHeading } from '@/components/settings/EventHeading';
 import { GroupChatSheet } from '@/components/settings/GroupChatSheet';
 import { GuestOptionsSection } from '@/components/settings/GuestOptionsSection';
-import { InvitationSection } from '@/components/settings/InvitationSection';
 import { LifecycleSection } from '@/components/settings/LifecycleSection';
 import { AppScreen } from '@/components/shell/AppScreen';
 import { PartiesGate, type PanelData } from '@/components/shell/PartiesGate';
@@ -54,13 +54,11 @@ function SettingsContent({ event, member, parties }: PanelData) {
             onPress={() => setAnnouncement('update')}
           />
           <ActionTile
-            icon="shield"
+            icon="user-plus"
             tone="teal"
-            title={t('settings.administrators.title')}
-            subtitle={t('settings.administrators.detail')}
-            onPress={() =>
-              navigation.navigate('Administrators', { eventId: event.id })
-            }
+            title={t('settings.invite.title')}
+            subtitle={t('settings.invite.detail')}
+            onPress={() => navigation.navigate('Share', { eventId: event.id })}
           />
         </Row>
       </FadeIn>
@@ -68,7 +66,7 @@ function SettingsContent({ event, member, parties }: PanelData) {
         <EditSectionRows event={event} />
       </FadeIn>
       <GuestOptionsSection event={event} onNotice={setSentNotice} />
-      <InvitationSection event={event} size={size} />
+      <AccessSection event={event} size={size} />
       <LifecycleSection
         event={event}
         member={member}

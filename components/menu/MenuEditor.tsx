@@ -113,7 +113,7 @@ export function MenuEditor({
       {selectedType === 'link' && (
         <TextField
           label={t('menu.link.label')}
-          placeholder={t('menu.link.placeholder')}
+          placeholder="https://"
           hint={t('menu.link.hint')}
           icon="link"
           inputMode="url"

@@ -44,6 +44,7 @@ export function AdministratorsView({
     () => listPromotionCandidates(parties, administrators),
     [parties, administrators],
   );
+  const isSearching = query !== '' && candidates.length > 0;
   const matchesQuery = createSearchMatcher(query);
 
   async function promoteCandidate({ party, name }: PromotionCandidate) {
@@ -80,13 +81,22 @@ export function AdministratorsView({
 
   const header = (
     <Stack gap="xl" style={styles.header}>
-      <Text tone="secondary">{t('settings.administrators.explanation')}</Text>
-      <AdministratorList
-        administrators={administrators}
-        ownPartyId={member.partyId}
-        isBusy={pendingPartyId !== null}
-        onDemote={(partyId, name) => void demoteAdministrator(partyId, name)}
-      />
+      {/* Hidden during a search, so that the results fit above the keyboard. */}
+      {!isSearching && (
+        <>
+          <Text tone="secondary">
+            {t('settings.administrators.explanation')}
+          </Text>
+          <AdministratorList
+            administrators={administrators}
+            ownPartyId={member.partyId}
+            isBusy={pendingPartyId !== null}
+            onDemote={(partyId, name) =>
+              void demoteAdministrator(partyId, name)
+            }
+          />
+        </>
+      )}
       {candidates.length > 0 && (
         <Section title={t('settings.administrators.addTitle')}>
           <SearchField

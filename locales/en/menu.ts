@@ -51,7 +51,6 @@ export const menu = {
   },
   link: {
     label: 'Link to the menu',
-    placeholder: 'https://restaurant.example/menu',
     hint: 'The restaurant’s page, or a document that you have shared.',
     title: 'Online menu',
     open: 'Open the menu',

@@ -41,7 +41,7 @@ export const settings = {
     placeholder: 'E.g. The venue checks names at the door',
     submit: 'Ask the guests',
   },
-  invitationTitle: 'Invitation',
+  accessTitle: 'Access',
   code: {
     title: 'Replace the code',
     detail: 'If {{code}} has reached the wrong people',
@@ -57,7 +57,7 @@ export const settings = {
     replacedMessage: 'Send it to anyone who hasn’t joined yet.',
     share: 'Share the new invitation',
   },
-  invite: { title: 'Invite people', detail: 'Code, link or QR' },
+  invite: { title: 'Invite guests', detail: 'Code, link or QR' },
   update: {
     title: 'Send an update',
     detail: 'A message to everyone',

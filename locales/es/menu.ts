@@ -55,7 +55,6 @@ export const menu: typeof english = {
   },
   link: {
     label: 'Enlace al menú',
-    placeholder: 'https://restaurante.example/carta',
     hint: 'La página del restaurante o un documento que hayas compartido.',
     title: 'Menú en línea',
     open: 'Abrir el menú',

@@ -43,7 +43,7 @@ export const settings: typeof english = {
     placeholder: 'Ej.: En la puerta piden los nombres',
     submit: 'Pedirlo a los invitados',
   },
-  invitationTitle: 'Invitación',
+  accessTitle: 'Acceso',
   code: {
     title: 'Cambiar el código',
     detail: 'Si {{code}} ha llegado a quien no debía',

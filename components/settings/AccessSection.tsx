@@ -12,9 +12,9 @@ import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { callFunction } from '@/lib/firebase/callFunction';
 import type { EventRecord } from '@/schemas/event';
 
-type InvitationSectionProps = { event: EventRecord; size: EventSize };
+type AccessSectionProps = { event: EventRecord; size: EventSize };
 
-export function InvitationSection({ event, size }: InvitationSectionProps) {
+export function AccessSection({ event, size }: AccessSectionProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const [newCode, setNewCode] = useState<string | null>(null);
@@ -40,14 +40,13 @@ export function InvitationSection({ event, size }: InvitationSectionProps) {
   }
 
   return (
-    <Section title={t('settings.invitationTitle')}>
+    <Section title={t('settings.accessTitle')}>
       <ListGroup>
         <ListRow
-          icon="user-plus"
-          tone="teal"
-          title={t('settings.invite.title')}
-          subtitle={t('settings.invite.detail')}
-          onPress={openShareScreen}
+          icon="shield"
+          title={t('settings.administrators.title')}
+          subtitle={t('settings.administrators.detail')}
+          onPress={() => navigation.navigate('Administrators', { eventId })}
         />
         <ListRow
           icon="refresh-cw"
