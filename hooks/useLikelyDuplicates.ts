@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { findLikelyDuplicates, getPairKey } from '@/domain/panel/duplicates';
+import { createDuplicateFinder, getPairKey } from '@/domain/panel/duplicates';
 import { getDismissedPairStore } from '@/lib/dismissedPairStore';
 import type { Party } from '@/schemas/party';
 import { useUserData } from './useUserData';
@@ -9,11 +9,12 @@ export function useLikelyDuplicates(parties: Party[]) {
   const { pairKeys, dismissPair } = useStore(
     getDismissedPairStore(useUserData()),
   );
+  const findDuplicates = useMemo(
+    () => createDuplicateFinder(pairKeys),
+    [pairKeys],
+  );
   return {
-    duplicates: useMemo(
-      () => findLikelyDuplicates(parties, pairKeys),
-      [parties, pairKeys],
-    ),
+    duplicates: findDuplicates(parties),
     dismissDuplicate: (first: Party, second: Party) =>
       dismissPair(getPairKey(first, second)),
   };

@@ -3,8 +3,8 @@ import { normalizeForSearch } from '@/domain/search';
 import type { Party } from '@/schemas/party';
 import { listActiveParties } from './attendees';
 
-/** The parties that each party probably duplicates, by party id. Symmetric. */
-export type LikelyDuplicates = ReadonlyMap<string, Party[]>;
+/** The ids of the parties that each party probably duplicates, by party id. Symmetric. */
+export type LikelyDuplicates = ReadonlyMap<string, string[]>;
 
 /** Bounds the pairs per party and key, which keeps the search linear. */
 const MAX_MATCH_COUNT = 3;
@@ -26,7 +26,8 @@ function listShortKeys(words: string[]): string[] {
 }
 
 const getNameKeys = memoizeByIdentity((party: Party) => {
-  const wordLists = [party.persons[0].name, party.sharedFullName ?? '']
+  const wordLists = [party.persons[0].name, party.sharedFullName]
+    .filter((name) => name !== null)
     .map((name) =>
       normalizeForSearch(name).split(WORD_SEPARATOR).filter(Boolean),
     )
@@ -37,10 +38,14 @@ const getNameKeys = memoizeByIdentity((party: Party) => {
   };
 });
 
-function addToIndex(index: Map<string, Party[]>, key: string, party: Party) {
+function addToIndex<Value>(
+  index: Map<string, Value[]>,
+  key: string,
+  value: Value,
+) {
   const bucket = index.get(key);
-  if (bucket) bucket.push(party);
-  else index.set(key, [party]);
+  if (bucket) bucket.push(value);
+  else index.set(key, [value]);
 }
 
 export function getPairKey(first: Party, second: Party): string {
@@ -56,7 +61,7 @@ export function findLikelyDuplicates(
   parties: Party[],
   dismissedPairKeys: readonly string[] = [],
 ): LikelyDuplicates {
-  const duplicates = new Map<string, Party[]>();
+  const duplicates = new Map<string, string[]>();
   const visitedPairKeys = new Set(dismissedPairKeys);
   const partiesByFullKey = new Map<string, Party[]>();
   const partiesByShortKey = new Map<string, Party[]>();
@@ -65,8 +70,8 @@ export function findLikelyDuplicates(
     const pairKey = getPairKey(first, second);
     if (visitedPairKeys.has(pairKey)) return;
     visitedPairKeys.add(pairKey);
-    addToIndex(duplicates, first.id, second);
-    addToIndex(duplicates, second.id, first);
+    addToIndex(duplicates, first.id, second.id);
+    addToIndex(duplicates, second.id, first.id);
   }
 
   for (const party of listActiveParties(parties)) {
@@ -89,4 +94,33 @@ export function findLikelyDuplicates(
     }
   }
   return duplicates;
+}
+
+function hasSameMatchFields(party: Party, other: Party | undefined): boolean {
+  return (
+    party.id === other?.id &&
+    party.status === other.status &&
+    party.hasMember === other.hasMember &&
+    party.sharedFullName === other.sharedFullName &&
+    party.persons[0].name === other.persons[0].name
+  );
+}
+
+/** Returns a `findLikelyDuplicates` that reuses its last result while only answers and payments change. */
+export function createDuplicateFinder(
+  dismissedPairKeys: readonly string[],
+): (parties: Party[]) => LikelyDuplicates {
+  let previousParties: Party[] = [];
+  let duplicates: LikelyDuplicates = new Map();
+  return (parties) => {
+    const isUnchanged =
+      parties.length === previousParties.length &&
+      parties.every((party, index) =>
+        hasSameMatchFields(party, previousParties[index]),
+      );
+    if (!isUnchanged)
+      duplicates = findLikelyDuplicates(parties, dismissedPairKeys);
+    previousParties = parties;
+    return duplicates;
+  };
 }

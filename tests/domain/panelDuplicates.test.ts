@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@/constants/limits';
-import { findLikelyDuplicates, getPairKey } from '@/domain/panel/duplicates';
+import {
+  createDuplicateFinder,
+  findLikelyDuplicates,
+  getPairKey,
+} from '@/domain/panel/duplicates';
 import { previewImport, removePartyLines } from '@/domain/panel/guestImport';
 import { orderForMerge, previewMerge } from '@/domain/panel/mergePreview';
 import {
@@ -33,8 +37,8 @@ describe('findLikelyDuplicates', () => {
     ];
     expect(findLikelyDuplicates([listed, joined])).toEqual(
       new Map([
-        [listed.id, [joined]],
-        [joined.id, [listed]],
+        [listed.id, [joined.id]],
+        [joined.id, [listed.id]],
       ]),
     );
   });
@@ -103,6 +107,27 @@ describe('findLikelyDuplicates', () => {
     expect([...duplicates.values()].flat().length).toBeLessThanOrEqual(
       6 * 2000,
     );
+  });
+});
+
+describe('createDuplicateFinder', () => {
+  const [listed, joined] = [buildListedParty('Ana'), buildJoinedParty('Ana')];
+
+  test('reuses its result when only payments change', () => {
+    const findDuplicates = createDuplicateFinder([]);
+    const duplicates = findDuplicates([listed, joined]);
+    expect(findDuplicates([listed, setPaymentState(joined, 'declared')])).toBe(
+      duplicates,
+    );
+  });
+
+  test('searches again after a rename', () => {
+    const findDuplicates = createDuplicateFinder([]);
+    findDuplicates([listed, joined]);
+    expect(
+      findDuplicates([listed, buildJoinedParty('Tuti', { id: joined.id })])
+        .size,
+    ).toBe(0);
   });
 });
 

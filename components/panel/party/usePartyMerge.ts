@@ -18,7 +18,9 @@ export function usePartyMerge(parties: Party[], partyId: string) {
   return {
     party,
     otherParty,
-    likelyDuplicates: duplicates.get(partyId) ?? [],
+    likelyDuplicates: parties.filter(({ id }) =>
+      duplicates.get(partyId)?.includes(id),
+    ),
     isOpen: isOpen && !hasMerged,
     dismissDuplicate,
     selectOtherParty,
