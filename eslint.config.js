@@ -120,7 +120,7 @@ module.exports = defineConfig([
   ),
   restrictImports(
     'scripts/**',
-    [...VIEW_LAYERS, 'scripts'],
+    [...VIEW_LAYERS, 'functions', 'scripts'],
     [FIREBASE_PACKAGES],
   ),
 ]);

@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import { LOOPBACK_HOST, PREVIEW_ORIGIN } from '@/dev/emulatorSettings';
-import { requireChromium } from '@/dev/runner/prerequisites';
+import { PREVIEW_ORIGIN } from '@/dev/emulatorSettings';
+import { getChromiumOptions } from '@/dev/runner/chromiumOptions';
 import { resolveProjectPath } from '@/scripts/paths';
 
 const isCi = Boolean(process.env.CI);
@@ -20,15 +20,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     trace: 'on-first-retry',
-    launchOptions: {
-      executablePath: requireChromium(),
-      args: [
-        '--disable-gpu',
-        '--disable-quic',
-        '--no-proxy-server',
-        `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE ${LOOPBACK_HOST}`,
-      ],
-    },
+    launchOptions: getChromiumOptions(),
   },
   projects: [
     { name: 'e2e', testDir: 'tests/e2e' },

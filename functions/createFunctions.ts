@@ -15,11 +15,12 @@ import { createTranslator } from '@/locales';
 import { CALLABLE_NAMES, type CallableName } from '@/schemas/callables';
 import type { Refusal } from '@/schemas/refusal';
 import type { Backend, ExternalServices } from './backend';
+import { getClientAddress } from './clientAddress';
 import { runUseCase } from './runUseCase';
 import { runJob } from './jobs/runJob';
 import { createFirebaseAccounts } from './store/firebaseAccounts';
 import { createFirestoreDatabase } from './store/firestoreDatabase';
-import { createWebApp } from './web/createWebApp';
+import { createWebApp, type WebAppOptions } from './web/createWebApp';
 
 const BASE_OPTIONS = { region: FUNCTIONS_REGION, maxInstances: 10 };
 
@@ -60,7 +61,7 @@ export function createCallable(backend: Backend, name: CallableName) {
         return await runUseCase(name, data, {
           backend,
           caller,
-          ipAddress: rawRequest.ip ?? '',
+          ipAddress: getClientAddress(rawRequest),
         });
       } catch (error) {
         throw toHttpsError(name, error);
@@ -78,8 +79,11 @@ export function createBackend(app: App, services: ExternalServices): Backend {
   };
 }
 
-/** Returns every Cloud Function by name. `webRoot` is the directory of the web build. */
-export function createFunctions(backend: Backend, webRoot: string) {
+/** Returns every Cloud Function by name. */
+export function createFunctions(
+  backend: Backend,
+  webOptions: Omit<WebAppOptions, 'backend'>,
+) {
   return {
     ...Object.fromEntries(
       CALLABLE_NAMES.map((name) => [name, createCallable(backend, name)]),
@@ -93,6 +97,6 @@ export function createFunctions(backend: Backend, webRoot: string) {
       },
       ({ params }) => runJob(backend, params.jobId),
     ),
-    web: onRequest(BASE_OPTIONS, createWebApp({ webRoot })),
+    web: onRequest(BASE_OPTIONS, createWebApp({ backend, ...webOptions })),
   };
 }

@@ -2,6 +2,10 @@ import { existsSync } from 'node:fs';
 import { cp, rm } from 'node:fs/promises';
 import { build } from 'esbuild';
 import { parseAppConfig } from '@/config/appConfig';
+import {
+  parseWebSettings,
+  WEB_SETTING_NAMES,
+} from '@/functions/web/webSettings';
 import { exportWebBuild, runExpo } from './expo';
 import { getFunctionsBuildOptions } from './functionsBuildOptions';
 import { resolveProjectPath, ROOT_DIRECTORY } from './paths';
@@ -14,6 +18,7 @@ function validateSettings(): void {
 
   if (process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID) {
     parseAppConfig(process.env);
+    parseWebSettings(process.env);
   } else {
     console.warn(
       'EXPO_PUBLIC_FIREBASE_PROJECT_ID is not set: the bundles will compile but not start. See .env.example.',
@@ -42,6 +47,12 @@ async function bundleFunctions(webBuildDirectory: string): Promise<void> {
   console.log('Bundling the functions…');
   const { metafile } = await build({
     ...getFunctionsBuildOptions('functions'),
+    define: Object.fromEntries(
+      WEB_SETTING_NAMES.map((name) => [
+        `process.env.${name}`,
+        JSON.stringify(process.env[name] ?? ''),
+      ]),
+    ),
     metafile: true,
   });
   const devInputs = Object.keys(metafile.inputs).filter((input) =>
@@ -66,7 +77,7 @@ runCommand(async () => {
     });
   }
   const [webBuildDirectory] = await Promise.all([
-    exportWebBuild(ROOT_DIRECTORY, { treeShaking: true }),
+    exportWebBuild(ROOT_DIRECTORY),
     exportNativeBundles(),
   ]);
   await bundleFunctions(webBuildDirectory);

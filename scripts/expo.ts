@@ -1,22 +1,15 @@
+import { cp } from 'node:fs/promises';
 import path from 'node:path';
+import { COVER_IMAGE_DIRECTORY } from '@/constants/invitationPage';
 import { compressDirectory } from './compressDirectory';
+import { resolveProjectPath } from './paths';
 import { runNodeTool, type ToolOptions } from './runNodeTool';
-
-export type WebBuildOptions = {
-  /** Shrinks the bundle by about 5%, in a slow step that Metro cannot cache. */
-  treeShaking: boolean;
-};
 
 /** Disables the Expo CLI's network requests and its DevTools download. */
 const OFFLINE_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_OFFLINE: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
-};
-
-const TREE_SHAKING_ENVIRONMENT = {
-  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
-  EXPO_UNSTABLE_TREE_SHAKING: '1',
 };
 
 export function runExpo(
@@ -35,7 +28,6 @@ export function runExpo(
  */
 export async function exportWebBuild(
   projectDirectory: string,
-  { treeShaking }: WebBuildOptions,
 ): Promise<string> {
   const outputDirectory = path.join(projectDirectory, 'dist', 'web');
   console.log('Exporting the web build…');
@@ -43,9 +35,13 @@ export async function exportWebBuild(
     ['export', '--platform', 'web', '--output-dir', outputDirectory],
     {
       workingDirectory: projectDirectory,
-      environment: treeShaking ? TREE_SHAKING_ENVIRONMENT : {},
       isQuiet: true,
     },
+  );
+  await cp(
+    resolveProjectPath('assets/covers'),
+    path.join(outputDirectory, COVER_IMAGE_DIRECTORY),
+    { recursive: true },
   );
   await compressDirectory(outputDirectory);
   return outputDirectory;

@@ -4,7 +4,7 @@ import { printSummary } from '@/dev/runner/printSummary';
 import { runCommand } from '@/scripts/runCommand';
 
 runCommand(async () => {
-  const { emulators, samples } = await startPreview({ treeShaking: true });
+  const { emulators, samples } = await startPreview();
   printSummary({
     addresses: [PREVIEW_ORIGIN],
     samples,

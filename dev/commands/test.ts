@@ -43,12 +43,9 @@ runCommand(async () => {
   requireChromium();
   await checkPreviewPrerequisites();
 
-  const [webRoot] = await Promise.all([
-    exportPreviewBuild({ treeShaking: false }),
-    runJestSuites(),
-  ]);
+  await Promise.all([exportPreviewBuild(), runJestSuites()]);
   await seedSamples();
-  await servePreviewBuild(webRoot);
+  await servePreviewBuild();
   await runNodeTool('playwright', ['test']).catch(recordFailure);
 
   if (failureMessages.length > 0) {

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
+import { PREVIEW_WEB_SETTINGS } from '@/dev/previewSettings';
 import { createBackend, createFunctions } from '@/functions/createFunctions';
 import { createLocalFiles, createLocalFilesFunction } from './localFiles';
 import { createLocalPushSender } from './localPushSender';
@@ -17,6 +18,9 @@ const backend = createBackend(app, {
 });
 
 module.exports = {
-  ...createFunctions(backend, path.join(__dirname, 'web')),
+  ...createFunctions(backend, {
+    webRoot: path.join(__dirname, '../../dist/web'),
+    settings: PREVIEW_WEB_SETTINGS,
+  }),
   devFiles: createLocalFilesFunction(backend, localFiles),
 };

@@ -33,6 +33,8 @@ type EmulatorOptions = {
    */
   mode: 'persistent' | 'ephemeral';
   host?: string;
+  /** Defaults to every key of EMULATOR_PORTS. */
+  emulatorNames?: string[];
 };
 
 export type Emulators = {
@@ -97,6 +99,7 @@ export async function checkEmulatorPrerequisites(): Promise<void> {
 export async function startEmulators({
   mode,
   host = LOOPBACK_HOST,
+  emulatorNames = Object.keys(EMULATOR_PORTS),
 }: EmulatorOptions): Promise<Emulators> {
   console.log('Starting the Firebase emulators…');
   const isPersistent = mode === 'persistent';
@@ -108,7 +111,7 @@ export async function startEmulators({
 
   const args = [
     'emulators:start',
-    `--only=${Object.keys(EMULATOR_PORTS).join(',')}`,
+    `--only=${emulatorNames.join(',')}`,
     `--project=${DEV_PROJECT_ID}`,
     `--config=${await writeEmulatorConfig(host)}`,
     // Serves all functions in sequence from one process, instead of

@@ -6,7 +6,7 @@ import { startPreview } from './previewServer';
 export async function runBrowserTests(playwrightArgs: string[]): Promise<void> {
   requireChromium();
   if (!playwrightArgs.includes('--list')) {
-    await startPreview({ treeShaking: false });
+    await startPreview();
   }
   await runNodeTool('playwright', ['test', ...playwrightArgs]);
 }

@@ -1,14 +1,28 @@
 import path from 'node:path';
-import express, { type Express } from 'express';
+import compression from 'compression';
+import express, {
+  type ErrorRequestHandler,
+  type Express,
+  type RequestHandler,
+} from 'express';
 import expressStaticGzip from 'express-static-gzip';
-import helmet from 'helmet';
+import { APP_LINK_PATH_PREFIXES } from '@/constants/appLinks';
+import { COVER_IMAGE_DIRECTORY } from '@/constants/invitationPage';
+import type { Backend } from '@/functions/backend';
+import { buildAppLinkFiles } from './appLinkFiles';
+import { createInvitationHandler } from './createInvitationHandler';
+import { createSecurityHeaders } from './securityHeaders';
+import type { WebSettings } from './webSettings';
 
-type WebAppOptions = {
+export type WebAppOptions = {
+  backend: Backend;
   /** Directory of the exported web build, with its `.br` and `.gz` files. */
   webRoot: string;
+  settings: WebSettings;
 };
 
 const CONTENT_HASH_PATTERN = /[.-][0-9a-f]{32}[.@]/;
+const PRIVATE_PATH_PREFIXES = [...APP_LINK_PATH_PREFIXES, '/events/'];
 
 function getCacheControl(filePath: string): string {
   return CONTENT_HASH_PATTERN.test(path.basename(filePath))
@@ -16,8 +30,27 @@ function getCacheControl(filePath: string): string {
     : 'no-cache';
 }
 
-/** Returns the Express app that serves the web build at its origin's root. */
-export function createWebApp({ webRoot }: WebAppOptions): Express {
+function createHeaderSetter(name: string, value: string): RequestHandler {
+  return (_request, response, next) => {
+    response.setHeader(name, value);
+    next();
+  };
+}
+
+/** A link cut off inside a percent-encoded character leads to the code entry screen. */
+const redirectMalformedPath: ErrorRequestHandler = (
+  error,
+  _request,
+  response,
+  next,
+) => {
+  if (error instanceof URIError) response.redirect('/e');
+  else next(error);
+};
+
+/** Returns the Express app that serves the web build and the invitation pages at its origin's root. */
+export function createWebApp(options: WebAppOptions): Express {
+  const { webRoot, settings } = options;
   const serveBuildFile = expressStaticGzip(webRoot, {
     enableBrotli: true,
     orderPreference: ['br'],
@@ -30,17 +63,21 @@ export function createWebApp({ webRoot }: WebAppOptions): Express {
   });
 
   const app = express();
+  app.use(createSecurityHeaders(settings));
   app.use(
-    helmet({
-      contentSecurityPolicy: false,
-      // Google sign-in returns its result through `window.opener`, which any
-      // opener policy on the redirect page would clear.
-      crossOriginOpenerPolicy: false,
-      // API keys restricted by referrer need the origin; the path holds the
-      // event code and is never sent.
-      referrerPolicy: { policy: 'strict-origin' },
-    }),
+    PRIVATE_PATH_PREFIXES,
+    createHeaderSetter('X-Robots-Tag', 'noindex, nofollow'),
   );
+  // A chat app's web client embeds the cover in its own page.
+  app.use(
+    `/${COVER_IMAGE_DIRECTORY}`,
+    createHeaderSetter('Cross-Origin-Resource-Policy', 'cross-origin'),
+  );
+
+  for (const [urlPath, content] of buildAppLinkFiles(settings)) {
+    app.get(urlPath, (_request, response) => void response.json(content));
+  }
+  app.get('/e/:code', compression(), createInvitationHandler(options));
   app.use(serveBuildFile);
 
   // A path without an extension is a client-side route; a missing file is 404.
@@ -52,5 +89,6 @@ export function createWebApp({ webRoot }: WebAppOptions): Express {
     request.url = '/index.html';
     serveBuildFile(request, response, next);
   });
+  app.use(redirectMalformedPath);
   return app;
 }

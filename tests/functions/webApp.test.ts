@@ -1,38 +1,20 @@
-import { once } from 'node:events';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { createWebApp } from '@/functions/web/createWebApp';
-import { compressDirectory } from '@/scripts/compressDirectory';
+import { parseWebSettings } from '@/functions/web/webSettings';
+import {
+  hostWebApp,
+  INDEX_HTML,
+  SCRIPT_NAME,
+  SCRIPT_SOURCE,
+} from '@/tests/support/hostedWebApp';
 
-const INDEX_HTML =
-  '<html><head></head><body><div id="root"></div></body></html>';
-const SCRIPT_NAME = 'index-0123456789abcdef0123456789abcdef.js';
-const SCRIPT_SOURCE = 'globalThis.isLoaded = true;';
+const FINGERPRINT = Array(32).fill('AB').join(':');
+const ENVIRONMENT = {
+  EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'my-project',
+  EXPO_PUBLIC_LINK_ORIGIN: 'https://brindalo.example/',
+  APPLE_TEAM_ID: 'ABCDE12345',
+  ANDROID_CERTIFICATE_FINGERPRINTS: ` ${FINGERPRINT.toLowerCase()}, `,
+};
 
-let webRoot;
-let server;
-
-function fetchPath(urlPath, headers = {}) {
-  return fetch(`http://127.0.0.1:${server.address().port}${urlPath}`, {
-    headers,
-  });
-}
-
-beforeAll(async () => {
-  webRoot = await mkdtemp(path.join(tmpdir(), 'web-root-'));
-  await writeFile(path.join(webRoot, 'index.html'), INDEX_HTML);
-  await writeFile(path.join(webRoot, SCRIPT_NAME), SCRIPT_SOURCE);
-  await compressDirectory(webRoot);
-  server = createWebApp({ webRoot }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-});
-
-afterAll(async () => {
-  server.close();
-  server.closeAllConnections();
-  await rm(webRoot, { recursive: true });
-});
+const { fetchPath } = hostWebApp(parseWebSettings(ENVIRONMENT));
 
 test.each([
   ['gzip, br', 'br'],
@@ -85,4 +67,62 @@ test('sets the security headers', async () => {
     'x-content-type-options': 'nosniff',
     'x-frame-options': 'SAMEORIGIN',
   });
+});
+
+test('allows no inline or foreign script', async () => {
+  const { headers } = await fetchPath('/');
+
+  expect(headers.get('Content-Security-Policy').split(';')).toContain(
+    "script-src 'self' 'wasm-unsafe-eval'",
+  );
+});
+
+test('allows requests to the project’s callables', async () => {
+  const { headers } = await fetchPath('/');
+
+  expect(headers.get('Content-Security-Policy')).toMatch(
+    /connect-src [^;]*-my-project\.cloudfunctions\.net/,
+  );
+});
+
+test.each(['/p/0123', '/events/1/panel'])(
+  'marks %s noindex',
+  async (urlPath) => {
+    const { headers } = await fetchPath(urlPath);
+
+    expect(headers.get('X-Robots-Tag')).toContain('noindex');
+  },
+);
+
+test('serves the iOS app-link file as JSON', async () => {
+  const response = await fetchPath('/.well-known/apple-app-site-association');
+
+  expect(response.headers.get('Content-Type')).toContain('application/json');
+  expect((await response.json()).applinks.details).toEqual([
+    {
+      appIDs: ['ABCDE12345.com.brindalo.app'],
+      components: [{ '/': '/e/*' }, { '/': '/p/*' }],
+    },
+  ]);
+});
+
+test('serves the Android app-link file', async () => {
+  const response = await fetchPath('/.well-known/assetlinks.json');
+
+  expect(await response.json()).toMatchObject([
+    {
+      target: {
+        package_name: 'com.brindalo.app',
+        sha256_cert_fingerprints: [FINGERPRINT],
+      },
+    },
+  ]);
+});
+
+test.each([
+  'APPLE_TEAM_ID',
+  'ANDROID_CERTIFICATE_FINGERPRINTS',
+  'WEB_PROXY_COUNT',
+])('names %s when its value is invalid', (name) => {
+  expect(() => parseWebSettings({ ...ENVIRONMENT, [name]: '0' })).toThrow(name);
 });

@@ -1,8 +1,12 @@
 import type { BrowserContext, ConsoleMessage } from '@playwright/test';
-import { EMULATOR_PORTS } from '@/dev/emulatorSettings';
+import { EMULATOR_PORTS, PREVIEW_PORT } from '@/dev/emulatorSettings';
 
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
-const API_PORTS = [EMULATOR_PORTS.auth, EMULATOR_PORTS.functions];
+const REFUSING_URL_PARTS = [
+  `:${EMULATOR_PORTS.auth}/`,
+  `:${EMULATOR_PORTS.functions}/`,
+  `:${PREVIEW_PORT}/e/`,
+];
 
 /** What Chromium and Firestore log when a request cannot be completed. */
 export const NETWORK_FAILURE_PATTERNS = [
@@ -10,11 +14,11 @@ export const NETWORK_FAILURE_PATTERNS = [
   /Could not reach Cloud Firestore backend/,
 ];
 
-/** Auth and callables refuse with HTTP 4xx, which Chromium itself always logs. */
+/** Auth, callables and the invitation page refuse with HTTP 4xx, which Chromium itself always logs. */
 function isRefusalResponse(message: ConsoleMessage) {
   return (
     /^Failed to load resource: .* status of 4\d\d/.test(message.text()) &&
-    API_PORTS.some((port) => message.location().url.includes(`:${port}/`))
+    REFUSING_URL_PARTS.some((part) => message.location().url.includes(part))
   );
 }
 

@@ -30,7 +30,7 @@ export function invokeCallable(backend, userId, name, data, ip = randomUUID()) {
   return createCallable(backend, name).run({
     auth,
     data: JSON.parse(JSON.stringify(data)),
-    rawRequest: { ip },
+    rawRequest: { headers: { 'x-forwarded-for': ip } },
   });
 }
 
