@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
@@ -16,7 +17,7 @@ export function OwedAmount({
 }: OwedAmountProps) {
   const { t } = useTranslation();
   return (
-    <Stack gap="none" align="flex-end">
+    <Stack gap="none" align="flex-end" style={styles.amount}>
       <Text weight="semibold" tone={overdueCents > 0 ? 'danger' : 'default'}>
         {formatCents(owedCents)}
       </Text>
@@ -35,3 +36,7 @@ export function OwedAmount({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  amount: { marginLeft: 'auto' },
+});

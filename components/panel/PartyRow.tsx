@@ -11,7 +11,7 @@ type PartyRowProps = {
   /** Defaults to the companions' names. */
   subtitle?: string;
   trailing?: ReactNode;
-  onPress?: () => void;
+  onPress: () => void;
 };
 
 /** Returns an empty string for no `names`. */
@@ -28,6 +28,7 @@ export function PartyRow({ party, subtitle, ...rowProps }: PartyRowProps) {
     <ListRow
       {...rowProps}
       testID="party-row"
+      hasChevron={!rowProps.trailing}
       title={getPartyName(party)}
       subtitle={
         subtitle ??

@@ -53,6 +53,7 @@ export const panel = {
     validated: 'Validated',
     declared: 'Declared',
     owed: 'Owed',
+    overduePart: 'Of which overdue',
     overdueAmount: '{{amount}} overdue',
     whoOwes: 'Who owes',
     answered: 'Answered for {{count}} of {{goingCount}}',

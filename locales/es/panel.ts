@@ -55,6 +55,7 @@ export const panel: typeof english = {
     validated: 'Validado',
     declared: 'Declarado',
     owed: 'Sin pagar',
+    overduePart: 'De ello, vencido',
     overdueAmount: 'Vencido: {{amount}}',
     whoOwes: 'Quién debe',
     answered: 'Con respuesta: {{count}} de {{goingCount}}',

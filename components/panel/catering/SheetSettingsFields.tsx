@@ -5,7 +5,6 @@ import { Stack } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { listPricedOptions } from '@/domain/catering/buildSheet';
-import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import type { EventRecord } from '@/schemas/event';
 import type { Question } from '@/schemas/question';
 import { NO_GROUPING, type SheetSettings } from './useCateringSheet';
@@ -26,7 +25,6 @@ export function SheetSettingsFields({
   onChange,
 }: SheetSettingsFieldsProps) {
   const { t } = useTranslation();
-  const isWide = useIsWideLayout();
   const { questions } = event;
   // Seating is the usual grouping, so it comes first.
   const groupQuestions = questions
@@ -56,7 +54,6 @@ export function SheetSettingsFields({
       {groupQuestions.length > 0 && (
         <ChipGroup
           label={t('exports.sheet.groupBy')}
-          isScrollable={!isWide}
           value={settings.groupQuestionId}
           onChange={(groupQuestionId: string) => onChange({ groupQuestionId })}
           options={[

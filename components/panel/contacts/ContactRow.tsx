@@ -1,9 +1,13 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { useOpenLink } from '@/components/shell/useOpenLink';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
 import { buildEmailLink, buildPhoneLink } from '@/domain/panel/contactLinks';
 import { getPartyName } from '@/domain/party/persons';
 import { formatPhone } from '@/schemas/contact';
@@ -21,34 +25,61 @@ export const ContactRow = memo(function ContactRow({
   const name = getPartyName(party);
 
   return (
-    <ListRow
-      testID="contact-row"
-      title={name}
-      subtitle={[phone && formatPhone(phone), email].filter(Boolean).join('\n')}
-      leading={
-        <PersonAvatar name={party.persons[0].name} nameMark={party.nameMark} />
-      }
-      action={
-        <>
-          {email ? (
-            <IconButton
-              icon="mail"
-              label={t('panel.contacts.email', { name })}
-              isTinted
-              onPress={() => openLink(buildEmailLink(email))}
-            />
-          ) : null}
-          {phone ? (
-            <IconButton
-              icon="phone"
-              tone="teal"
-              label={t('panel.contacts.call', { name })}
-              isTinted
-              onPress={() => openLink(buildPhoneLink(phone))}
-            />
-          ) : null}
-        </>
-      }
-    />
+    <View testID="contact-row">
+      <ListRow
+        title={name}
+        leading={
+          <PersonAvatar
+            name={party.persons[0].name}
+            nameMark={party.nameMark}
+          />
+        }
+        action={
+          <>
+            {email ? (
+              <IconButton
+                icon="mail"
+                label={t('panel.contacts.email', { name })}
+                isTinted
+                onPress={() => openLink(buildEmailLink(email))}
+              />
+            ) : null}
+            {phone ? (
+              <IconButton
+                icon="phone"
+                tone="teal"
+                label={t('panel.contacts.call', { name })}
+                isTinted
+                onPress={() => openLink(buildPhoneLink(phone))}
+              />
+            ) : null}
+          </>
+        }
+      />
+      <Row isWrapping style={styles.values}>
+        {[phone && formatPhone(phone), email].filter(Boolean).map((value) => (
+          <Text
+            key={value}
+            variant="label"
+            weight="regular"
+            tone="secondary"
+            selectable
+            style={styles.value}
+          >
+            {value}
+          </Text>
+        ))}
+      </Row>
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  values: {
+    columnGap: spacing.lg,
+    rowGap: spacing.xxs,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  value: { flexShrink: 1 },
 });

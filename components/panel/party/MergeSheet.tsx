@@ -15,16 +15,22 @@ type MergeSheetProps = {
 
 export function MergeSheet({ event, party, parties, merge }: MergeSheetProps) {
   const { t } = useTranslation();
-  const { isOpen, otherParty, likelyDuplicates, selectOtherParty, closeSheet } =
-    merge;
+  const {
+    isOpen,
+    otherParty,
+    likelyDuplicates,
+    selectOtherParty,
+    cancelMerge,
+    finishMerge,
+  } = merge;
   return (
-    <Sheet isOpen={isOpen} onClose={closeSheet} title={t('panel.merge.title')}>
+    <Sheet isOpen={isOpen} onClose={cancelMerge} title={t('panel.merge.title')}>
       {otherParty ? (
         <MergeReview
           event={event}
           pair={[party, otherParty]}
           onChooseOther={() => selectOtherParty(null)}
-          onMerged={closeSheet}
+          onMerged={finishMerge}
         />
       ) : (
         <MergeCandidateList

@@ -28,7 +28,12 @@ export function usePartyMerge(parties: Party[], partyId: string) {
       selectOtherParty(suggestedPartyId);
       setIsOpen(true);
     },
-    closeSheet: () => setIsOpen(false),
+    cancelMerge() {
+      selectOtherParty(null);
+      setIsOpen(false);
+    },
+    /** Keeps `otherParty`, because the reply can arrive before the snapshot. */
+    finishMerge: () => setIsOpen(false),
   };
 }
 

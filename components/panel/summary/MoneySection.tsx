@@ -64,11 +64,23 @@ export function MoneySection({ event, money, onOpenPayments }: SummaryProps) {
           <LegendRow
             testID="money-owed"
             label={t('panel.summary.owed')}
-            tone={overdueCents > 0 ? 'danger' : 'neutral'}
+            tone="neutral"
             onPress={() => onOpenPayments('unpaid')}
           >
-            <OwedAmount totals={money} formatCents={formatCents} />
+            <Text weight="semibold">{formatCents(money.owedCents)}</Text>
           </LegendRow>
+          {overdueCents > 0 && (
+            <LegendRow
+              testID="money-overdue"
+              label={t('panel.summary.overduePart')}
+              tone="danger"
+              onPress={() => onOpenPayments('unpaid')}
+            >
+              <Text weight="semibold" tone="danger">
+                {formatCents(overdueCents)}
+              </Text>
+            </LegendRow>
+          )}
         </Stack>
       </StatWidget>
       {debtors.length > 0 && (

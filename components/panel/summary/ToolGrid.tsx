@@ -35,7 +35,7 @@ function ToolTile({ title, icon, tone, onPress }: ToolTileProps) {
       gap="sm"
       padding="md"
       onPress={onPress}
-      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+      style={[styles.tile, { minWidth: MIN_TILE_WIDTH * fontScale }]}
     >
       <IconChip icon={icon} tone={tone} isOnTint />
       <Text variant="caption" weight="semibold" align="center">
@@ -81,5 +81,5 @@ export function ToolGrid({ event }: { event: EventRecord }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
+  tile: { flexGrow: 1, flexBasis: '30%', alignItems: 'center' },
 });
