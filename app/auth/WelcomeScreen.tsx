@@ -14,13 +14,15 @@ import { FeatureCards } from '@/components/welcome/FeatureCards';
 import { spacing } from '@/constants/theme';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 
-/** A fraction of the window's height, so that Create and Join need no scrolling on a small phone. */
 const ILLUSTRATION_HEIGHT_RATIO = 0.23;
+/** Below this window height the feature cards follow the buttons, so that Create and Join need no scrolling. */
+const COMPACT_HEIGHT = 720;
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { height } = useWindowDimensions();
+  const isCompact = height < COMPACT_HEIGHT;
 
   return (
     <Screen testID="welcome-screen">
@@ -46,9 +48,11 @@ export function WelcomeScreen() {
         <FadeIn index={1}>
           <WelcomeIllustration height={height * ILLUSTRATION_HEIGHT_RATIO} />
         </FadeIn>
-        <FadeIn index={2}>
-          <FeatureCards />
-        </FadeIn>
+        {!isCompact && (
+          <FadeIn index={2}>
+            <FeatureCards />
+          </FadeIn>
+        )}
       </Stack>
       <Stack gap="sm">
         <Button
@@ -82,6 +86,7 @@ export function WelcomeScreen() {
           onPress={() => navigation.navigate('Account', { mode: 'signIn' })}
         />
       </Stack>
+      {isCompact && <FeatureCards />}
     </Screen>
   );
 }

@@ -7,8 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { EMPTY_NAMES, getEventNameChoice } from '@/domain/appearance';
 import { getInvitationState } from '@/domain/invitation';
 import { useAction } from '@/hooks/useAction';
+import { useEventFormat } from '@/hooks/useEventFormat';
 import { useEventRedirect } from '@/hooks/useEventRedirect';
-import { useNow } from '@/hooks/useNow';
 import { ensureSignedIn } from '@/lib/auth/ensureSignedIn';
 import { callFunction } from '@/lib/firebase/callFunction';
 import type { EventPreview } from '@/schemas/event';
@@ -37,7 +37,8 @@ export function JoinForm({
   onChangeCode,
 }: JoinFormProps) {
   const { t } = useTranslation();
-  const state = getInvitationState(preview, useNow());
+  const { now, formatCents } = useEventFormat(preview);
+  const state = getInvitationState(preview, now);
   const { fieldProps, validateChoice } = useNameChoice(
     getEventNameChoice(callerNames ?? EMPTY_NAMES),
   );
@@ -69,6 +70,11 @@ export function JoinForm({
         <Banner tone="danger" message={join.errorMessage} />
       ) : null}
       <ReplyButtons
+        price={
+          preview.goingPriceCents === null
+            ? null
+            : formatCents(preview.goingPriceCents)
+        }
         state={state}
         pendingReply={join.isPending ? lastReply : null}
         onReply={submitReply}

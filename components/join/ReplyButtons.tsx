@@ -9,6 +9,8 @@ export type Reply = CallableInput<'joinEvent'>['attending'];
 
 type ReplyButtonsProps = {
   state: Exclude<InvitationState, 'cancelled' | 'joiningClosed'>;
+  /** The formatted price of going. It is on the button, since the preview's may be scrolled out of view. */
+  price: string | null;
   pendingReply: Reply | null;
   onReply: (reply: Reply) => void;
 };
@@ -16,6 +18,7 @@ type ReplyButtonsProps = {
 /** Each button both answers and joins, so that joining takes one tap. */
 export function ReplyButtons({
   state,
+  price,
   pendingReply,
   onReply,
 }: ReplyButtonsProps) {
@@ -33,13 +36,15 @@ export function ReplyButtons({
   if (state === 'repliesClosed' || state === 'over')
     return <Button {...getButtonProps('unknown')} label={t('join.follow')} />;
 
+  const mainReply = state === 'full' ? 'waiting' : 'yes';
+  const label = t(`join.replies.${mainReply}`);
   return (
     <>
-      {state === 'full' ? (
-        <Button {...getButtonProps('waiting')} icon="clock" />
-      ) : (
-        <Button {...getButtonProps('yes')} icon="check" />
-      )}
+      <Button
+        {...getButtonProps(mainReply)}
+        label={price === null ? label : t('join.pricedReply', { label, price })}
+        icon={state === 'full' ? 'clock' : 'check'}
+      />
       <Row align="stretch">
         {(['unknown', 'no'] as const).map((reply) => (
           <Button

@@ -25,8 +25,14 @@ export function FeatureCards() {
         <Card
           key={key}
           gap="sm"
-          padding="md"
-          style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}
+          padding="xs"
+          style={[
+            styles.card,
+            {
+              flexBasis: MIN_CARD_WIDTH * fontScale,
+              paddingVertical: spacing.md,
+            },
+          ]}
         >
           <IconChip icon={icon} tone={tone} size={36} />
           <Stack gap="xxs">
@@ -53,6 +59,5 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: 'auto',
     alignItems: 'center',
-    paddingHorizontal: spacing.xxs,
   },
 });

@@ -22,6 +22,7 @@ export const join = {
     no: 'Not going',
     waiting: 'Join the waiting list',
   },
+  pricedReply: '{{label}} · {{price}}',
   follow: 'Join without a place',
   signIn: 'Have an account? Sign in',
   claim: {

@@ -24,6 +24,7 @@ export const join: typeof english = {
     no: 'No voy',
     waiting: 'Entrar en la lista de espera',
   },
+  pricedReply: '{{label}} · {{price}}',
   follow: 'Unirme sin plaza',
   signIn: '¿Tienes cuenta? Inicia sesión',
   claim: {

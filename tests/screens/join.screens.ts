@@ -198,6 +198,14 @@ test('Home and Share', async ({ page, t }) => {
     },
     asMarina,
   );
+  await page.getByRole('button', { name: t('home.tiles.invite') }).click();
+  await expect(page.getByTestId('event-qr')).toBeVisible();
+  await captureScreen(page, 'share-unlinked', { fullHeight: true });
+  await captureScreen(page, 'share');
+  await page.getByRole('button', { name: t('common.back') }).click();
+  await expect(page.getByTestId('next-event')).toBeVisible();
+  await captureScreen(page, 'home');
+
   await cancelEvent(dinner);
   await expect(page.getByTestId('attending-events')).toContainText(
     t('home.unread', { count: 1 }),
@@ -206,12 +214,4 @@ test('Home and Share', async ({ page, t }) => {
     'Farewell, Tomás',
   );
   await captureScreen(page, 'home-lists', { fullHeight: true });
-
-  await page.getByRole('button', { name: t('home.tiles.invite') }).click();
-  await expect(page.getByTestId('event-qr')).toBeVisible();
-  await captureScreen(page, 'share-unlinked', { fullHeight: true });
-  await captureScreen(page, 'share');
-  await page.getByRole('button', { name: t('common.back') }).click();
-  await expect(page.getByTestId('next-event')).toBeVisible();
-  await captureScreen(page, 'home');
 });
