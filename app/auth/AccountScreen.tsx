@@ -23,11 +23,17 @@ import { useSession } from '@/hooks/useSession';
 import { getAppServices } from '@/lib/appServices';
 import { signInWithEmail, signUpWithEmail } from '@/lib/auth/signIn';
 import { signInSchema, signUpSchema, type Login } from '@/schemas/accountForms';
+import type { RefusalCode } from '@/schemas/refusal';
 import type { RouteProps } from '@/types/routes';
 
 const FORM_MODES = ['signIn', 'signUp'] as const;
 /** For an anonymous user, signing in merges and signing up links. */
 const ANONYMOUS_PURPOSES = { signIn: 'merge', signUp: 'link' } as const;
+const PASSWORD_REFUSALS: RefusalCode[] = [
+  'wrongCredentials',
+  'emailInUse',
+  'weakPassword',
+];
 
 function GoogleAlternative() {
   const { t } = useTranslation();
@@ -66,6 +72,9 @@ export function AccountScreen({ route, navigation }: RouteProps<'Account'>) {
     const authenticate = isSignIn ? signInWithEmail : signUpWithEmail;
     announceSignIn(await authenticate(login), t);
   });
+  const { refusal, errorMessage } = authentication;
+  const isPasswordRefused =
+    refusal !== null && PASSWORD_REFUSALS.includes(refusal.code);
   const submitForm = () =>
     void handleSubmit((login) => authentication.run(login))();
 
@@ -85,8 +94,8 @@ export function AccountScreen({ route, navigation }: RouteProps<'Account'>) {
     <AppScreen
       footer={
         <>
-          {authentication.errorMessage ? (
-            <Banner tone="danger" message={authentication.errorMessage} />
+          {errorMessage && !isPasswordRefused ? (
+            <Banner tone="danger" message={errorMessage} />
           ) : null}
           <Button
             label={t(`auth.${purpose}.submit`)}
@@ -129,6 +138,7 @@ export function AccountScreen({ route, navigation }: RouteProps<'Account'>) {
             name="password"
             label={t('auth.password')}
             hint={isSignIn ? undefined : t('auth.passwordHint')}
+            serverError={isPasswordRefused ? errorMessage : null}
             icon="lock"
             isPassword
             autoComplete={isSignIn ? 'current-password' : 'new-password'}

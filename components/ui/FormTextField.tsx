@@ -13,11 +13,14 @@ type FormTextFieldProps<Values extends FieldValues, Output> = Omit<
 > & {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
+  /** A translated refusal from the server, shown unless the field has a validation error. */
+  serverError?: string | null;
 };
 
 export function FormTextField<Values extends FieldValues, Output = Values>({
   control,
   name,
+  serverError,
   ...textFieldProps
 }: FormTextFieldProps<Values, Output>) {
   const translateError = useValidationMessage();
@@ -33,7 +36,11 @@ export function FormTextField<Values extends FieldValues, Output = Values>({
           value={field.value ?? ''}
           onChangeText={field.onChange}
           onBlur={field.onBlur}
-          error={translateError(fieldState.error?.message)}
+          error={
+            translateError(fieldState.error?.message) ??
+            serverError ??
+            undefined
+          }
         />
       )}
     />

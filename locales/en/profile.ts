@@ -16,7 +16,7 @@ export const profile = {
   },
   preview: {
     title: 'How others see you',
-    unsaved: 'Not saved yet',
+    unsaved: 'Unsaved',
     guests: 'Guests see',
     administrators: 'Administrators see',
     noName: 'No name yet',

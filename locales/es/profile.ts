@@ -140,7 +140,7 @@ export const profile: typeof english = {
       'Solo en el panel de este evento. Puedes retirarlo cuando quieras.',
   },
   guestList: {
-    title: 'Quién viene',
+    title: 'Quién va',
     goingCount_one: 'Asiste {{count}} persona',
     goingCount_other: 'Asisten {{count}} personas',
     unlistedCount_one: 'Y {{count}} persona más',
@@ -149,7 +149,7 @@ export const profile: typeof english = {
     showMore: 'Ver más',
     hiddenTitle: 'La lista de invitados es privada',
     hiddenMessage:
-      'Quien organiza ha ocultado quién viene. Los demás invitados tampoco ven tu nombre.',
+      'Quien organiza ha ocultado quién va. Los demás invitados tampoco ven tu nombre.',
     hiddenForGuests:
       'Oculta para los invitados. Solo la ven los administradores.',
     changeName: 'Cambiar cómo te ven',

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
+import { signOut } from 'firebase/auth';
 import { AccountScreen } from '@/app/auth/AccountScreen';
 import { ResetPasswordScreen } from '@/app/auth/ResetPasswordScreen';
 import { DeleteAccountScreen } from '@/app/stack/DeleteAccountScreen';
@@ -17,6 +18,7 @@ import { signUpWithEmail } from '@/lib/auth/signIn';
 import { saveContact } from '@/lib/contacts';
 import { DEVICE_OWNER_ID, openDeviceStorage } from '@/lib/deviceStorage';
 import { fetchGuestPage } from '@/lib/guestPages';
+import { sessionStore } from '@/lib/session';
 import { getUserData } from '@/lib/userData';
 import { mockGuestSession } from '@/tests/support/mockGuestSession';
 import { renderLinkedApp } from '@/tests/support/renderLinkedApp';
@@ -25,6 +27,8 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en', regionCode: 'ES' }],
   getCalendars: () => [{ timeZone: 'Europe/Madrid' }],
 }));
+
+jest.useFakeTimers();
 
 let member;
 
@@ -113,6 +117,7 @@ test('signing out warns about unsent commands', async () => {
 });
 
 test('signing out removes notifications and every stored record', async () => {
+  signOut.mockImplementation(async () => sessionStore.setState({ user: null }));
   await openDeviceStorage(DEVICE_OWNER_ID).write('draft', {
     title: 'Surprise party',
   });
