@@ -18,12 +18,7 @@ export function PartyPayments({ event, member, party }: PartyPaymentsProps) {
   const format = useEventFormat(event);
 
   return (
-    <Section
-      title={t('panelPayments.title')}
-      subtitle={t('panelPayments.partyReference', {
-        reference: party.reference,
-      })}
-    >
+    <Section title={t('panelPayments.title')}>
       <Card>
         {party.payments.length > 0 ? (
           <PaymentBreakdown

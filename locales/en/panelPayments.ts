@@ -8,7 +8,7 @@ export const panelPayments = {
     unpaid: 'Unpaid',
     declared: 'Declared',
     validated: 'Validated',
-    review: 'To review',
+    review: 'Review',
   },
   stages: {
     review: 'Flagged for review',
@@ -52,7 +52,7 @@ export const panelPayments = {
   itemCount_other: '{{count}} items',
   partyCount_one: '{{count}} party',
   partyCount_other: '{{count}} parties',
-  partyStatuses: { left: 'Left the event', removed: 'Removed' },
+  partyStatuses: { left: 'Left', removed: 'Removed' },
   partyReference: 'Reference {{reference}}',
   noPartyPayments: 'This party has nothing to pay.',
   openParty: 'Open this party',

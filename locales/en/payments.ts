@@ -38,7 +38,7 @@ export const payments = {
     progress: 'Paid so far',
   },
   flags: {
-    answerRemoved: 'Paid for something that’s no longer chosen.',
+    answerRemoved: 'Paid for something no longer chosen.',
     overpaid: 'Paid on top of the current price.',
     lateDropOut: 'Paid for a place given up after the deadline.',
     debt: 'Dropped out after the deadline, so it’s still owed.',

@@ -9,6 +9,7 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { getPartyName } from '@/domain/party/persons';
+import { describeFlag } from '@/domain/payments/describeFlag';
 import {
   describeDeclarations,
   describeGroup,
@@ -43,6 +44,8 @@ export const PartyPaymentsRow = memo(function PartyPaymentsRow({
   // One tap may only validate an amount that the row shows.
   const canValidate = payments.every(isDeclared) || status === 'declared';
   const onlyPayment = payments.length === 1 ? payments[0] : undefined;
+  const flagText =
+    status === 'flagged' && onlyPayment ? describeFlag(onlyPayment, t) : null;
   const isSelectable = isSelected !== null;
 
   return (
@@ -105,6 +108,7 @@ export const PartyPaymentsRow = memo(function PartyPaymentsRow({
           {describeDeclarations(payments, t)}
         </Text>
       )}
+      {flagText !== null && <Text variant="caption">{flagText}</Text>}
     </AmountRow>
   );
 });

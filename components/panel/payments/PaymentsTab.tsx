@@ -1,12 +1,16 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { PanelTabScreen } from '@/components/panel/PanelTabScreen';
 import { PaymentReviewSheet } from '@/components/payments/review/PaymentReviewSheet';
 import type { PanelData } from '@/components/shell/PartiesGate';
 import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Stack } from '@/components/ui/Stack';
+import { useTabBarInset } from '@/components/ui/useTabBarInset';
+import { spacing } from '@/constants/theme';
 import {
   buildPaymentIndex,
   parsePaymentFilter,
@@ -20,6 +24,7 @@ import {
 } from '@/domain/payments/paymentSelection';
 import { computePaymentTotals } from '@/domain/payments/totals';
 import { useEventFormat } from '@/hooks/useEventFormat';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { BulkValidation } from './BulkValidation';
 import { CsvExport } from './CsvExport';
 import { PartyLedgerSheet } from './PartyLedgerSheet';
@@ -44,6 +49,8 @@ export function PaymentsTab({
 }: PaymentsTabProps) {
   const { t } = useTranslation();
   const format = useEventFormat(event);
+  const isWide = useIsWideLayout();
+  const tabBarInset = useTabBarInset();
   const [filter, setFilter] = useState(parsePaymentFilter(initialFilter));
   const [query, setQuery] = useState('');
   const [selection, setSelection] = useState<PaymentSelection>(new Set());
@@ -124,50 +131,72 @@ export function PaymentsTab({
         )
       }
     >
-      <PaymentList
-        event={event}
-        groups={groups}
-        filter={filter}
-        format={format}
-        selection={filter === 'declared' ? selection : null}
-        hasTabBar={!hasFooter}
-        onSelect={selectGroups}
-        onOpen={openTarget}
-        header={
-          <Stack gap="sm">
-            <TotalsCard
+      <Row flex={1} gap="xxl" align="stretch">
+        <Stack flex={1}>
+          {' '}
+          <PaymentList
+            event={event}
+            groups={groups}
+            filter={filter}
+            format={format}
+            selection={filter === 'declared' ? selection : null}
+            hasTabBar={!hasFooter}
+            onSelect={selectGroups}
+            onOpen={openTarget}
+            header={
+              <Stack gap="sm">
+                {!isWide && (
+                  <TotalsCard
+                    totals={totals}
+                    format={format}
+                    onPress={() => setOpenSheet('totals')}
+                  />
+                )}
+                <SearchField
+                  label={t('panelPayments.search')}
+                  value={query}
+                  onChangeText={setQuery}
+                />
+                <PaymentFilterBar
+                  index={index}
+                  value={filter}
+                  onChange={setFilter}
+                />
+                <PaymentListToolbar
+                  event={event}
+                  filter={filter}
+                  groups={groups}
+                  selection={selection}
+                  onSelect={selectGroups}
+                />
+              </Stack>
+            }
+            empty={
+              <PaymentsEmptyState
+                eventId={event.id}
+                filter={filter}
+                hasQuery={query.trim() !== ''}
+                onClearFilter={() => setFilter('all')}
+              />
+            }
+          />
+        </Stack>
+        {isWide && (
+          <ScrollView
+            style={styles.sidebar}
+            contentContainerStyle={{
+              gap: spacing.lg,
+              paddingBottom: tabBarInset + spacing.xl,
+            }}
+          >
+            <TotalsDetails
+              payments={payments}
               totals={totals}
               format={format}
-              onPress={() => setOpenSheet('totals')}
             />
-            <SearchField
-              label={t('panelPayments.search')}
-              value={query}
-              onChangeText={setQuery}
-            />
-            <PaymentFilterBar
-              index={index}
-              value={filter}
-              onChange={setFilter}
-            />
-            <PaymentListToolbar
-              event={event}
-              filter={filter}
-              groups={groups}
-              selection={selection}
-              onSelect={selectGroups}
-            />
-          </Stack>
-        }
-        empty={
-          <PaymentsEmptyState
-            eventId={event.id}
-            filter={filter}
-            hasQuery={query.trim() !== ''}
-            onClearFilter={() => setFilter('all')}
-          />
-        }
-      />
+          </ScrollView>
+        )}
+      </Row>
       <PartyLedgerSheet
         event={event}
         member={member}
@@ -198,3 +227,7 @@ export function PaymentsTab({
     </PanelTabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  sidebar: { width: 320, flexGrow: 0 },
+});

@@ -77,13 +77,12 @@ export function HowToPay({ event, party }: HowToPayProps) {
           : undefined
       }
     >
-      <Card gap="none" style={styles.referenceCard}>
+      <Card gap="none" padding="none">
         <CopyRow
           label={t('payments.howToPay.yourReference')}
           value={party.reference}
-          isFlush
         />
-        <Text variant="caption" tone="secondary">
+        <Text variant="caption" tone="secondary" style={styles.hint}>
           {t('payments.howToPay.referenceHint')}
         </Text>
       </Card>
@@ -95,5 +94,5 @@ export function HowToPay({ event, party }: HowToPayProps) {
 }
 
 const styles = StyleSheet.create({
-  referenceCard: { paddingTop: spacing.xs },
+  hint: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });
