@@ -1,0 +1,90 @@
+import { openAsUser } from '@/tests/support/accountSteps';
+import { expect, test } from '@/tests/support/browser';
+import {
+  findSecrets,
+  NICKNAME,
+  playLeakScenario,
+  SECRETS,
+} from '@/tests/support/leakScenario';
+import {
+  getAdminFirestore,
+  joinGuest,
+  publishEvent,
+} from '@/tests/support/scenario';
+
+/** Searches the whole DOM, hidden screens and attributes included, and the device's storage. */
+async function findSecretsOnDevice(page) {
+  return findSecrets([
+    await page.content(),
+    await page.evaluate(() => ({ ...localStorage })),
+  ]);
+}
+
+/** Navigates inside the running app, so that data it loaded earlier is searched too. */
+function navigateInApp(page, path) {
+  return page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+}
+
+test(
+  'a hidden full name, phone and email are on no screen of anyone else',
+  { tag: '@names' },
+  async ({ openDevice }) => {
+    const { event, subject, otherGuest, hideSecrets } = await playLeakScenario({
+      publishEvent,
+      joinGuest,
+      firestore: getAdminFirestore(),
+    });
+    const base = `/events/${event.eventId}`;
+    const administratorPage = await openAsUser(
+      openDevice,
+      event.organizer,
+      `${base}/contacts`,
+    );
+    const guestPage = await openAsUser(openDevice, otherGuest, '/notices');
+    await expect
+      .poll(() => findSecretsOnDevice(administratorPage))
+      .toEqual(SECRETS);
+    await expect
+      .poll(() => findSecretsOnDevice(guestPage))
+      .toEqual([SECRETS[0]]);
+
+    await hideSecrets();
+
+    // Each screen with a text that shows that it has loaded.
+    const visits = [
+      [guestPage, '/notices', NICKNAME],
+      [guestPage, '/', 'Attending'],
+      [guestPage, base, 'My party'],
+      [guestPage, `${base}/guests`, NICKNAME],
+      [guestPage, `${base}/payments`, '€45.00'],
+      [guestPage, `${base}/answer/${otherGuest.partyId}`, 'lobster'],
+      [administratorPage, `${base}/panel`, NICKNAME],
+      [administratorPage, `${base}/panel/attendees`, NICKNAME],
+      [administratorPage, `${base}/panel/responses`, 'lobster'],
+      [administratorPage, `${base}/panel/payments`, NICKNAME],
+      [administratorPage, `${base}/parties/${subject.partyId}`, NICKNAME],
+      [administratorPage, `${base}/parties/${otherGuest.partyId}`, '€45.00'],
+      [
+        administratorPage,
+        `${base}/answer/${subject.partyId}?partyId=${subject.partyId}`,
+        NICKNAME,
+      ],
+      [administratorPage, `${base}/remind?topic=payment`, NICKNAME],
+      [administratorPage, `${base}/sheet`, NICKNAME],
+      [administratorPage, `${base}/administrators`, NICKNAME],
+      [administratorPage, `${base}/contacts`, /No.*shared/],
+      [administratorPage, '/notices', NICKNAME],
+    ];
+    for (const [page, path, loadedText] of visits) {
+      await navigateInApp(page, path);
+      await expect(
+        page.getByText(loadedText).filter({ visible: true }).first(),
+        path,
+      ).toBeVisible();
+      expect(await findSecretsOnDevice(page), path).toEqual([]);
+    }
+  },
+);
