@@ -136,7 +136,10 @@ export function formatTimeZone(timeZone: string, t: TFunction): string {
   }
   const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
   const isAbbreviation = city === city.toUpperCase();
-  return isAbbreviation ? city : t('dates.timeZone', { city });
+  if (isAbbreviation) return city;
+  return t('dates.timeZone', {
+    city: t(`dates.cities.${city}`, { defaultValue: city }),
+  });
 }
 
 function appendTimeZone(

@@ -19,6 +19,7 @@ import {
   listUsedOptions,
   replaceById,
 } from '@/domain/draft/questionDrafts';
+import { useIncrementalCount } from '@/hooks/useIncrementalCount';
 import { createId } from '@/lib/createId';
 import type { OptionDraft, QuestionDraft } from '@/schemas/eventDraft';
 import { OptionCard } from './OptionCard';
@@ -49,6 +50,9 @@ export function OptionsEditor({
   const [isPasteOpen, setIsPasteOpen] = useState(false);
   const { options } = question;
   const usedOptions = listUsedOptions(question);
+  const incrementalCount = useIncrementalCount(options.length);
+  // An error can be scrolled to only once its card is mounted.
+  const mountedCount = shouldShowErrors ? options.length : incrementalCount;
 
   // These four keep their identity, so a keystroke renders one card instead of the list.
   const updateOption = useLatestCallback((option: OptionDraft) =>
@@ -102,11 +106,13 @@ export function OptionsEditor({
       <GroupError message={listError} />
       {options.length > 0 && (
         <SortableList
-          items={options}
+          items={options.slice(0, mountedCount)}
           getKey={getOptionId}
           getLabel={getLabel}
           renderItem={renderOption}
-          onReorder={onChange}
+          onReorder={(mountedOptions) =>
+            onChange([...mountedOptions, ...options.slice(mountedCount)])
+          }
           scrollRef={scrollRef}
         />
       )}

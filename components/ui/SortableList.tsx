@@ -1,13 +1,11 @@
 import { useCallback, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import useLatestCallback from 'use-latest-callback';
 import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Row';
+import { ItemCountContext, MoveButtons } from '@/components/ui/MoveButtons';
 import { sizes, spacing } from '@/constants/theme';
 
 /** The caller lays both out in its row, outside any pressable. */
@@ -40,8 +38,6 @@ export function SortableList<Item>({
   onReorder,
   scrollRef,
 }: SortableListProps<Item>) {
-  const { t } = useTranslation();
-
   const moveItem = useLatestCallback((fromIndex: number, toIndex: number) => {
     if (fromIndex === toIndex) return;
     const reorderedItems = [...items];
@@ -50,7 +46,6 @@ export function SortableList<Item>({
     onReorder(reorderedItems, fromIndex, toIndex);
   });
 
-  const lastIndex = items.length - 1;
   const renderRow = useCallback(
     ({ item, index }: { item: Item; index: number }) => {
       const label = getLabel(item, index);
@@ -64,45 +59,32 @@ export function SortableList<Item>({
           </Sortable.Handle>
         ),
         moveButtons: (
-          <Row gap="none">
-            <IconButton
-              icon="arrow-up"
-              tone="neutral"
-              label={t('common.moveUp', { label })}
-              isDisabled={index === 0}
-              onPress={() => moveItem(index, index - 1)}
-            />
-            <IconButton
-              icon="arrow-down"
-              tone="neutral"
-              label={t('common.moveDown', { label })}
-              isDisabled={index === lastIndex}
-              onPress={() => moveItem(index, index + 1)}
-            />
-          </Row>
+          <MoveButtons label={label} index={index} onMove={moveItem} />
         ),
       });
     },
-    [getLabel, renderItem, moveItem, lastIndex, t],
+    [getLabel, renderItem, moveItem],
   );
 
   return (
     <GestureHandlerRootView style={styles.root}>
-      <Sortable.Grid
-        data={items}
-        keyExtractor={getKey}
-        renderItem={renderRow}
-        onDragEnd={({ fromIndex, toIndex }) => moveItem(fromIndex, toIndex)}
-        rowGap={spacing.md}
-        scrollableRef={scrollRef}
-        customHandle
-        overDrag="vertical"
-        dragActivationDelay={0}
-        activeItemScale={1.02}
-        inactiveItemOpacity={1}
-        itemEntering={null}
-        itemExiting={null}
-      />
+      <ItemCountContext value={items.length}>
+        <Sortable.Grid
+          data={items}
+          keyExtractor={getKey}
+          renderItem={renderRow}
+          onDragEnd={({ fromIndex, toIndex }) => moveItem(fromIndex, toIndex)}
+          rowGap={spacing.md}
+          scrollableRef={scrollRef}
+          customHandle
+          overDrag="vertical"
+          dragActivationDelay={0}
+          activeItemScale={1.02}
+          inactiveItemOpacity={1}
+          itemEntering={null}
+          itemExiting={null}
+        />
+      </ItemCountContext>
     </GestureHandlerRootView>
   );
 }

@@ -1,5 +1,15 @@
 export const dates = {
   timeZone: '{{city}} time',
+  /** By the last segment of a time zone's identifier. Any other segment is shown as it is. */
+  cities: {
+    Canary: 'Canary Islands',
+    Lisbon: 'Lisbon',
+    London: 'London',
+    Paris: 'Paris',
+    Rome: 'Rome',
+    'New York': 'New York',
+    'Mexico City': 'Mexico City',
+  },
   yesterday: 'yesterday',
   today: 'today',
   tomorrow: 'tomorrow',

@@ -11,7 +11,7 @@ export const wizard = {
   templateIntro:
     'Each comes with its own cover and a few useful questions. You can change the rest.',
   selectedTemplate: '{{name}} (selected)',
-  optionalStep: 'Optional: you can add it later',
+  optionalStep: 'You can skip this step',
   publish: 'Publish',
   publishOffline:
     'Publishing needs a connection. Your draft is saved on this device.',

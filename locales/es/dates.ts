@@ -2,6 +2,15 @@ import type { dates as english } from '@/locales/en/dates';
 
 export const dates: typeof english = {
   timeZone: 'hora de {{city}}',
+  cities: {
+    Canary: 'Canarias',
+    Lisbon: 'Lisboa',
+    London: 'Londres',
+    Paris: 'París',
+    Rome: 'Roma',
+    'New York': 'Nueva York',
+    'Mexico City': 'Ciudad de México',
+  },
   yesterday: 'ayer',
   today: 'hoy',
   tomorrow: 'mañana',

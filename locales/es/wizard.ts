@@ -13,7 +13,7 @@ export const wizard: typeof english = {
   templateIntro:
     'Cada ocasión trae su portada y algunas preguntas útiles. Lo demás lo decides tú.',
   selectedTemplate: '{{name}} (tu elección)',
-  optionalStep: 'Opcional: añádelo luego',
+  optionalStep: 'Este paso es opcional',
   publish: 'Publicar',
   publishOffline:
     'Para publicar hace falta conexión. Tu borrador está guardado en este dispositivo.',

@@ -14,7 +14,6 @@ import {
   openQuestion,
   pasteOptions,
   publishDraft,
-  readSharedEvent,
   startDraft,
 } from '@/tests/support/wizardSteps';
 
@@ -29,6 +28,10 @@ async function dragFirstCardDown(cards) {
   const { x, y, width, height } = await handle.boundingBox();
   const secondBox = await cards.nth(1).boundingBox();
   await mouse.down();
+  // The card is scaled up once the drag is active; an earlier move cancels it.
+  await expect
+    .poll(async () => (await cards.first().boundingBox()).width)
+    .toBeGreaterThan(secondBox.width);
   await mouse.move(x + width / 2, y + height + secondBox.height, { steps: 20 });
   await expect
     .poll(async () => (await cards.nth(1).boundingBox()).y)

@@ -88,9 +88,11 @@ test('wizard', async ({ page, t }) => {
   );
   await getButton(page, t('questions.seating.add')).click();
   await expect(page.getByRole('dialog')).toBeHidden();
+  await page.getByRole('checkbox', { name: t('ledger.methods.bizum') }).click();
+  await captureScreen(page, 'wizard-prices', FULL_HEIGHT);
   await page.reload();
   await expect(page.getByText(t('wizard.draft.resumed'))).toBeVisible();
-  await captureScreen(page, 'wizard-resumed', FULL_HEIGHT);
+  await captureScreen(page, 'wizard-resumed');
 });
 
 test('edit event', async ({ page, t }) => {
