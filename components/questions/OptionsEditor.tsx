@@ -103,25 +103,27 @@ export function OptionsEditor({
         onPress: () => setIsPasteOpen(true),
       }}
     >
-      <GroupError message={listError} />
-      {options.length > 0 && (
-        <SortableList
-          items={options.slice(0, mountedCount)}
-          getKey={getOptionId}
-          getLabel={getLabel}
-          renderItem={renderOption}
-          onReorder={(mountedOptions) =>
-            onChange([...mountedOptions, ...options.slice(mountedCount)])
-          }
-          scrollRef={scrollRef}
+      <Stack>
+        <GroupError message={listError} />
+        {options.length > 0 && (
+          <SortableList
+            items={options.slice(0, mountedCount)}
+            getKey={getOptionId}
+            getLabel={getLabel}
+            renderItem={renderOption}
+            onReorder={(mountedOptions) =>
+              onChange([...mountedOptions, ...options.slice(mountedCount)])
+            }
+            scrollRef={scrollRef}
+          />
+        )}
+        <Button
+          variant="tinted"
+          icon="plus"
+          label={t('questions.options.add')}
+          onPress={addBlankOption}
         />
-      )}
-      <Button
-        variant="tinted"
-        icon="plus"
-        label={t('questions.options.add')}
-        onPress={addBlankOption}
-      />
+      </Stack>
       <PasteOptionsSheet
         isOpen={isPasteOpen}
         onClose={() => setIsPasteOpen(false)}
