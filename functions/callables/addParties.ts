@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { documentPaths } from '@/domain/documentPaths';
+import { collectionPaths, documentPaths } from '@/domain/documentPaths';
+import { getNameKey } from '@/domain/names';
 import { formatPlaceholderName } from '@/domain/party/persons';
 import type { PartyCommand } from '@/schemas/commands';
 import type { UseCase } from '@/functions/backend';
@@ -18,6 +19,11 @@ export const addParties: UseCase<'addParties'> = (
   runAsMember(context, eventId, 'administrator', async (scope) => {
     await scope.unit.preload(
       parties.map(({ partyId }) => documentPaths.party(eventId, partyId)),
+    );
+    await scope.unit.preloadMatches(
+      collectionPaths.parties(eventId),
+      'nameKey',
+      parties.map(({ name }) => getNameKey(name)),
     );
 
     for (const {

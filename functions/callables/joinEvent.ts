@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { GOING_OPTION_ID } from '@/constants/attendance';
 import { documentPaths } from '@/domain/documentPaths';
+import { getNameKey } from '@/domain/names';
 import { RefusalError } from '@/domain/refusal';
 import type { PartyCommand } from '@/schemas/commands';
 import type { UseCase } from '@/functions/backend';
@@ -13,6 +14,7 @@ import { applyCommands, buildParty } from '@/functions/shared/parties';
 import {
   assertBelowEventLimit,
   ensureProfile,
+  listUserDocumentPaths,
 } from '@/functions/shared/profiles';
 
 export const joinEvent: UseCase<'joinEvent'> = async (input, context) => {
@@ -22,7 +24,12 @@ export const joinEvent: UseCase<'joinEvent'> = async (input, context) => {
 
   return runEventOperation(
     context.backend,
-    { eventId, userId: caller.userId },
+    {
+      eventId,
+      userId: caller.userId,
+      otherPaths: listUserDocumentPaths(caller.userId),
+      newNameKey: getNameKey(nameChoice.name),
+    },
     async (scope) => {
       const event = await requireEvent(scope);
       const member = await scope.unit.get(

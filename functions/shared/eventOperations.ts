@@ -1,4 +1,4 @@
-import { documentPaths } from '@/domain/documentPaths';
+import { collectionPaths, documentPaths } from '@/domain/documentPaths';
 import { RefusalError } from '@/domain/refusal';
 import type { Backend, EventScope } from '@/functions/backend';
 import { runUnitOfWork, type UnitOfWork } from '@/functions/store/unitOfWork';
@@ -6,9 +6,16 @@ import { settleWaitingLists } from './waitingLists';
 
 const MAX_BATCH_SIZE = 250;
 
-type Operation = {
-  /** The user whose member and party documents the operation is likely to read. */
-  userId: string | null;
+/** What an operation is likely to read, so that a batch can fetch it in few round trips. */
+type ReadHints = {
+  /** The user whose member and party documents it reads. */
+  userId?: string | null;
+  otherPaths?: string[];
+  /** The `nameKey` of a party that it creates. */
+  newNameKey?: string;
+};
+
+type Operation = ReadHints & {
   /** Returns a callback that resolves the caller's promise, to be called after the commit. */
   run: (scope: EventScope) => Promise<() => void>;
   reject: (error: unknown) => void;
@@ -29,6 +36,7 @@ async function preloadBatch(
     documentPaths.event(eventId),
     documentPaths.places(eventId),
     ...memberPaths,
+    ...batch.flatMap(({ otherPaths = [] }) => otherPaths),
   ]);
   if (batch.length === 1) return;
   const members = await Promise.all(memberPaths.map((path) => unit.get(path)));
@@ -36,6 +44,11 @@ async function preloadBatch(
     members.flatMap((member) =>
       member ? [documentPaths.party(eventId, member.partyId)] : [],
     ),
+  );
+  await unit.preloadMatches(
+    collectionPaths.parties(eventId),
+    'nameKey',
+    batch.flatMap(({ newNameKey }) => newNameKey ?? []),
   );
 }
 
@@ -102,7 +115,7 @@ async function enqueueOperation(
  */
 export function runEventOperation<Result>(
   backend: Backend,
-  { eventId, userId = null }: { eventId: string; userId?: string | null },
+  { eventId, ...readHints }: ReadHints & { eventId: string },
   work: (scope: EventScope) => Promise<Result>,
 ): Promise<Result> {
   return new Promise((resolve, reject) => {
@@ -111,6 +124,6 @@ export function runEventOperation<Result>(
       await settleWaitingLists(scope);
       return () => resolve(result);
     };
-    void enqueueOperation(backend, eventId, { userId, run, reject });
+    void enqueueOperation(backend, eventId, { ...readHints, run, reject });
   });
 }

@@ -3,10 +3,14 @@ import type { Path } from '@/domain/documentPaths';
 /** A `>` filter also orders the result by `field`, ascending. */
 export type Filter<Data> = {
   field: keyof Data & string;
-  operator: '==' | '>' | 'array-contains';
-  value: string | number;
   limit?: number;
-};
+} & (
+  | { operator: '==' | '>' | 'array-contains'; value: string | number }
+  | { operator: 'in'; value: string[] }
+);
+
+/** Firestore's limit on the values of an `in` filter. */
+export const MAX_FILTER_VALUES = 30;
 
 export type StoredDocument<Data> = { path: Path<Data>; data: Data };
 

@@ -3,14 +3,28 @@ import { dequal } from 'dequal';
 import { LIMITS } from '@/constants/limits';
 import type { Path } from '@/domain/documentPaths';
 import { RefusalError } from '@/domain/refusal';
-import type { Database, DocumentReader, Filter } from './database';
+import {
+  MAX_FILTER_VALUES,
+  type Database,
+  type DocumentReader,
+  type Filter,
+} from './database';
 
-type MatchFilter<Data> = Omit<Filter<Data>, 'limit'> & {
+type MatchFilter<Data> = {
+  field: keyof Data & string;
   operator: '==' | 'array-contains';
+  value: string | number;
 };
 
 export function measureDocumentBytes(data: object): number {
   return Buffer.byteLength(JSON.stringify(data));
+}
+
+function getQueryKey<Data>(
+  collectionPath: Path<Data>,
+  { field, operator, value }: MatchFilter<Data>,
+): string {
+  return JSON.stringify([collectionPath, field, operator, value]);
 }
 
 function matchesFilter<Data>(
@@ -30,6 +44,8 @@ function matchesFilter<Data>(
 export class UnitOfWork {
   readonly id = randomUUID();
   private readonly loaded = new Map<string, unknown>();
+  /** Queries whose stored matches are all in `loaded`. */
+  private readonly completedQueries = new Set<string>();
   private staged = new Map<string, object | null>();
 
   constructor(private readonly reader: DocumentReader) {}
@@ -50,15 +66,35 @@ export class UnitOfWork {
     return this.getFromMemory(path);
   }
 
+  /** Runs at once the queries that `findAll` would run for `field == value`, for each of `values`. */
+  async preloadMatches<Data>(
+    collectionPath: Path<Data>,
+    field: keyof Data & string,
+    values: string[],
+  ): Promise<void> {
+    const remainingValues = [...new Set(values)];
+    const queries = [];
+    while (remainingValues.length > 0) {
+      const value = remainingValues.splice(0, MAX_FILTER_VALUES);
+      queries.push(
+        this.loadMatches(collectionPath, { field, operator: 'in', value }),
+      );
+    }
+    await Promise.all(queries);
+    for (const value of values)
+      this.completedQueries.add(
+        getQueryKey(collectionPath, { field, operator: '==', value }),
+      );
+  }
+
   async findAll<Data>(
     collectionPath: Path<Data>,
     filter: MatchFilter<Data>,
   ): Promise<Data[]> {
-    for (const { path, data } of await this.reader.findDocuments(
-      collectionPath,
-      filter,
-    )) {
-      if (!this.loaded.has(path)) this.loaded.set(path, data);
+    const queryKey = getQueryKey(collectionPath, filter);
+    if (!this.completedQueries.has(queryKey)) {
+      await this.loadMatches(collectionPath, filter);
+      this.completedQueries.add(queryKey);
     }
     return this.findInMemory(collectionPath, filter);
   }
@@ -103,6 +139,16 @@ export class UnitOfWork {
         ([path, data]) => !dequal(data, this.loaded.get(path)),
       ),
     );
+  }
+
+  private async loadMatches<Data>(
+    collectionPath: Path<Data>,
+    filter: Filter<Data>,
+  ): Promise<void> {
+    const matches = await this.reader.findDocuments(collectionPath, filter);
+    for (const { path, data } of matches) {
+      if (!this.loaded.has(path)) this.loaded.set(path, data);
+    }
   }
 
   private getFromMemory<Data>(path: Path<Data>): Data | null {

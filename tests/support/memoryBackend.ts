@@ -3,6 +3,7 @@ import { runUseCase } from '@/functions/runUseCase';
 
 function matchesFilter(data, { field, operator, value }) {
   if (operator === '>') return data[field] > value;
+  if (operator === 'in') return value.includes(data[field]);
   return operator === '=='
     ? data[field] === value
     : data[field].includes(value);
