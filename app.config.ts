@@ -1,7 +1,8 @@
+// Lets Expo's config loader import another TypeScript file.
+import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { APP_LINK_PATH_PREFIXES, APPLICATION_ID } from './constants/appLinks';
 
-const APPLICATION_ID = 'com.brindalo.app';
-const APP_LINK_PATH_PREFIXES = ['/e/', '/p/'];
 const BRAND_COLOR = '#6e56cf';
 
 const CAMERA_PERMISSION_TEXTS = {

@@ -17,11 +17,13 @@ function createDirectoryPattern(directory) {
  */
 function createMetroConfig(projectDirectory, excludedDirectories) {
   const config = getDefaultConfig(projectDirectory);
-  // The web QR scanner loads its decoder from the app's origin, not a CDN.
-  config.resolver.assetExts.push('wasm');
+  // The web build serves its QR decoder and fonts from its own origin, not a CDN.
+  config.resolver.assetExts.push('wasm', 'woff2');
   config.resolver.blockList = [...NON_APP_DIRECTORIES, ...excludedDirectories]
     .map(createDirectoryPattern)
     .concat(config.resolver.blockList);
+  // Terser's compress pass triples its time and saves little once Brotli has run.
+  config.transformer.minifierConfig.compress = false;
   return config;
 }
 
