@@ -10,6 +10,7 @@ import {
   SortableList,
   type SortableControls,
 } from '@/components/ui/SortableList';
+import { Stack } from '@/components/ui/Stack';
 import type { ListedOption } from '@/domain/draft/optionList';
 import type { DraftContext } from '@/domain/draft/parseDraft';
 import {
