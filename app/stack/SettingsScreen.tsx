@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessSection } from '@/components/settings/AccessSection';
+import { EventAccessSection } from '@/components/settings/EventAccessSection';
 import {
   AnnouncementSheets,
   type Announcement,
@@ -66,7 +66,7 @@ function SettingsContent({ event, member, parties }: PanelData) {
         <EditSectionRows event={event} />
       </FadeIn>
       <GuestOptionsSection event={event} onNotice={setSentNotice} />
-      <AccessSection event={event} size={size} />
+      <EventAccessSection event={event} size={size} />
       <LifecycleSection
         event={event}
         member={member}

@@ -26,7 +26,7 @@ export const settings: typeof english = {
     subtitle: 'Estos cambios se guardan al momento.',
     closeJoining: 'Cerrar inscripciones',
     closeJoiningDetail: 'Nadie más entra con el código o el enlace',
-    hideGuestList: 'Ocultar «Quién viene»',
+    hideGuestList: 'Ocultar «Quién va»',
     hideGuestListDetail: 'Solo los administradores ven los nombres',
     companionLimit: 'Acompañantes por invitado',
     companionLimitDetail: 'Los ya añadidos se quedan',

@@ -20,10 +20,6 @@ import { renderWithUi } from '@/tests/support/renderWithUi';
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('@/lib/auth/ensureSignedIn', () => ({ ensureSignedIn: jest.fn() }));
-// The expo-crypto mock returns constant bytes, and dish rows need distinct keys.
-jest.mock('@/lib/createId', () => ({
-  createId: jest.requireActual('node:crypto').randomUUID,
-}));
 
 const PDF_BYTES = new Uint8Array(createPdfBuffer());
 const OLD_KEY = 'event/old.pdf';

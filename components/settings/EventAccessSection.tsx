@@ -12,9 +12,9 @@ import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { callFunction } from '@/lib/firebase/callFunction';
 import type { EventRecord } from '@/schemas/event';
 
-type AccessSectionProps = { event: EventRecord; size: EventSize };
+type EventAccessSectionProps = { event: EventRecord; size: EventSize };
 
-export function AccessSection({ event, size }: AccessSectionProps) {
+export function EventAccessSection({ event, size }: EventAccessSectionProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const [newCode, setNewCode] = useState<string | null>(null);
