@@ -168,7 +168,7 @@ export const panel: typeof english = {
     companions: 'Acompañantes: {{names}}.',
     freesPlaces_one: 'Libera {{count}} plaza contada dos veces.',
     freesPlaces_other: 'Libera {{count}} plazas contadas dos veces.',
-    answers: 'Donde haya dos respuestas, vale la de {{target}}.',
+    answers: 'Vale la respuesta de {{target}} donde haya dos.',
     paid: 'Se conserva lo ya pagado: {{amount}}.',
     flagged: 'Lo que sobra ({{amount}}) quedará para revisar.',
     owed: 'Deberá {{amount}}.',

@@ -5,10 +5,10 @@ import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { useOpenLink } from '@/components/shell/useOpenLink';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
-import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { buildEmailLink, buildPhoneLink } from '@/domain/panel/contactLinks';
+import { joinDetails } from '@/domain/party/describeAnswers';
 import { getPartyName } from '@/domain/party/persons';
 import { formatPhone } from '@/schemas/contact';
 import type { Party } from '@/schemas/party';
@@ -56,30 +56,22 @@ export const ContactRow = memo(function ContactRow({
           </>
         }
       />
-      <Row isWrapping style={styles.values}>
-        {[phone && formatPhone(phone), email].filter(Boolean).map((value) => (
-          <Text
-            key={value}
-            variant="label"
-            weight="regular"
-            tone="secondary"
-            selectable
-            style={styles.value}
-          >
-            {value}
-          </Text>
-        ))}
-      </Row>
+      <Text
+        variant="label"
+        weight="regular"
+        tone="secondary"
+        selectable
+        style={styles.values}
+      >
+        {joinDetails([phone && formatPhone(phone), email])}
+      </Text>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   values: {
-    columnGap: spacing.lg,
-    rowGap: spacing.xxs,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
-  value: { flexShrink: 1 },
 });
