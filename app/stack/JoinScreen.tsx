@@ -10,14 +10,17 @@ import type { InvitationKey } from '@/domain/invitationLinks';
 import { describeRefusal } from '@/domain/refusal';
 import { useEventRedirect } from '@/hooks/useEventRedirect';
 import { useInvitationLookup } from '@/hooks/useInvitationLookup';
+import { readEmbeddedInvitation } from '@/lib/embeddedInvitation';
 import { callFunction } from '@/lib/firebase/callFunction';
-import type { EventPreview } from '@/schemas/event';
+import type { EmbeddedInvitation } from '@/types/embeddedInvitation';
 import type { RouteProps } from '@/types/routes';
 
 type JoinScreenProps = RouteProps<'Join'> & {
   /** Shown from the first render, and replaced by the lookup's result. */
-  initialInvitation?: { code: string; preview: EventPreview };
+  initialInvitation?: EmbeddedInvitation;
 };
+
+const embeddedInvitation = readEmbeddedInvitation();
 
 function lookupEvent(code: string) {
   return callFunction('lookupEvent', { code });
@@ -27,7 +30,7 @@ function lookupEvent(code: string) {
 export function JoinScreen({
   route,
   navigation,
-  initialInvitation,
+  initialInvitation = embeddedInvitation,
 }: JoinScreenProps) {
   const { t } = useTranslation();
   const codeParam = route.params?.code ?? '';

@@ -24,7 +24,7 @@ export function HomeHeader() {
         <Text variant="label" tone="secondary">
           {t(`home.greetings.${dayPeriod}`)}
         </Text>
-        <Text variant="title" numberOfLines={1}>
+        <Text variant="title" numberOfLines={2}>
           {shownName || t('home.namelessGreeting')}
         </Text>
       </Stack>

@@ -2,38 +2,21 @@ import { useTranslation } from 'react-i18next';
 import { EventHero } from '@/components/event/EventHero';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import type { IconName } from '@/components/ui/Icon';
 import { IconChip } from '@/components/ui/IconChip';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import type { Tone } from '@/constants/theme';
-import { summarizeDressCode } from '@/domain/dressCode/summary';
-import { useEventFormat } from '@/hooks/useEventFormat';
+import { listInvitationDetails } from '@/domain/invitationDetails';
+import { useLanguage } from '@/hooks/useLanguage';
 import type { EventPreview } from '@/schemas/event';
 
 type InvitationPreviewProps = { preview: EventPreview };
-type DetailRowProps = { icon: IconName; tone: Tone; text: string };
 
-function DetailRow({ icon, tone, text }: DetailRowProps) {
-  return (
-    <Row gap="md">
-      <IconChip icon={icon} tone={tone} size={30} />
-      <Stack flex={1}>
-        <Text variant="label">{text}</Text>
-      </Stack>
-    </Row>
-  );
-}
-
+/** The server-rendered invitation page mirrors this layout. */
 export function InvitationPreview({ preview }: InvitationPreviewProps) {
   const { t } = useTranslation();
-  const { formatCents } = useEventFormat(preview);
-  const { hostName, venueName, goingPriceCents } = preview;
-  // Without a venue name, the cover shows the address.
-  const address = venueName === null ? null : preview.address;
-  const summary = summarizeDressCode(preview, t);
-  const amount = goingPriceCents === null ? null : formatCents(goingPriceCents);
+  const language = useLanguage();
+  const details = listInvitationDetails(preview, { t, language });
 
   return (
     <Stack testID="invitation-preview">
@@ -43,31 +26,22 @@ export function InvitationPreview({ preview }: InvitationPreviewProps) {
         badge={
           <Badge
             tone="onCover"
-            label={t('invitation.invitedBy', { hostName })}
+            label={t('invitation.invitedBy', { hostName: preview.hostName })}
           />
         }
       />
-      {address || summary || amount ? (
+      {details.length > 0 && (
         <Card gap="sm" padding="md">
-          {address ? (
-            <DetailRow icon="map-pin" tone="teal" text={address} />
-          ) : null}
-          {summary ? (
-            <DetailRow
-              icon="star"
-              tone="coral"
-              text={t('invitation.dressCode', { summary })}
-            />
-          ) : null}
-          {amount ? (
-            <DetailRow
-              icon="tag"
-              tone="yellow"
-              text={t('invitation.price', { amount })}
-            />
-          ) : null}
+          {details.map(({ icon, tone, text }) => (
+            <Row key={icon} gap="md">
+              <IconChip icon={icon} tone={tone} size={30} />
+              <Stack flex={1}>
+                <Text variant="label">{text}</Text>
+              </Stack>
+            </Row>
+          ))}
         </Card>
-      ) : null}
+      )}
     </Stack>
   );
 }

@@ -31,7 +31,13 @@ export function ActionTile({
     <Card
       tone={tone}
       onPress={onPress}
-      style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_WIDTH * fontScale }}
+      style={{
+        flexGrow: 1,
+        flexShrink: 1,
+        flexBasis: MIN_WIDTH * fontScale,
+        minWidth: 'auto',
+        maxWidth: '100%',
+      }}
     >
       <Row justify="space-between">
         <IconChip icon={icon} tone={tone} isOnTint />

@@ -82,11 +82,13 @@ test('each pasted form of a code finds its event', async ({ page, t }) => {
   }
 });
 
-test('a link with a wrong code explains it and lets the guest correct the code', async ({
+test('a wrong code is explained and stays in the field', async ({
   page,
   t,
 }) => {
-  await page.goto('/e/Z9ZZZZZZZ');
+  await page.goto('/e');
+  await page.getByLabel(t('join.codeLabel')).fill('Z9ZZZZZZZ');
+  await page.keyboard.press('Enter');
 
   await expect(page.getByText(t('refusals.codeNotFound'))).toBeVisible();
   await expect(page.getByLabel(t('join.codeLabel'))).toHaveValue('Z9ZZZZZZZ');
