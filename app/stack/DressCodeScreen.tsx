@@ -22,6 +22,9 @@ function DressCodeContent({ event }: { event: EventRecord }) {
   const { viewRef, shareImage, isPending } = useShareImage();
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   useMarkDressCodeSeen(event);
+  const hasIllustration = Boolean(
+    event.dressCodeDetails?.formality ?? event.dressCodeDetails?.theme,
+  );
   const header = { title: t('dressCode.title'), subtitle: event.title };
 
   if (!hasDressCode(event)) {
@@ -46,7 +49,7 @@ function DressCodeContent({ event }: { event: EventRecord }) {
         />
       }
     >
-      {event.dressCodeDetails === null && <EventHero event={event} />}
+      {!hasIllustration && <EventHero event={event} />}
       <DressCodeGuide fields={event} />
       <Sheet
         isOpen={isPreviewOpen}

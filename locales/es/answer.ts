@@ -5,7 +5,7 @@ export const answer: typeof english = {
   titleSelf: 'Tus respuestas',
   titleOther: 'Respuestas de {{name}}',
   people: 'Respondes por',
-  attendanceSelf: '¿Vas a ir?',
+  attendanceSelf: 'Tu asistencia',
   attendanceOther: '¿Va a ir {{name}}?',
   marksGoing: 'Al elegir una opción, {{name}} pasa a asistir.',
   questionsHidden: 'Las preguntas aparecerán cuando {{name}} asista.',
