@@ -133,7 +133,6 @@ export function PaymentsTab({
     >
       <Row flex={1} gap="xxl" align="stretch">
         <Stack flex={1}>
-          {' '}
           <PaymentList
             event={event}
             groups={groups}
