@@ -20,10 +20,12 @@ export function useRevealConfirmation() {
     const titles = memberEvents
       .filter(({ event }) => eventIds.includes(event.id))
       .map(({ event }) => event.title);
-    // Administrators still see the name of a party that left, beside its payments.
-    const formerEventCount = eventIds.length - titles.length;
-    if (formerEventCount > 0)
-      titles.push(t('profile.reveal.otherEvents', { count: formerEventCount }));
+    // A title is missing while its event loads, and after leaving, when administrators still see the name.
+    const untitledEventCount = eventIds.length - titles.length;
+    if (untitledEventCount > 0)
+      titles.push(
+        t('profile.reveal.otherEvents', { count: untitledEventCount }),
+      );
 
     return confirm({
       title: t('profile.reveal.title'),

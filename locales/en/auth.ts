@@ -10,7 +10,7 @@ export const auth = {
   modes: { signIn: 'I have an account', signUp: 'I’m new' },
   signIn: {
     title: 'Welcome back',
-    message: 'Sign in to find your events on this device.',
+    message: 'Sign in to find your events here.',
     submit: 'Sign in',
   },
   signUp: {

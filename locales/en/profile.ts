@@ -27,8 +27,8 @@ export const profile = {
   reveal: {
     title: 'Show your full name?',
     message: 'People will see “{{fullName}}” instead of your nickname in:',
-    otherEvents_one: '{{count}} event you’re no longer in',
-    otherEvents_other: '{{count}} events you’re no longer in',
+    otherEvents_one: '{{count}} event that you joined',
+    otherEvents_other: '{{count}} events that you joined',
     confirm: 'Show full name',
     cancel: 'Keep it private',
   },

@@ -63,8 +63,7 @@ export const refusals = {
     'Keep a full name or a nickname, so that your hosts know who you are.',
   mergeNotAllowed:
     'We couldn’t confirm both accounts. Sign in again and retry.',
-  wrongCredentials:
-    'That email and password don’t match. Check them, or reset your password.',
+  wrongCredentials: 'That email and password don’t match.',
   emailInUse:
     'That email already has an account. Enter its password, or continue with Google if that’s how you made it.',
   passwordRequired:

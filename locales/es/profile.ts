@@ -29,8 +29,8 @@ export const profile: typeof english = {
   reveal: {
     title: '¿Mostrar tu nombre completo?',
     message: 'Se verá «{{fullName}}» en lugar de tu apodo en:',
-    otherEvents_one: '{{count}} evento en el que ya no estás',
-    otherEvents_other: '{{count}} eventos en los que ya no estás',
+    otherEvents_one: '{{count}} evento al que te uniste',
+    otherEvents_other: '{{count}} eventos a los que te uniste',
     confirm: 'Mostrar nombre completo',
     cancel: 'Mantenerlo en privado',
   },

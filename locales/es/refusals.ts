@@ -69,8 +69,7 @@ export const refusals: typeof english = {
     'Conserva un nombre completo o un apodo para que sepan quién eres.',
   mergeNotAllowed:
     'No hemos podido confirmar las dos cuentas. Vuelve a iniciar sesión e inténtalo otra vez.',
-  wrongCredentials:
-    'El correo y la contraseña no coinciden. Revísalos o restablece la contraseña.',
+  wrongCredentials: 'El correo y la contraseña no coinciden.',
   emailInUse:
     'Ese correo ya tiene cuenta. Escribe su contraseña o continúa con Google si la creaste así.',
   passwordRequired:

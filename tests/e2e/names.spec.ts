@@ -74,6 +74,7 @@ test('clearing a nickname that is in use asks before revealing the full name @na
   await addHiddenFullName(guest, 'Tuti', FULL_NAME);
   const page = await openAsUser(openDevice, guest, '/profile');
 
+  await expect(getEventRow(page, 'Team dinner')).toContainText('Tuti');
   await fillField(page, t('profile.names.nickname'), '');
   await clickButton(page, t('profile.names.save'));
   await expect(page.getByRole('dialog')).toContainText('Team dinner');

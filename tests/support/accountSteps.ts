@@ -1,3 +1,4 @@
+import { readDeviceUser } from './invitations';
 import { signInDevice } from './scenario';
 
 /** Opens `path` on a new device where `user` is signed in. */
@@ -26,13 +27,8 @@ export async function fillLogin(page, t, { email, password }) {
 }
 
 /** Returns the id of the signed-in user, from the app's saved session. */
-export function readSessionUserId(page) {
-  return page.evaluate(() => {
-    const key = Object.keys(localStorage).find((name) =>
-      name.endsWith('/device/session'),
-    );
-    return key && JSON.parse(localStorage.getItem(key)).id;
-  });
+export async function readSessionUserId(page) {
+  return (await readDeviceUser(page))?.id;
 }
 
 /** Stores `fullName` in the profile of a guest who joined under `nickname`. */
