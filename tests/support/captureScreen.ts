@@ -1,4 +1,3 @@
-import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test, type Page } from '@playwright/test';
 import { resolveProjectPath } from '@/scripts/paths';
@@ -11,22 +10,40 @@ type CaptureOptions = {
 };
 
 const COLOR_SCHEMES = ['light', 'dark'] as const;
-const MAX_STABILITY_ATTEMPTS = 8;
-const STABILITY_INTERVAL_MS = 100;
+const QUIET_PERIOD_MS = 70;
+const STABILITY_TIMEOUT_MS = 3000;
 const MAX_VIEWPORT_HEIGHT = 4000;
 const TIMEOUT_PER_CAPTURE_MS = 15_000;
 
-/** Waits until two consecutive screenshots are equal, and returns the last. */
-async function waitForStableFrame(page: Page) {
-  await page.evaluate(() => document.fonts.ready);
-  let frame = await page.screenshot();
-  for (let attempt = 0; attempt < MAX_STABILITY_ATTEMPTS; attempt += 1) {
-    const previousFrame = frame;
-    await page.waitForTimeout(STABILITY_INTERVAL_MS);
-    frame = await page.screenshot();
-    if (frame.equals(previousFrame)) break;
-  }
-  return frame;
+/** Waits until the DOM stops changing. A continuous animation ends the wait at the timeout. */
+async function waitForStableDom(page: Page) {
+  await page.evaluate(
+    async ([quietPeriodMs, timeoutMs]) => {
+      await document.fonts.ready;
+      const deadline = Date.now() + timeoutMs;
+      let hasChanged = true;
+      const observer = new MutationObserver(() => (hasChanged = true));
+      observer.observe(document.body, {
+        attributes: true,
+        childList: true,
+        subtree: true,
+      });
+      while (hasChanged && Date.now() < deadline) {
+        hasChanged = false;
+        await new Promise((resolve) => setTimeout(resolve, quietPeriodMs));
+        await new Promise(requestAnimationFrame);
+        await new Promise(requestAnimationFrame);
+      }
+      observer.disconnect();
+      const finiteAnimations = document
+        .getAnimations()
+        .filter(({ effect }) => effect.getTiming().iterations !== Infinity);
+      await Promise.allSettled(
+        finiteAnimations.map(({ finished }) => finished),
+      );
+    },
+    [QUIET_PERIOD_MS, STABILITY_TIMEOUT_MS],
+  );
 }
 
 /** Adds the largest scroll overflow to the viewport; returns its undo function. */
@@ -74,15 +91,13 @@ export async function captureScreen(
 
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
-    const frame = await waitForStableFrame(page);
+    await waitForStableDom(page);
     if (isAccessibilityAudit) {
-      await expectAccessible(page, `${name} (${colorScheme})`);
+      await expectAccessible(page, name, colorScheme);
     } else {
-      await mkdir(outputDirectory, { recursive: true });
-      await writeFile(
-        path.join(outputDirectory, `${name}-${colorScheme}.png`),
-        frame,
-      );
+      await page.screenshot({
+        path: path.join(outputDirectory, `${name}-${colorScheme}.png`),
+      });
     }
   }
 
