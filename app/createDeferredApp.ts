@@ -1,8 +1,8 @@
+import type { DeferredApp } from '@/app/navigation/deferredApp';
+import { deferredScreens } from '@/app/navigation/deferredScreens';
 import { useNotifications } from '@/components/notices/useNotifications';
 import { useBackgroundSync } from '@/hooks/useBackgroundSync';
 import { setAppServices, type AppServices } from '@/lib/appServices';
-import type { DeferredApp } from './navigation/deferredApp';
-import { deferredScreens } from './navigation/deferredScreens';
 
 function BackgroundTasks() {
   useBackgroundSync();

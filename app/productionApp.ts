@@ -1,6 +1,6 @@
+import { createDeferredApp } from '@/app/createDeferredApp';
 import { requestGoogleIdToken } from '@/lib/auth/requestGoogleIdToken';
 import { getAppConfig } from '@/lib/firebase/client';
-import { createDeferredApp } from './createDeferredApp';
 
 const { google } = getAppConfig();
 

@@ -1,4 +1,4 @@
-import type { TemplateKey } from './templateKeys';
+import type { TemplateKey } from '@/constants/templateKeys';
 
 /** Each key names texts in `templates.questions`; each option, one in `templates.options`. */
 export const SUGGESTED_QUESTIONS = {

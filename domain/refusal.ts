@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
+import { formatOptionLabel } from '@/domain/payments/describePayment';
 import type { Refusal, RefusalCode } from '@/schemas/refusal';
-import { formatOptionLabel } from './payments/describePayment';
 
 /** An expected, typed failure of a rule or a request. */
 export class RefusalError extends Error {

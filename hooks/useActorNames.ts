@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { formatMarkedName } from '@/domain/names';
+import { isAdministrator } from '@/domain/members/roles';
+import { formatMarkedName } from '@/domain/names/shownName';
 import { getPartyName } from '@/domain/party/persons';
-import { isAdministrator } from '@/domain/roles';
+import { useLive } from '@/hooks/useLive';
 import { liveSources } from '@/lib/live/sources';
 import type { Member } from '@/schemas/member';
 import type { Party } from '@/schemas/party';
-import { useLive } from './useLive';
 
 /**
  * Returns a function from one of `actorIds` to that member's current shown name.

@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useProfile } from '@/hooks/useProfile';
+import { useSession } from '@/hooks/useSession';
+import { useUserData } from '@/hooks/useUserData';
 import { subscribeToReconnect } from '@/lib/connection';
 import { monitorConnection } from '@/lib/monitorConnection';
 import { saveProfileSettings } from '@/lib/profileSettings';
 import { watchAccess } from '@/lib/watchAccess';
-import { useIsOffline } from './useIsOffline';
-import { useLanguage } from './useLanguage';
-import { useProfile } from './useProfile';
-import { useSession } from './useSession';
-import { useUserData } from './useUserData';
 
 /** Keeps the profile's language, in which pushes are worded, and its `isAnonymous` up to date. */
 function useProfileSync(): void {

@@ -1,15 +1,15 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { planDeadlineReminders } from '@/domain/deadlineReminders';
+import { isAdministrator } from '@/domain/members/roles';
+import { planDeadlineReminders } from '@/domain/notices/deadlineReminders';
 import { isPendingItem, replayCommands } from '@/domain/party/replayCommands';
-import { isAdministrator } from '@/domain/roles';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useLiveList } from '@/hooks/useLive';
+import { useMemberEvents } from '@/hooks/useMemberships';
+import { useOutboxItems } from '@/hooks/useOutboxItems';
 import { getDeviceTimeZone } from '@/lib/deviceTimeZone';
 import { liveSources } from '@/lib/live/sources';
 import { replaceScheduledReminders } from '@/lib/notifications/systemNotifications';
-import { useLanguage } from './useLanguage';
-import { useLiveList } from './useLive';
-import { useMemberEvents } from './useMemberships';
-import { useOutboxItems } from './useOutboxItems';
 
 /** Keeps the device's reminders in step with what is left to do. Reads no party unless `isEnabled`. */
 export function useDeadlineReminders(isEnabled: boolean): void {

@@ -1,12 +1,12 @@
 import {
   getDeletionOutcome,
   type DeletionOutcome,
-} from '@/domain/accountDeletion';
+} from '@/domain/members/accountDeletion';
+import { useLiveList } from '@/hooks/useLive';
+import { useMemberEvents } from '@/hooks/useMemberships';
 import type { LiveState } from '@/lib/live/liveResource';
 import { liveSources } from '@/lib/live/sources';
 import type { EventRecord } from '@/schemas/event';
-import { useLiveList } from './useLive';
-import { useMemberEvents } from './useMemberships';
 
 export type EventOutcome = { event: EventRecord; outcome: DeletionOutcome };
 

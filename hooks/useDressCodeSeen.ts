@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import type { MemberEvent } from '@/hooks/useMemberships';
+import { useUserData } from '@/hooks/useUserData';
 import type { EventRecord } from '@/schemas/event';
 import { timestampSchema } from '@/schemas/primitives';
-import type { MemberEvent } from './useMemberships';
-import { useUserData } from './useUserData';
 
 /** Each record holds the `dressCodeChangedAt` last seen, so the device's clock plays no part. */
 const RECORD_PREFIX = 'dressCodeSeen/';

@@ -11,8 +11,15 @@ import {
   type ConflictResolution,
 } from '@/domain/event/editConflicts';
 import { mergeEventEdit } from '@/domain/event/mergeEventEdit';
-import { EMPTY_PLACES } from '@/domain/places';
+import { EMPTY_PLACES } from '@/domain/places/counters';
 import { RefusalError } from '@/domain/refusal';
+import { useAction } from '@/hooks/useAction';
+import { useDraftContext } from '@/hooks/useDraftContext';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useLive } from '@/hooks/useLive';
+import { useNow } from '@/hooks/useNow';
+import { usePlaces } from '@/hooks/usePlaces';
+import { useQuestionSelection } from '@/hooks/useQuestionSelection';
 import { callFunction } from '@/lib/firebase/callFunction';
 import { liveSources } from '@/lib/live/sources';
 import { removeUnsavedPdf } from '@/lib/menuPdf/removeUnsavedPdf';
@@ -23,13 +30,6 @@ import {
 } from '@/schemas/event';
 import type { EventDraft } from '@/schemas/eventDraft';
 import type { Notice } from '@/schemas/notice';
-import { useAction } from './useAction';
-import { useDraftContext } from './useDraftContext';
-import { useLanguage } from './useLanguage';
-import { useLive } from './useLive';
-import { useNow } from './useNow';
-import { usePlaces } from './usePlaces';
-import { useQuestionSelection } from './useQuestionSelection';
 
 type EventEditOptions = {
   /** Listens to the places and the parties, to check the edit against the answers. */

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatAmount } from '@/domain/money';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useNow } from '@/hooks/useNow';
 import { getDeviceTimeZone } from '@/lib/deviceTimeZone';
 import type { EventContent } from '@/schemas/event';
-import { useLanguage } from './useLanguage';
-import { useNow } from './useNow';
 
 /** Formatting for one event. `dateOptions` fits every function of `domain/dates`. */
 export function useEventFormat({

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useAction } from '@/hooks/useAction';
 import { fetchGuestPage } from '@/lib/guestPages';
 import type { Member } from '@/schemas/member';
-import { useAction } from './useAction';
 
 /** Fetches the first page of an event's guest list on mount. `hasMore` is `true` until the last page arrives. */
 export function useGuestPages(eventId: string) {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { toRefusal } from '@/domain/refusal';
+import { useSession } from '@/hooks/useSession';
 import type { Refusal } from '@/schemas/refusal';
-import { useSession } from './useSession';
 
 /**
  * Loads the invitation for a code or a link token, and again when the user

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { createDuplicateFinder, getPairKey } from '@/domain/panel/duplicates';
+import { useUserData } from '@/hooks/useUserData';
 import { getDismissedPairStore } from '@/lib/dismissedPairStore';
 import type { Party } from '@/schemas/party';
-import { useUserData } from './useUserData';
 
 export function useLikelyDuplicates(parties: Party[]) {
   const { pairKeys, dismissPair } = useStore(

@@ -1,9 +1,9 @@
 import { useMemo, useSyncExternalStore } from 'react';
 import { shallow } from 'zustand/vanilla/shallow';
+import { useSession } from '@/hooks/useSession';
+import { useUserData } from '@/hooks/useUserData';
 import type { LiveSource, LiveState } from '@/lib/live/liveResource';
 import type { UserData } from '@/lib/userData';
-import { useSession } from './useSession';
-import { useUserData } from './useUserData';
 
 const LOADING_STATE = { status: 'loading' } as const;
 const SIGNED_OUT_STATE = { status: 'denied' } as const;

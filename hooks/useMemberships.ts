@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
+import { useLive, useLiveList } from '@/hooks/useLive';
+import { useSession } from '@/hooks/useSession';
 import type { LiveState } from '@/lib/live/liveResource';
 import { liveSources } from '@/lib/live/sources';
 import type { EventRecord } from '@/schemas/event';
 import type { Member } from '@/schemas/member';
-import { useLive, useLiveList } from './useLive';
-import { useSession } from './useSession';
 
 export type MemberEvent = { event: EventRecord; member: Member };
 

@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { isNoticeUnread } from '@/domain/readMarks';
+import { isNoticeUnread } from '@/domain/notices/readMarks';
+import { useLiveList } from '@/hooks/useLive';
+import { useMemberEvents } from '@/hooks/useMemberships';
+import type { NoticeEntry } from '@/hooks/useNoticeText';
+import { useReadMarks } from '@/hooks/useReadMarks';
 import type { LiveState } from '@/lib/live/liveResource';
 import { liveSources } from '@/lib/live/sources';
 import type { ReadMarks } from '@/schemas/notificationRecords';
-import { useLiveList } from './useLive';
-import { useMemberEvents } from './useMemberships';
-import type { NoticeEntry } from './useNoticeText';
-import { useReadMarks } from './useReadMarks';
 
 export type FeedEntry = NoticeEntry & { isUnread: boolean };
 

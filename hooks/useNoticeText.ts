@@ -1,10 +1,13 @@
 import { formatTimeAgo } from '@/domain/dates';
-import { describeNotice, type NoticeText } from '@/domain/describeNotice';
+import {
+  describeNotice,
+  type NoticeText,
+} from '@/domain/notices/describeNotice';
+import { useEventFormat } from '@/hooks/useEventFormat';
+import { useLive } from '@/hooks/useLive';
+import type { MemberEvent } from '@/hooks/useMemberships';
 import { liveSources } from '@/lib/live/sources';
 import type { Notice } from '@/schemas/notice';
-import { useEventFormat } from './useEventFormat';
-import { useLive } from './useLive';
-import type { MemberEvent } from './useMemberships';
 
 export type NoticeEntry = MemberEvent & { notice: Notice };
 

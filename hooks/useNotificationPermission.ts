@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { useMemberships } from '@/hooks/useMemberships';
+import { useUserData } from '@/hooks/useUserData';
 import { requestNotificationPermission } from '@/lib/notifications/systemNotifications';
-import { useMemberships } from './useMemberships';
-import { useUserData } from './useUserData';
 
 /** Requests the permission once the user is in an event, and returns whether it is granted. */
 export function useNotificationPermission(): boolean {

@@ -1,6 +1,6 @@
+import { useOutboxSelection } from '@/hooks/useOutboxSelection';
+import { useUserData } from '@/hooks/useUserData';
 import type { OutboxItem } from '@/schemas/outbox';
-import { useOutboxSelection } from './useOutboxSelection';
-import { useUserData } from './useUserData';
 
 /** The user's outbox items that match `isIncluded`, in sending order. */
 export function useOutboxItems(

@@ -1,13 +1,13 @@
-import { EMPTY_NAMES } from '@/domain/appearance';
+import { EMPTY_NAMES } from '@/domain/names/appearance';
 import { RefusalError } from '@/domain/refusal';
+import { useLive } from '@/hooks/useLive';
+import { useProfile } from '@/hooks/useProfile';
+import { useSession } from '@/hooks/useSession';
 import { saveContact } from '@/lib/contacts';
 import { callFunction } from '@/lib/firebase/callFunction';
 import { liveSources } from '@/lib/live/sources';
 import { formatPhone } from '@/schemas/contact';
 import type { ContactKind, ContactRecord } from '@/schemas/profile';
-import { useLive } from './useLive';
-import { useProfile } from './useProfile';
-import { useSession } from './useSession';
 
 /** The user's phone or email. `text` is formatted for display, and `null` if none is stored. */
 export function useOwnContact(kind: ContactKind) {

@@ -1,9 +1,9 @@
+import { useLive } from '@/hooks/useLive';
+import type { MemberEvent } from '@/hooks/useMemberships';
+import { usePartyView, type PartyView } from '@/hooks/usePartyView';
+import { useUserData } from '@/hooks/useUserData';
 import type { LiveState } from '@/lib/live/liveResource';
 import { liveSources } from '@/lib/live/sources';
-import { useLive } from './useLive';
-import type { MemberEvent } from './useMemberships';
-import { usePartyView, type PartyView } from './usePartyView';
-import { useUserData } from './useUserData';
 
 export type { PartyView };
 

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import { groupAttendeesByFilter } from '@/domain/panel/attendeeFilters';
 import { createMoneySummarizer } from '@/domain/panel/moneySummary';
+import { useLikelyDuplicates } from '@/hooks/useLikelyDuplicates';
+import { useNow } from '@/hooks/useNow';
 import type { EventRecord } from '@/schemas/event';
 import type { Party } from '@/schemas/party';
-import { useLikelyDuplicates } from './useLikelyDuplicates';
-import { useNow } from './useNow';
 
 /** The figures that the panel's tabs share, so that a count and the list behind it always agree. */
 export function usePanelOverview(event: EventRecord, parties: Party[]) {

@@ -1,8 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
+import { isAdministrator } from '@/domain/members/roles';
 import type { CommandContext } from '@/domain/party/commandContext';
 import { buildCommandSubject } from '@/domain/party/commandTargets';
-import { isAdministrator } from '@/domain/roles';
+import { useEventFormat, type EventFormat } from '@/hooks/useEventFormat';
+import { useLive } from '@/hooks/useLive';
+import type { MemberEvent } from '@/hooks/useMemberships';
+import { usePartyView, type PartyView } from '@/hooks/usePartyView';
+import { useUserData } from '@/hooks/useUserData';
 import type { LiveState } from '@/lib/live/liveResource';
 import { liveSources } from '@/lib/live/sources';
 import type { Outbox } from '@/lib/outbox';
@@ -10,11 +15,6 @@ import { getPartyOutbox } from '@/lib/partyOutbox';
 import type { PartyCommand } from '@/schemas/commands';
 import type { Member } from '@/schemas/member';
 import type { Party } from '@/schemas/party';
-import { useEventFormat, type EventFormat } from './useEventFormat';
-import { useLive } from './useLive';
-import type { MemberEvent } from './useMemberships';
-import { usePartyView, type PartyView } from './usePartyView';
-import { useUserData } from './useUserData';
 
 /** Shows the change at once and sends it in the background. Its identity is stable. */
 export type SubmitCommand = (command: PartyCommand) => void;

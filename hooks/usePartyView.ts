@@ -1,14 +1,14 @@
 import { useEffect, useMemo } from 'react';
+import { isAdministrator } from '@/domain/members/roles';
 import { isPendingItem, replayCommands } from '@/domain/party/replayCommands';
 import { isStampApplied } from '@/domain/party/stamps';
-import { isAdministrator } from '@/domain/roles';
+import type { MemberEvent } from '@/hooks/useMemberships';
+import { useNow } from '@/hooks/useNow';
+import { useOutboxSelection } from '@/hooks/useOutboxSelection';
 import type { LiveState } from '@/lib/live/liveResource';
 import type { Outbox } from '@/lib/outbox';
 import type { PartyCommand } from '@/schemas/commands';
 import type { Party } from '@/schemas/party';
-import type { MemberEvent } from './useMemberships';
-import { useNow } from './useNow';
-import { useOutboxSelection } from './useOutboxSelection';
 
 export type PartyView = {
   /** The last server snapshot with `pendingCommands` replayed over it. */

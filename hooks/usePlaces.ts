@@ -1,6 +1,6 @@
+import { useLive } from '@/hooks/useLive';
 import { liveSources } from '@/lib/live/sources';
 import type { Places } from '@/schemas/places';
-import { useLive } from './useLive';
 
 /** The event's counters, or `null` until they are known. Listens only while `isEnabled`, as every answer costs a read. */
 export function usePlaces(eventId: string, isEnabled: boolean): Places | null {

@@ -1,6 +1,6 @@
+import { useLive } from '@/hooks/useLive';
+import { useSession } from '@/hooks/useSession';
 import { liveSources } from '@/lib/live/sources';
-import { useLive } from './useLive';
-import { useSession } from './useSession';
 
 /** `data` is `null` until the user first publishes, joins or saves a name. */
 export function useProfile() {

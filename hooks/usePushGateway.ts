@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useMemberships } from '@/hooks/useMemberships';
+import { useSession } from '@/hooks/useSession';
 import { getAppServices } from '@/lib/appServices';
 import type { ReceivedNotice } from '@/types/services';
-import { useIsOffline } from './useIsOffline';
-import { useMemberships } from './useMemberships';
-import { useSession } from './useSession';
 
 /** Registers this device once the user is in an event, and passes each push to `onNotice`. */
 export function usePushGateway(

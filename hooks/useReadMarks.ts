@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
+import { useUserData } from '@/hooks/useUserData';
 import {
   getReadMarkStore,
   type ReadMarkState,
 } from '@/lib/notifications/readMarkStore';
-import { useUserData } from './useUserData';
 
 export function useReadMarks(): ReadMarkState {
   return useStore(getReadMarkStore(useUserData()));

@@ -1,9 +1,9 @@
-import { getReadMark, isNoticeUnread } from '@/domain/readMarks';
+import { getReadMark, isNoticeUnread } from '@/domain/notices/readMarks';
+import { useLiveList } from '@/hooks/useLive';
+import { useReadMarks } from '@/hooks/useReadMarks';
 import { liveSources } from '@/lib/live/sources';
 import type { Member } from '@/schemas/member';
 import type { Notice } from '@/schemas/notice';
-import { useLiveList } from './useLive';
-import { useReadMarks } from './useReadMarks';
 
 /** The unread Notices of the user's `members`, newest first within each event. */
 export function useUnreadNotices(members: Member[]): Notice[] {

@@ -1,6 +1,6 @@
 import './randomValues';
 import type { TFunction } from 'i18next';
-import { buildCalendarFile } from '@/domain/calendarFile';
+import { buildCalendarFile } from '@/domain/event/calendarFile';
 import type { EventRecord } from '@/schemas/event';
 import { getAppConfig } from './firebase/client';
 import { shareFile } from './sharing';

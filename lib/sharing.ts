@@ -2,7 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { openURL } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
-import { sanitizeFileName } from '@/domain/fileNames';
+import { sanitizeFileName } from '@/domain/text/fileNames';
 import type { SharedFile, ShareOutcome } from '@/types/sharing';
 
 /** Android never reports a dismissal. */

@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
-import { sanitizeFileName } from '@/domain/fileNames';
+import { sanitizeFileName } from '@/domain/text/fileNames';
 import type { SharedFile, ShareOutcome } from '@/types/sharing';
 
 /** Safari reads an object URL only after its download prompt is answered. */

@@ -1,5 +1,5 @@
 import { collectionPaths, documentPaths } from '@/domain/documentPaths';
-import { isAdministrator } from '@/domain/roles';
+import { isAdministrator } from '@/domain/members/roles';
 import type { Member } from '@/schemas/member';
 import { liveSources } from './live/sources';
 import type { UserData } from './userData';

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { emailSchema, passwordSchema } from './credentials';
+import { emailSchema, passwordSchema } from '@/schemas/credentials';
 
 export const passwordResetSchema = z.object({ email: emailSchema });
 

@@ -4,26 +4,26 @@ import {
   partyCommandSchema,
   paymentItemSchema,
   paymentReviewSchema,
-} from './commands';
+} from '@/schemas/commands';
 import {
   eventContentSchema,
   reminderTopicSchema,
   type EventPreview,
-} from './event';
-import type { Notice } from './notice';
-import { attendingSchema, commandStampSchema } from './party';
-import { idSchema } from './primitives';
+} from '@/schemas/event';
+import type { Notice } from '@/schemas/notice';
+import { attendingSchema, commandStampSchema } from '@/schemas/party';
+import { idSchema } from '@/schemas/primitives';
 import {
   appearanceSchema,
   nameChoiceSchema,
   profileNamesSchema,
   type ProfileNames,
-} from './profile';
+} from '@/schemas/profile';
 import {
   createOptionalParagraphSchema,
   createParagraphSchema,
   nameSchema,
-} from './text';
+} from '@/schemas/text';
 
 const eventTarget = z.object({ eventId: idSchema });
 const partyTarget = eventTarget.extend({ partyId: idSchema });

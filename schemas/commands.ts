@@ -1,14 +1,18 @@
 import * as z from 'zod';
 import { LIMITS } from '@/constants/limits';
-import { attendingSchema } from './party';
-import { paymentIdSchema } from './payment';
-import { centsSchema, createIdListSchema, idSchema } from './primitives';
-import { paymentMethodSchema } from './question';
+import { attendingSchema } from '@/schemas/party';
+import { paymentIdSchema } from '@/schemas/payment';
+import {
+  centsSchema,
+  createIdListSchema,
+  idSchema,
+} from '@/schemas/primitives';
+import { paymentMethodSchema } from '@/schemas/question';
 import {
   createOptionalLineSchema,
   createOptionalParagraphSchema,
   nameSchema,
-} from './text';
+} from '@/schemas/text';
 
 const personIdsSchema = createIdListSchema(LIMITS.companionsPerParty + 1).min(
   1,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { emailSchema, parsePhone } from './contact';
-import type { ContactKind } from './profile';
+import { emailSchema, parsePhone } from '@/schemas/contact';
+import type { ContactKind } from '@/schemas/profile';
 
 /** `defaultCountry` applies to a phone typed without a calling code. */
 export function createContactFormSchema(

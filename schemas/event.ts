@@ -4,16 +4,20 @@ import { LIMITS } from '@/constants/limits';
 import { PAYMENT_METHODS } from '@/constants/payments';
 import { FORMAT_VERSION } from '@/constants/storageFormat';
 import { TEMPLATE_KEYS } from '@/constants/templateKeys';
-import { dressCodeFieldsSchema } from './dressCode';
-import { paymentInstructionSchema } from './paymentInstruction';
-import { hasUniqueValues, idSchema, timestampSchema } from './primitives';
-import { attendanceTermsSchema, questionListSchema } from './question';
+import { dressCodeFieldsSchema } from '@/schemas/dressCode';
+import { paymentInstructionSchema } from '@/schemas/paymentInstruction';
+import {
+  hasUniqueValues,
+  idSchema,
+  timestampSchema,
+} from '@/schemas/primitives';
+import { attendanceTermsSchema, questionListSchema } from '@/schemas/question';
 import {
   createLineSchema,
   createOptionalLineSchema,
   createOptionalParagraphSchema,
   optionalHttpsUrlSchema,
-} from './text';
+} from '@/schemas/text';
 
 function isTimeZone(timeZone: string): boolean {
   try {

@@ -5,10 +5,14 @@ import {
   colorRuleSchema,
   dressCodeDetailsSchema,
   themeSchema,
-} from './dressCode';
-import { eventContentSchema } from './event';
-import { idSchema } from './primitives';
-import { optionSchema, paymentMethodSchema, questionSchema } from './question';
+} from '@/schemas/dressCode';
+import { eventContentSchema } from '@/schemas/event';
+import { idSchema } from '@/schemas/primitives';
+import {
+  optionSchema,
+  paymentMethodSchema,
+  questionSchema,
+} from '@/schemas/question';
 
 // A draft holds input as typed. These schemas check only its structure, so that
 // an invalid field is restored for correction instead of discarding the draft.

@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import { paymentIdSchema } from './payment';
-import { idSchema, timestampSchema } from './primitives';
-import { paymentMethodSchema } from './question';
+import { paymentIdSchema } from '@/schemas/payment';
+import { idSchema, timestampSchema } from '@/schemas/primitives';
+import { paymentMethodSchema } from '@/schemas/question';
 
 const historyContentSchema = z.object({
   action: z.enum([

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idSchema, timestampSchema } from './primitives';
+import { idSchema, timestampSchema } from '@/schemas/primitives';
 
 export const memberSchema = z.object({
   userId: z.string(),

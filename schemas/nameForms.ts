@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { profileNamesSchema } from './profile';
+import { profileNamesSchema } from '@/schemas/profile';
 
 export const eventNameSchema = profileNamesSchema
   .pick({ fullName: true, nickname: true })

@@ -1,12 +1,12 @@
 import * as z from 'zod';
-import { dressCodeFieldsSchema } from './dressCode';
+import { dressCodeFieldsSchema } from '@/schemas/dressCode';
 import {
   eventTimeSchema,
   menuSchema,
   reminderTopicSchema,
   venueSchema,
-} from './event';
-import { idSchema, timestampSchema } from './primitives';
+} from '@/schemas/event';
+import { idSchema, timestampSchema } from '@/schemas/primitives';
 
 const menuOutlineSchema = z.object({
   menuType: menuSchema.shape.menuType,

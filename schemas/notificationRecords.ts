@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idSchema, timestampSchema } from './primitives';
+import { idSchema, timestampSchema } from '@/schemas/primitives';
 
 /** For each event id, the `sentAt` of the newest Notice read on this device. */
 export const readMarksSchema = z.record(idSchema, timestampSchema);

@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import { partyCommandSchema } from './commands';
-import { commandStampSchema } from './party';
-import { idSchema } from './primitives';
-import { refusalSchema } from './refusal';
+import { partyCommandSchema } from '@/schemas/commands';
+import { commandStampSchema } from '@/schemas/party';
+import { idSchema } from '@/schemas/primitives';
+import { refusalSchema } from '@/schemas/refusal';
 
 export const outboxItemSchema = z.object({
   stamp: commandStampSchema,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '@/constants/limits';
-import { nameSchema, optionalNameSchema } from './text';
+import { nameSchema, optionalNameSchema } from '@/schemas/text';
 
 /** Keys of the party pairs that an administrator marked as different people on this device. */
 export const dismissedPairsSchema = z.array(z.string());

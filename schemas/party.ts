@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { paymentSchema } from './payment';
-import { idSchema, timestampSchema } from './primitives';
+import { paymentSchema } from '@/schemas/payment';
+import { idSchema, timestampSchema } from '@/schemas/primitives';
 
 export const attendingSchema = z.enum(['unknown', 'yes', 'no']);
 export type Attending = z.infer<typeof attendingSchema>;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { centsSchema, idSchema, timestampSchema } from './primitives';
-import { paymentMethodSchema } from './question';
+import { centsSchema, idSchema, timestampSchema } from '@/schemas/primitives';
+import { paymentMethodSchema } from '@/schemas/question';
 
 export const paymentIdSchema = z.string().min(1).max(100);
 

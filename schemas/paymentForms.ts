@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import { paymentNoteSchema } from './commands';
-import { paymentIdSchema } from './payment';
-import { paymentMethodSchema } from './question';
+import { paymentNoteSchema } from '@/schemas/commands';
+import { paymentIdSchema } from '@/schemas/payment';
+import { paymentMethodSchema } from '@/schemas/question';
 
 export const declarationFormSchema = z.object({
   excludedIds: z.array(paymentIdSchema),

@@ -1,11 +1,11 @@
 import * as z from 'zod';
 import { LIMITS } from '@/constants/limits';
-import { ibanSchema } from './iban';
+import { ibanSchema } from '@/schemas/iban';
 import {
   createOptionalLineSchema,
   createOptionalParagraphSchema,
   optionalHttpsUrlSchema,
-} from './text';
+} from '@/schemas/text';
 
 const sharedFields = {
   collector: createOptionalLineSchema(LIMITS.nameLength),

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idSchema } from './primitives';
+import { idSchema } from '@/schemas/primitives';
 
 /** An event's counters. Every member reads them, so they identify nobody. */
 export const placesSchema = z.object({

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { LANGUAGES } from '@/constants/languages';
 import { FORMAT_VERSION } from '@/constants/storageFormat';
-import { idSchema, timestampSchema } from './primitives';
-import { nameSchema, optionalNameSchema } from './text';
+import { idSchema, timestampSchema } from '@/schemas/primitives';
+import { nameSchema, optionalNameSchema } from '@/schemas/text';
 
 /** The answer to "What should we call you?". */
 export const nameChoiceSchema = z.object({

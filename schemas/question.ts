@@ -5,14 +5,14 @@ import {
 } from '@/constants/attendance';
 import { LIMITS } from '@/constants/limits';
 import { PAYMENT_METHODS } from '@/constants/payments';
-import { swatchKeySchema } from './dressCode';
+import { swatchKeySchema } from '@/schemas/dressCode';
 import {
   centsSchema,
   hasUniqueValues,
   idSchema,
   timestampSchema,
-} from './primitives';
-import { createLineSchema } from './text';
+} from '@/schemas/primitives';
+import { createLineSchema } from '@/schemas/text';
 
 export const paymentMethodSchema = z.enum(PAYMENT_METHODS);
 

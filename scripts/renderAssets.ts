@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { chromium, type Browser } from '@playwright/test';
 import { TEMPLATE_EMOJI, TEMPLATE_KEYS } from '@/constants/templateKeys';
 import { fixedColors } from '@/constants/theme';
-import { createCoverSvg } from '@/domain/coverArt';
+import { createCoverSvg } from '@/domain/event/coverArt';
 import { resolveProjectPath } from './paths';
 
 const ICON_SIZES = {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AccountIntro } from '@/components/account/AccountIntro';
-import { EMAIL_INPUT_PROPS } from '@/components/account/emailInputProps';
+import { EMAIL_INPUT_PROPS } from '@/components/forms/inputProps';
 import { AppScreen } from '@/components/shell/AppScreen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';

@@ -15,7 +15,7 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { GOING_OPTION_ID } from '@/constants/attendance';
 import { spacing } from '@/constants/theme';
-import { isAdministrator } from '@/domain/roles';
+import { isAdministrator } from '@/domain/members/roles';
 import { useGuestPages } from '@/hooks/useGuestPages';
 import type { MemberEvent } from '@/hooks/useMemberships';
 import { usePlaces } from '@/hooks/usePlaces';

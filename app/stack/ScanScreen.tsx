@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/Button';
 import {
   parseInvitationQr,
   type InvitationKey,
-} from '@/domain/invitationLinks';
+} from '@/domain/invitation/invitationLinks';
 import type { RouteProps } from '@/types/routes';
 
 export function ScanScreen({ navigation }: RouteProps<'Scan'>) {

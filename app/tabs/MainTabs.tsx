@@ -1,12 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { HomeScreen } from '@/app/tabs/HomeScreen';
+import { NoticesScreen } from '@/app/tabs/NoticesScreen';
+import { ProfileScreen } from '@/app/tabs/ProfileScreen';
 import { createTabIcon, FloatingTabBar } from '@/components/ui/FloatingTabBar';
 import { useMemberships } from '@/hooks/useMemberships';
 import { useUnreadNotices } from '@/hooks/useUnreadNotices';
 import type { MainTabParams } from '@/types/routes';
-import { HomeScreen } from './HomeScreen';
-import { NoticesScreen } from './NoticesScreen';
-import { ProfileScreen } from './ProfileScreen';
 
 const Tabs = createBottomTabNavigator<MainTabParams>();
 

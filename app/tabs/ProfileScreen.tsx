@@ -16,9 +16,9 @@ import { FadeIn } from '@/components/ui/FadeIn';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Stack } from '@/components/ui/Stack';
-import { EMPTY_NAMES } from '@/domain/appearance';
-import { getShownName } from '@/domain/names';
-import { toNameSettings, type NameSettings } from '@/domain/nameSettings';
+import { EMPTY_NAMES } from '@/domain/names/appearance';
+import { toNameSettings, type NameSettings } from '@/domain/names/nameSettings';
+import { getShownName } from '@/domain/names/shownName';
 import { useProfile } from '@/hooks/useProfile';
 import { useSession } from '@/hooks/useSession';
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import Svg, { Path } from 'react-native-svg';
+import { announceSignIn } from '@/components/account/announceSignIn';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Stack';
@@ -7,7 +8,6 @@ import { GOOGLE_LOGO_PATHS } from '@/constants/googleLogo';
 import { useAction } from '@/hooks/useAction';
 import { getAppServices } from '@/lib/appServices';
 import { signInWithGoogle } from '@/lib/auth/signIn';
-import { announceSignIn } from './announceSignIn';
 
 function GoogleLogo() {
   return (

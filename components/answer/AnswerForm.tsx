@@ -2,6 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+import { AnswerFooter } from '@/components/answer/AnswerFooter';
+import { AnswerHeader } from '@/components/answer/AnswerHeader';
+import { CopyAnswerForm } from '@/components/answer/CopyAnswerForm';
+import { QuestionCard } from '@/components/answer/QuestionCard';
+import { useFinishAnswering } from '@/components/answer/useFinishAnswering';
+import { useScrollToItem } from '@/components/answer/useScrollToItem';
+import { useTextDrafts } from '@/components/answer/useTextDrafts';
 import { PinnedOutboxAlerts } from '@/components/offline/PinnedOutboxAlerts';
 import { AppScreen } from '@/components/shell/AppScreen';
 import { Sheet } from '@/components/ui/Sheet';
@@ -15,13 +22,6 @@ import { usePlaces } from '@/hooks/usePlaces';
 import type { EventRecord } from '@/schemas/event';
 import type { Person } from '@/schemas/party';
 import type { Question } from '@/schemas/question';
-import { AnswerFooter } from './AnswerFooter';
-import { AnswerHeader } from './AnswerHeader';
-import { CopyAnswerForm } from './CopyAnswerForm';
-import { QuestionCard } from './QuestionCard';
-import { useFinishAnswering } from './useFinishAnswering';
-import { useScrollToItem } from './useScrollToItem';
-import { useTextDrafts } from './useTextDrafts';
 
 type AnswerFormProps = {
   editor: PartyEditor;

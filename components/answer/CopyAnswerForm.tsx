@@ -9,7 +9,7 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatAnswer } from '@/domain/party/describeAnswers';
 import { getChosenOptionIds } from '@/domain/party/persons';
-import { findPlaceShortage } from '@/domain/party/placeShortage';
+import { findPlaceShortage } from '@/domain/places/placeShortage';
 import type { PartyEditor } from '@/hooks/usePartyCommands';
 import type { Person } from '@/schemas/party';
 import type { Places } from '@/schemas/places';

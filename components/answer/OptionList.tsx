@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
+import { OptionRow } from '@/components/answer/OptionRow';
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Row } from '@/components/ui/Row';
@@ -8,7 +9,6 @@ import { Stack } from '@/components/ui/Stack';
 import type { QuestionState } from '@/domain/party/questionState';
 import type { EventFormat } from '@/hooks/useEventFormat';
 import type { SubmitCommand } from '@/hooks/usePartyCommands';
-import { OptionRow } from './OptionRow';
 
 export type OptionListProps = {
   state: QuestionState;

@@ -2,6 +2,8 @@ import { dequal } from 'dequal';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { describeDeposit } from '@/components/answer/describeTerms';
+import { WaitingListControl } from '@/components/answer/WaitingListControl';
 import { Swatch } from '@/components/dressCode/Swatch';
 import { Badge } from '@/components/ui/Badge';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
@@ -10,8 +12,6 @@ import { joinDetails } from '@/domain/party/describeAnswers';
 import type { OptionState } from '@/domain/party/questionState';
 import type { EventFormat } from '@/hooks/useEventFormat';
 import type { SubmitCommand } from '@/hooks/usePartyCommands';
-import { describeDeposit } from './describeTerms';
-import { WaitingListControl } from './WaitingListControl';
 
 type OptionRowProps = {
   state: OptionState;

@@ -2,6 +2,12 @@ import { dequal } from 'dequal';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { describeDeadline } from '@/components/answer/describeTerms';
+import {
+  OptionList,
+  type OptionListProps,
+} from '@/components/answer/OptionList';
+import { TextAnswer } from '@/components/answer/TextAnswer';
 import { WaitingMark } from '@/components/offline/WaitingMark';
 import { Badge } from '@/components/ui/Badge';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -12,9 +18,6 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { joinDetails } from '@/domain/party/describeAnswers';
 import type { QuestionState } from '@/domain/party/questionState';
-import { describeDeadline } from './describeTerms';
-import { OptionList, type OptionListProps } from './OptionList';
-import { TextAnswer } from './TextAnswer';
 
 type QuestionCardProps = OptionListProps & {
   isMissing: boolean;

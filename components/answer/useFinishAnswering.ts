@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextDrafts } from '@/components/answer/useTextDrafts';
 import { findAnswerRestriction } from '@/domain/party/commandContext';
 import { isAnswered } from '@/domain/party/progress';
 import { isPendingItem } from '@/domain/party/replayCommands';
@@ -10,7 +11,6 @@ import type { Outbox } from '@/lib/outbox';
 import type { Person } from '@/schemas/party';
 import type { Question } from '@/schemas/question';
 import { cleanParagraph } from '@/schemas/text';
-import type { TextDrafts } from './useTextDrafts';
 
 type FinishOptions = {
   editor: PartyEditor;

@@ -8,7 +8,7 @@ import { GARLAND_TILE } from '@/constants/covers';
 import { UNMEASURED_COVER_SIZE } from '@/constants/invitationPage';
 import { TEMPLATE_EMOJI, type TemplateKey } from '@/constants/templateKeys';
 import { radii, sizes, spacing } from '@/constants/theme';
-import { getCoverPaths, type CoverSize } from '@/domain/coverArt';
+import { getCoverPaths, type CoverSize } from '@/domain/event/coverArt';
 
 type EventCoverProps = {
   templateKey: TemplateKey;

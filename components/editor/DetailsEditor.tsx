@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { collectGraphemes } from 'unicode-segmenter/grapheme';
+import { CoverPreview } from '@/components/editor/CoverPreview';
+import { TimeZoneField } from '@/components/editor/TimeZoneField';
 import { Collapsible } from '@/components/ui/Collapsible';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { Row } from '@/components/ui/Row';
@@ -17,8 +19,6 @@ import type { FieldErrors } from '@/domain/draft/parseDraft';
 import { useNow } from '@/hooks/useNow';
 import { getDeviceTimeZone } from '@/lib/deviceTimeZone';
 import type { DraftEditorProps } from '@/types/editor';
-import { CoverPreview } from './CoverPreview';
-import { TimeZoneField } from './TimeZoneField';
 
 type DetailsEditorProps = DraftEditorProps & {
   errors: FieldErrors;

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DetailsEditor } from '@/components/editor/DetailsEditor';
+import { DraftDressCodeEditor } from '@/components/editor/DraftDressCodeEditor';
+import { PaymentInstructionsEditor } from '@/components/editor/PaymentInstructionsEditor';
+import { ScheduleEditor } from '@/components/editor/ScheduleEditor';
 import { MenuEditor } from '@/components/menu/MenuEditor';
 import { QuestionsSection } from '@/components/questions/QuestionsSection';
-import { PaymentInstructionsEditor } from '@/components/settings/PaymentInstructionsEditor';
-import { ScheduleEditor } from '@/components/settings/ScheduleEditor';
 import { Section } from '@/components/ui/Section';
 import { TextField } from '@/components/ui/TextField';
 import { useValidationMessage } from '@/components/ui/useValidationMessage';
@@ -11,8 +13,6 @@ import type { EditSection } from '@/constants/editorSections';
 import { LIMITS } from '@/constants/limits';
 import type { DraftContext, FieldErrors } from '@/domain/draft/parseDraft';
 import type { DraftEditorProps } from '@/types/editor';
-import { DetailsEditor } from './DetailsEditor';
-import { DraftDressCodeEditor } from './DraftDressCodeEditor';
 
 type SectionEditorProps = DraftEditorProps & {
   section: EditSection;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { CoverDetail } from '@/components/event/CoverDetail';
 import { summarizeDressCode } from '@/domain/dressCode/summary';
 import type { DressCodeFields } from '@/schemas/dressCode';
-import { CoverDetail } from './CoverDetail';
 
 type DressCodeDetailProps = {
   fields: DressCodeFields;

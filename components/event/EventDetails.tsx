@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { DressCodeCard } from '@/components/dressCode/DressCodeCard';
+import { HostNote } from '@/components/event/HostNote';
+import { ScheduleSection } from '@/components/event/ScheduleSection';
 import { MenuSection } from '@/components/menu/MenuSection';
 import { VenueSection } from '@/components/venue/VenueSection';
 import { useIsDressCodeUpdated } from '@/hooks/useDressCodeSeen';
 import type { MemberEvent } from '@/hooks/useMemberships';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { HostNote } from './HostNote';
-import { ScheduleSection } from './ScheduleSection';
 
 /** Memoized, because the Event screen renders on every answer, also while Answer covers it. */
 export const EventDetails = memo(function EventDetails({

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { EventCover } from '@/components/brand/EventCover';
+import { CoverDetail } from '@/components/event/CoverDetail';
 import { Text } from '@/components/ui/Text';
 import { formatEventTime } from '@/domain/dates';
 import { useEventFormat } from '@/hooks/useEventFormat';
 import type { EventPreview, EventTime } from '@/schemas/event';
-import { CoverDetail } from './CoverDetail';
 
 type EventHeroProps = {
   event: EventTime &

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
-import { getEventPhase } from '@/domain/questions';
+import { getEventPhase } from '@/domain/event/questions';
 import type { EventRecord } from '@/schemas/event';
 
 type EventPhaseBannerProps = { event: EventRecord; now: number };

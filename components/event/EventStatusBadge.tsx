@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/constants/theme';
-import { getEventPhase, type EventPhase } from '@/domain/questions';
+import { getEventPhase, type EventPhase } from '@/domain/event/questions';
 import { useNow } from '@/hooks/useNow';
 import type { EventRecord } from '@/schemas/event';
 

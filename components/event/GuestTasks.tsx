@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { ATTENDANCE_QUESTION_ID } from '@/constants/attendance';
 import { formatDeadline } from '@/domain/dates';
+import { getEventPhase } from '@/domain/event/questions';
 import { joinDetails } from '@/domain/party/describeAnswers';
 import {
   findNextInstallment,
@@ -13,7 +14,6 @@ import {
   type AnswerTask,
 } from '@/domain/party/guestTasks';
 import { computePaymentTotals } from '@/domain/payments/totals';
-import { getEventPhase } from '@/domain/questions';
 import type { PartyEditor } from '@/hooks/usePartyCommands';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { ButtonAction } from '@/components/ui/Button';
+import { isAdministrator } from '@/domain/members/roles';
 import { listAnswerTasks } from '@/domain/party/guestTasks';
 import { isOwed } from '@/domain/payments/status';
-import { isAdministrator } from '@/domain/roles';
 import type { MemberEvent } from '@/hooks/useMemberships';
 import type { PartyEditor } from '@/hooks/usePartyCommands';
 import { useRootNavigation } from '@/hooks/useRootNavigation';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StartTiles } from '@/components/home/StartTiles';
 import { ScanRow } from '@/components/join/ScanRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { StartTiles } from './StartTiles';
 
 type CreateJoinSheetProps = { isOpen: boolean; onClose: () => void };
 

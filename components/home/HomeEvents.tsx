@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
+import { EventRow } from '@/components/home/EventRow';
+import { NextEventHero } from '@/components/home/NextEventHero';
+import { NextEventTiles } from '@/components/home/NextEventTiles';
+import { StartTiles } from '@/components/home/StartTiles';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Stack } from '@/components/ui/Stack';
-import { groupHomeEvents } from '@/domain/homeEvents';
+import { groupHomeEvents } from '@/domain/event/homeEvents';
 import type { MemberEvent } from '@/hooks/useMemberships';
 import { useNow } from '@/hooks/useNow';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useUnreadNotices } from '@/hooks/useUnreadNotices';
-import { EventRow } from './EventRow';
-import { NextEventHero } from './NextEventHero';
-import { NextEventTiles } from './NextEventTiles';
-import { StartTiles } from './StartTiles';
 
 type HomeEventsProps = { memberEvents: MemberEvent[] };
 

@@ -6,7 +6,7 @@ import { Badge } from '@/components/ui/Badge';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Row } from '@/components/ui/Row';
 import { radii } from '@/constants/theme';
-import { formatCountdown } from '@/domain/homeEvents';
+import { formatCountdown } from '@/domain/event/homeEvents';
 import { useNow } from '@/hooks/useNow';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useTheme } from '@/hooks/useTheme';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ActionTile } from '@/components/ui/ActionTile';
 import { Row } from '@/components/ui/Row';
+import { isAdministrator } from '@/domain/members/roles';
 import { needsReminder } from '@/domain/party/progress';
 import { computePaymentTotals } from '@/domain/payments/totals';
-import { isAdministrator } from '@/domain/roles';
 import { useEventFormat } from '@/hooks/useEventFormat';
 import type { MemberEvent } from '@/hooks/useMemberships';
 import { useOwnParty } from '@/hooks/useOwnParty';

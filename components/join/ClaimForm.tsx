@@ -1,19 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NameChoiceField } from '@/components/names/NameChoiceField';
+import { NameChoiceField } from '@/components/forms/NameChoiceField';
+import { InvitationPreview } from '@/components/join/InvitationPreview';
+import { InvitationStateBanner } from '@/components/join/InvitationStateBanner';
+import { SignInLink } from '@/components/join/SignInLink';
+import { useNameChoice } from '@/components/join/useNameChoice';
 import { AppScreen } from '@/components/shell/AppScreen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { EMPTY_NAMES, getEventNameChoice } from '@/domain/appearance';
+import { EMPTY_NAMES, getEventNameChoice } from '@/domain/names/appearance';
 import { useAction } from '@/hooks/useAction';
 import { useEventRedirect } from '@/hooks/useEventRedirect';
 import { ensureSignedIn } from '@/lib/auth/ensureSignedIn';
 import { callFunction } from '@/lib/firebase/callFunction';
 import type { CallableOutput } from '@/schemas/callables';
-import { InvitationPreview } from './InvitationPreview';
-import { InvitationStateBanner } from './InvitationStateBanner';
-import { SignInLink } from './SignInLink';
-import { useNameChoice } from './useNameChoice';
 
 type ClaimFormProps = {
   token: string;

@@ -6,7 +6,7 @@ import { TextField } from '@/components/ui/TextField';
 import {
   findInvitationKey,
   type InvitationKey,
-} from '@/domain/invitationLinks';
+} from '@/domain/invitation/invitationLinks';
 
 type CodeEntryProps = {
   text: string;

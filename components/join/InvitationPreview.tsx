@@ -6,7 +6,7 @@ import { IconChip } from '@/components/ui/IconChip';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { listInvitationDetails } from '@/domain/invitationDetails';
+import { listInvitationDetails } from '@/domain/invitation/invitationDetails';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { EventPreview } from '@/schemas/event';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import type { IconName } from '@/components/ui/Icon';
-import type { InvitationState } from '@/domain/invitation';
+import type { InvitationState } from '@/domain/invitation/invitation';
 
 type InvitationStateBannerProps = { state: Exclude<InvitationState, 'open'> };
 

@@ -1,11 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NameChoiceField } from '@/components/names/NameChoiceField';
+import { NameChoiceField } from '@/components/forms/NameChoiceField';
+import { InvitationPreview } from '@/components/join/InvitationPreview';
+import { InvitationStateBanner } from '@/components/join/InvitationStateBanner';
+import { ReplyButtons, type Reply } from '@/components/join/ReplyButtons';
+import { SignInLink } from '@/components/join/SignInLink';
+import { useNameChoice } from '@/components/join/useNameChoice';
 import { AppScreen } from '@/components/shell/AppScreen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { EMPTY_NAMES, getEventNameChoice } from '@/domain/appearance';
-import { getInvitationState } from '@/domain/invitation';
+import { getInvitationState } from '@/domain/invitation/invitation';
+import { EMPTY_NAMES, getEventNameChoice } from '@/domain/names/appearance';
 import { useAction } from '@/hooks/useAction';
 import { useEventFormat } from '@/hooks/useEventFormat';
 import { useEventRedirect } from '@/hooks/useEventRedirect';
@@ -13,11 +18,6 @@ import { ensureSignedIn } from '@/lib/auth/ensureSignedIn';
 import { callFunction } from '@/lib/firebase/callFunction';
 import type { EventPreview } from '@/schemas/event';
 import type { NameChoice, ProfileNames } from '@/schemas/profile';
-import { InvitationPreview } from './InvitationPreview';
-import { InvitationStateBanner } from './InvitationStateBanner';
-import { ReplyButtons, type Reply } from './ReplyButtons';
-import { SignInLink } from './SignInLink';
-import { useNameChoice } from './useNameChoice';
 
 type JoinFormProps = {
   code: string;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
-import type { InvitationState } from '@/domain/invitation';
+import type { InvitationState } from '@/domain/invitation/invitation';
 import type { CallableInput } from '@/schemas/callables';
 
 export type Reply = CallableInput<'joinEvent'>['attending'];

@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { patchItem } from '@/components/settings/listEdits';
-import { ListItemHeader } from '@/components/settings/ListItemHeader';
-import { useSchemaErrors } from '@/components/settings/useSchemaErrors';
+import { ListItemHeader } from '@/components/forms/ListItemHeader';
+import { useSchemaErrors } from '@/components/forms/useSchemaErrors';
+import { PasteDishesSheet } from '@/components/menu/PasteDishesSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { LIMITS } from '@/constants/limits';
+import { patchItem } from '@/domain/listEdits';
 import type { ParsedDish } from '@/domain/menu/parseDishList';
 import { createId } from '@/lib/createId';
 import { menuSchema, type Dish } from '@/schemas/event';
-import { PasteDishesSheet } from './PasteDishesSheet';
 
 type DishesEditorProps = {
   dishes: Dish[];

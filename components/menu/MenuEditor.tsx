@@ -1,6 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSchemaErrors } from '@/components/settings/useSchemaErrors';
+import { useSchemaErrors } from '@/components/forms/useSchemaErrors';
+import { DishesEditor } from '@/components/menu/DishesEditor';
+import { PdfEditor } from '@/components/menu/PdfEditor';
 import { Banner } from '@/components/ui/Banner';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Stack } from '@/components/ui/Stack';
@@ -14,8 +16,6 @@ import {
 import { getAppServices } from '@/lib/appServices';
 import { removeUnsavedPdf } from '@/lib/menuPdf/removeUnsavedPdf';
 import { menuSchema, type Menu } from '@/schemas/event';
-import { DishesEditor } from './DishesEditor';
-import { PdfEditor } from './PdfEditor';
 
 type MenuEditorProps = {
   eventId: string;

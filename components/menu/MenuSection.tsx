@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { DishList } from '@/components/menu/DishList';
+import { OpenPdfButton } from '@/components/menu/OpenPdfButton';
 import { useOpenLink } from '@/components/shell/useOpenLink';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -7,8 +9,6 @@ import { Section } from '@/components/ui/Section';
 import { getAppServices } from '@/lib/appServices';
 import type { Menu } from '@/schemas/event';
 import { parseHttpsUrl } from '@/schemas/text';
-import { DishList } from './DishList';
-import { OpenPdfButton } from './OpenPdfButton';
 
 type MenuSectionProps = { event: Menu };
 

@@ -1,5 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OpenPdfButton } from '@/components/menu/OpenPdfButton';
+import { usePdfUpload } from '@/components/menu/usePdfUpload';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -9,8 +11,6 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Stack } from '@/components/ui/Stack';
 import { describeRefusal } from '@/domain/refusal';
 import type { FileStore } from '@/types/services';
-import { OpenPdfButton } from './OpenPdfButton';
-import { usePdfUpload } from './usePdfUpload';
 
 type PdfEditorProps = {
   fileStore: FileStore;

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { NoticeSummary } from '@/components/notices/NoticeSummary';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
@@ -7,7 +8,6 @@ import type { MemberEvent } from '@/hooks/useMemberships';
 import { useReadMarks } from '@/hooks/useReadMarks';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useUnreadNotices } from '@/hooks/useUnreadNotices';
-import { NoticeSummary } from './NoticeSummary';
 
 const MAX_VISIBLE_NOTICES = 3;
 

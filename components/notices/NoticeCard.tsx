@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CoverThumbnail } from '@/components/brand/CoverThumbnail';
+import { NoticeSummary } from '@/components/notices/NoticeSummary';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { formatMarkedName } from '@/domain/names';
+import { formatMarkedName } from '@/domain/names/shownName';
 import { useLive } from '@/hooks/useLive';
 import type { FeedEntry } from '@/hooks/useNoticeFeed';
 import type { NoticeEntry } from '@/hooks/useNoticeText';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { liveSources } from '@/lib/live/sources';
-import { NoticeSummary } from './NoticeSummary';
 
 /** Names the author by their current shown name, or neutrally once they are no longer an administrator. */
 function useByline({

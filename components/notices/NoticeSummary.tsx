@@ -1,8 +1,8 @@
+import { NoticeIcon } from '@/components/notices/NoticeIcon';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useNoticeText, type NoticeEntry } from '@/hooks/useNoticeText';
-import { NoticeIcon } from './NoticeIcon';
 
 type NoticeSummaryProps = NoticeEntry & {
   byline?: string;

@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { OutboxAlerts } from './OutboxAlerts';
+import { OutboxAlerts } from '@/components/offline/OutboxAlerts';
 
 const MAX_HEIGHT_RATIO = 0.25;
 

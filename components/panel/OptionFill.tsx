@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Swatch } from '@/components/dressCode/Swatch';
+import { groupHeaderStyles } from '@/components/panel/GroupHeader';
 import { Badge } from '@/components/ui/Badge';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
@@ -13,7 +14,6 @@ import {
 import { countPlacesLeft } from '@/domain/panel/seating';
 import type { Party } from '@/schemas/party';
 import type { Option } from '@/schemas/question';
-import { groupHeaderStyles } from './GroupHeader';
 
 type OptionFillProps = {
   option: Option;

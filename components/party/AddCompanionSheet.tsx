@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { PersonNameForm } from '@/components/party/PersonNameForm';
 import { Banner } from '@/components/ui/Banner';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { GOING_OPTION_ID } from '@/constants/attendance';
 import type { PartyEditor } from '@/hooks/usePartyCommands';
 import { createId } from '@/lib/createId';
-import { PersonNameForm } from './PersonNameForm';
 
 type AddCompanionSheetProps = {
   editor: PartyEditor;

@@ -6,6 +6,7 @@ import {
 } from '@/components/answer/describeTerms';
 import { WaitingListControl } from '@/components/answer/WaitingListControl';
 import { WaitingMark } from '@/components/offline/WaitingMark';
+import { describeDropOut } from '@/components/party/describeDropOut';
 import { confirm } from '@/components/ui/confirm';
 import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -16,7 +17,6 @@ import { getAttendanceState } from '@/domain/party/questionState';
 import type { PartyEditor } from '@/hooks/usePartyCommands';
 import type { Attending, Person } from '@/schemas/party';
 import type { Places } from '@/schemas/places';
-import { describeDropOut } from './describeDropOut';
 
 type AttendanceControlProps = {
   editor: PartyEditor;

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { describeDropOut } from '@/components/party/describeDropOut';
 import { Banner } from '@/components/ui/Banner';
 import { confirm } from '@/components/ui/confirm';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -11,7 +12,6 @@ import type { MemberEvent } from '@/hooks/useMemberships';
 import { usePartyCommands } from '@/hooks/usePartyCommands';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { callFunction } from '@/lib/firebase/callFunction';
-import { describeDropOut } from './describeDropOut';
 
 /** A list group of its own. Renders nothing for the organizer, who cannot leave. */
 export function LeaveEventRow({ event, member }: MemberEvent) {

@@ -1,9 +1,9 @@
 import { OutboxAlerts } from '@/components/offline/OutboxAlerts';
+import { PartyPeopleList } from '@/components/party/PartyPeopleList';
 import { PendingState } from '@/components/shell/PendingState';
 import { Stack } from '@/components/ui/Stack';
 import type { MemberEvent } from '@/hooks/useMemberships';
 import { usePartyCommands } from '@/hooks/usePartyCommands';
-import { PartyPeopleList } from './PartyPeopleList';
 
 type PartyPeopleProps = MemberEvent & {
   /** An active party. Defaults to the member's own. */

@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeEventPlaces } from '@/components/answer/describeTerms';
+import { AddCompanionSheet } from '@/components/party/AddCompanionSheet';
+import { PersonRow } from '@/components/party/PersonRow';
+import { PersonSheet } from '@/components/party/PersonSheet';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Stack } from '@/components/ui/Stack';
@@ -10,9 +13,6 @@ import { getAttendanceState } from '@/domain/party/questionState';
 import type { PartyEditor } from '@/hooks/usePartyCommands';
 import { usePlaces } from '@/hooks/usePlaces';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { AddCompanionSheet } from './AddCompanionSheet';
-import { PersonRow } from './PersonRow';
-import { PersonSheet } from './PersonSheet';
 
 type PartyPeopleListProps = { editor: PartyEditor };
 

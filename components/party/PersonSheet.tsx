@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { AttendanceControl } from '@/components/party/AttendanceControl';
+import { describeDropOut } from '@/components/party/describeDropOut';
+import { PersonNameForm } from '@/components/party/PersonNameForm';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
 import { Sheet } from '@/components/ui/Sheet';
 import type { PartyEditor } from '@/hooks/usePartyCommands';
 import type { Person } from '@/schemas/party';
 import type { Places } from '@/schemas/places';
-import { AttendanceControl } from './AttendanceControl';
-import { describeDropOut } from './describeDropOut';
-import { PersonNameForm } from './PersonNameForm';
 
 type PersonSheetProps = {
   editor: PartyEditor;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { METHOD_ICONS } from '@/components/payments/methodIcons';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import type { PaymentMethod } from '@/constants/payments';
-import { METHOD_ICONS } from './methodIcons';
 
 type MethodPickerProps = {
   label: string;

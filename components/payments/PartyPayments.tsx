@@ -1,4 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { PaymentBreakdown } from '@/components/payments/PaymentBreakdown';
+import { PaymentHistory } from '@/components/payments/PaymentHistory';
+import { PartyLedger } from '@/components/payments/review/PartyLedger';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -6,9 +9,6 @@ import { computePaymentTotals } from '@/domain/payments/totals';
 import { useEventFormat } from '@/hooks/useEventFormat';
 import type { MemberEvent } from '@/hooks/useMemberships';
 import type { Party } from '@/schemas/party';
-import { PaymentBreakdown } from './PaymentBreakdown';
-import { PaymentHistory } from './PaymentHistory';
-import { PartyLedger } from './review/PartyLedger';
 
 type PartyPaymentsProps = MemberEvent & { party: Party };
 

@@ -1,7 +1,7 @@
 import { WaitingMark } from '@/components/offline/WaitingMark';
+import { PaymentStatusBadge } from '@/components/payments/PaymentStatusBadge';
 import { getPaymentStatus, needsReview } from '@/domain/payments/status';
 import type { Payment } from '@/schemas/payment';
-import { PaymentStatusBadge } from './PaymentStatusBadge';
 
 type PaymentBadgesProps = {
   payment: Payment;

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { PaymentBadges } from '@/components/payments/PaymentBadges';
+import { PaymentStatusBadge } from '@/components/payments/PaymentStatusBadge';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -12,8 +14,6 @@ import { useEventFormat } from '@/hooks/useEventFormat';
 import type { MemberEvent } from '@/hooks/useMemberships';
 import type { Party } from '@/schemas/party';
 import type { Payment } from '@/schemas/payment';
-import { PaymentBadges } from './PaymentBadges';
-import { PaymentStatusBadge } from './PaymentStatusBadge';
 
 type PaymentDetailsProps = MemberEvent & {
   party: Party;

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HistoryEntryRow } from '@/components/payments/HistoryEntryRow';
 import { PendingState } from '@/components/shell/PendingState';
 import { Button } from '@/components/ui/Button';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -14,7 +15,6 @@ import type { MemberEvent } from '@/hooks/useMemberships';
 import { liveSources } from '@/lib/live/sources';
 import type { Party } from '@/schemas/party';
 import type { Payment } from '@/schemas/payment';
-import { HistoryEntryRow } from './HistoryEntryRow';
 
 type PaymentHistoryProps = MemberEvent & {
   party: Party;

@@ -1,5 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import {
+  AmountRow,
+  type AmountRowProps,
+} from '@/components/payments/AmountRow';
+import { PaymentBadges } from '@/components/payments/PaymentBadges';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -11,8 +16,6 @@ import { getPaymentStatus, isOverdue, isOwed } from '@/domain/payments/status';
 import type { EventFormat } from '@/hooks/useEventFormat';
 import type { EventRecord } from '@/schemas/event';
 import type { Payment } from '@/schemas/payment';
-import { AmountRow, type AmountRowProps } from './AmountRow';
-import { PaymentBadges } from './PaymentBadges';
 
 type PaymentRowProps = Pick<AmountRowProps, 'title' | 'onPress' | 'action'> & {
   event: EventRecord;

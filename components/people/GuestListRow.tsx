@@ -4,7 +4,7 @@ import { RoleBadge } from '@/components/people/RoleBadge';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Row';
-import { formatMarkedName } from '@/domain/names';
+import { formatMarkedName } from '@/domain/names/shownName';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import type { Member } from '@/schemas/member';
 

@@ -1,5 +1,5 @@
 import { Avatar } from '@/components/ui/Avatar';
-import { getAvatarColorIndex, initialsOf } from '@/domain/names';
+import { getAvatarColorIndex, initialsOf } from '@/domain/names/shownName';
 
 type PersonAvatarProps = { name: string; nameMark?: number; size?: number };
 

@@ -7,7 +7,7 @@ import { confirm } from '@/components/ui/confirm';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { isUnsentItem } from '@/domain/unsentItems';
+import { isUnsentItem } from '@/domain/party/outboxItems';
 import { useAction } from '@/hooks/useAction';
 import { useOutboxItems } from '@/hooks/useOutboxItems';
 import { useRootNavigation } from '@/hooks/useRootNavigation';

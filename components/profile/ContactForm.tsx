@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { getLocales } from 'expo-localization';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { EMAIL_INPUT_PROPS } from '@/components/account/emailInputProps';
+import { EMAIL_INPUT_PROPS } from '@/components/forms/inputProps';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';

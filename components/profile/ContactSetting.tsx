@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ContactForm } from '@/components/profile/ContactForm';
 import { Banner } from '@/components/ui/Banner';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -8,7 +9,6 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useAction } from '@/hooks/useAction';
 import { useOwnContact } from '@/hooks/useOwnContact';
 import type { ContactKind } from '@/schemas/profile';
-import { ContactForm } from './ContactForm';
 
 /** One contact field and its share switch, which shows only what the server has confirmed. */
 export function ContactSetting({ kind }: { kind: ContactKind }) {

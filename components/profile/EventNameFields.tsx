@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '@/components/ui/FormTextField';
+import type { EventNameForm } from '@/components/profile/useEventNameForm';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { FormTextField } from '@/components/ui/FormTextField';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { getShownName } from '@/domain/names';
-import type { NameSettings } from '@/domain/nameSettings';
+import type { NameSettings } from '@/domain/names/nameSettings';
+import { getShownName } from '@/domain/names/shownName';
 import type { EventRecord } from '@/schemas/event';
 import { eventNameSchema } from '@/schemas/nameForms';
-import type { EventNameForm } from './useEventNameForm';
 
 type EventNameFieldsProps = {
   event: EventRecord;

@@ -10,7 +10,7 @@ import { IconChip } from '@/components/ui/IconChip';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { formatMarkedName } from '@/domain/names';
+import { formatMarkedName } from '@/domain/names/shownName';
 import { useOwnContact } from '@/hooks/useOwnContact';
 
 type NamePreviewProps = {

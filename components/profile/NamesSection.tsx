@@ -1,11 +1,14 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import type { ProfileNamesForm } from '@/components/profile/useProfileNamesForm';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { countFullNameEvents, type NameSettings } from '@/domain/nameSettings';
-import type { ProfileNamesForm } from './useProfileNamesForm';
+import {
+  countFullNameEvents,
+  type NameSettings,
+} from '@/domain/names/nameSettings';
 
 type NamesSectionProps = {
   form: ProfileNamesForm;

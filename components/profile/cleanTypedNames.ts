@@ -1,4 +1,4 @@
-import { cleanName } from '@/domain/names';
+import { cleanName } from '@/domain/names/shownName';
 import type { ProfileNames } from '@/schemas/profile';
 
 /** Returns names as they would be stored, without rejecting any, for a preview while typing. */

@@ -3,20 +3,20 @@ import { usePreventRemove } from '@react-navigation/native';
 import { dequal } from 'dequal';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { cleanTypedNames } from '@/components/profile/cleanTypedNames';
+import { useRevealConfirmation } from '@/components/profile/useRevealConfirmation';
 import { confirm } from '@/components/ui/confirm';
 import { showToast } from '@/components/ui/showToast';
 import {
   applyEventNameValues,
   toEventNameValues,
   type NameSettings,
-} from '@/domain/nameSettings';
+} from '@/domain/names/nameSettings';
 import { useAction } from '@/hooks/useAction';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { callFunction } from '@/lib/firebase/callFunction';
 import { eventNameSchema, type EventNameValues } from '@/schemas/nameForms';
 import type { Appearance, ProfileNames } from '@/schemas/profile';
-import { cleanTypedNames } from './cleanTypedNames';
-import { useRevealConfirmation } from './useRevealConfirmation';
 
 export function useEventNameForm(eventId: string, settings: NameSettings) {
   const { t } = useTranslation();

@@ -3,13 +3,13 @@ import { dequal } from 'dequal';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { cleanTypedNames } from '@/components/profile/cleanTypedNames';
+import { useRevealConfirmation } from '@/components/profile/useRevealConfirmation';
 import { showToast } from '@/components/ui/showToast';
-import type { NameSettings } from '@/domain/nameSettings';
+import type { NameSettings } from '@/domain/names/nameSettings';
 import { useAction } from '@/hooks/useAction';
 import { callFunction } from '@/lib/firebase/callFunction';
 import { profileNamesSchema, type ProfileNames } from '@/schemas/profile';
-import { cleanTypedNames } from './cleanTypedNames';
-import { useRevealConfirmation } from './useRevealConfirmation';
 
 export function useProfileNamesForm(settings: NameSettings) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { confirm } from '@/components/ui/confirm';
 import {
   listRevealingEventIds,
   type NameSettings,
-} from '@/domain/nameSettings';
+} from '@/domain/names/nameSettings';
 import { useMemberEvents } from '@/hooks/useMemberships';
 
 /** Returns a function that resolves to whether `next` may be saved, asking first if it reveals the full name. */

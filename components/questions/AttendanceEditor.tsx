@@ -1,4 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { CurrencyField } from '@/components/questions/CurrencyField';
+import { DeadlineField } from '@/components/questions/DeadlineField';
+import { TermsFields } from '@/components/questions/TermsFields';
 import { Collapsible } from '@/components/ui/Collapsible';
 import { Section } from '@/components/ui/Section';
 import { Stack } from '@/components/ui/Stack';
@@ -11,9 +14,6 @@ import {
 } from '@/domain/draft/parseDraft';
 import type { AttendanceDraft } from '@/schemas/eventDraft';
 import type { DraftEditorProps } from '@/types/editor';
-import { CurrencyField } from './CurrencyField';
-import { DeadlineField } from './DeadlineField';
-import { TermsFields } from './TermsFields';
 
 export type AttendanceEditorProps = DraftEditorProps & {
   context: DraftContext;

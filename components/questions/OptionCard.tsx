@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Swatch } from '@/components/dressCode/Swatch';
+import { SwatchPicker } from '@/components/questions/SwatchPicker';
+import { TermsFields } from '@/components/questions/TermsFields';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -17,8 +19,6 @@ import { describeTerms } from '@/domain/draft/describeTerms';
 import { parseOptionDraft, type DraftContext } from '@/domain/draft/parseDraft';
 import { isBlankOption } from '@/domain/draft/questionDrafts';
 import type { OptionDraft } from '@/schemas/eventDraft';
-import { SwatchPicker } from './SwatchPicker';
-import { TermsFields } from './TermsFields';
 
 type OptionCardProps = SortableControls & {
   /** The card holds its own state, because `SortableList` delivers changes one render late. */

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import { EditorScrollContext } from '@/components/editor/EditorScreen';
 import { GroupError } from '@/components/editor/GroupError';
+import { OptionCard } from '@/components/questions/OptionCard';
+import { PasteOptionsSheet } from '@/components/questions/PasteOptionsSheet';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import { showToast } from '@/components/ui/showToast';
@@ -23,8 +25,6 @@ import {
 import { useIncrementalCount } from '@/hooks/useIncrementalCount';
 import { createId } from '@/lib/createId';
 import type { OptionDraft, QuestionDraft } from '@/schemas/eventDraft';
-import { OptionCard } from './OptionCard';
-import { PasteOptionsSheet } from './PasteOptionsSheet';
 
 type OptionsEditorProps = {
   question: QuestionDraft;

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditorScreen } from '@/components/editor/EditorScreen';
+import { DeadlineField } from '@/components/questions/DeadlineField';
+import { OptionsEditor } from '@/components/questions/OptionsEditor';
 import { Button } from '@/components/ui/Button';
 import { Collapsible } from '@/components/ui/Collapsible';
 import { confirm } from '@/components/ui/confirm';
@@ -21,8 +23,6 @@ import { isBlankQuestion, replaceById } from '@/domain/draft/questionDrafts';
 import type { QuestionDraft } from '@/schemas/eventDraft';
 import { questionSchema } from '@/schemas/question';
 import type { DraftEditorProps } from '@/types/editor';
-import { DeadlineField } from './DeadlineField';
-import { OptionsEditor } from './OptionsEditor';
 
 type QuestionEditorProps = DraftEditorProps & {
   question: QuestionDraft;

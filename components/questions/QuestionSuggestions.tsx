@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SeatingSheet } from '@/components/questions/SeatingSheet';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { IconChip } from '@/components/ui/IconChip';
@@ -13,7 +14,6 @@ import {
   listUnusedSuggestions,
 } from '@/domain/draft/suggestions';
 import type { EventDraft } from '@/schemas/eventDraft';
-import { SeatingSheet } from './SeatingSheet';
 
 type QuestionSuggestionsProps = {
   draft: EventDraft;

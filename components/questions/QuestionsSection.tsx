@@ -2,7 +2,14 @@ import { useCallback, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditorScrollContext } from '@/components/editor/EditorScreen';
 import { GroupError } from '@/components/editor/GroupError';
-import { PaymentInstructionsEditor } from '@/components/settings/PaymentInstructionsEditor';
+import { PaymentInstructionsEditor } from '@/components/editor/PaymentInstructionsEditor';
+import {
+  AttendanceEditor,
+  type AttendanceEditorProps,
+} from '@/components/questions/AttendanceEditor';
+import { QuestionCard } from '@/components/questions/QuestionCard';
+import { QuestionSuggestions } from '@/components/questions/QuestionSuggestions';
+import { useAddQuestion } from '@/components/questions/useAddQuestion';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import {
@@ -11,13 +18,6 @@ import {
 } from '@/components/ui/SortableList';
 import { hasAnyPrice } from '@/domain/draft/eventDraft';
 import type { QuestionDraft } from '@/schemas/eventDraft';
-import {
-  AttendanceEditor,
-  type AttendanceEditorProps,
-} from './AttendanceEditor';
-import { QuestionCard } from './QuestionCard';
-import { QuestionSuggestions } from './QuestionSuggestions';
-import { useAddQuestion } from './useAddQuestion';
 
 type QuestionsSectionProps = AttendanceEditorProps & {
   listError: string | undefined;

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { AmountField } from '@/components/forms/AmountField';
+import { DeadlineField } from '@/components/questions/DeadlineField';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Collapsible } from '@/components/ui/Collapsible';
 import { Row } from '@/components/ui/Row';
@@ -16,7 +17,6 @@ import {
   type FieldErrors,
 } from '@/domain/draft/parseDraft';
 import type { TermsDraft } from '@/schemas/eventDraft';
-import { DeadlineField } from './DeadlineField';
 
 type PaymentFieldsProps = {
   value: TermsDraft;

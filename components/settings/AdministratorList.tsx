@@ -4,7 +4,7 @@ import { RoleBadge } from '@/components/people/RoleBadge';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { formatMarkedName } from '@/domain/names';
+import { formatMarkedName } from '@/domain/names/shownName';
 import type { Member } from '@/schemas/member';
 
 type AdministratorListProps = {

@@ -3,6 +3,8 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
+import { AdministratorList } from '@/components/settings/AdministratorList';
+import { useRoleChange } from '@/components/settings/useRoleChange';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
@@ -16,13 +18,11 @@ import { spacing } from '@/constants/theme';
 import {
   listPromotionCandidates,
   type PromotionCandidate,
-} from '@/domain/promotionCandidates';
-import { createSearchMatcher } from '@/domain/search';
+} from '@/domain/members/promotionCandidates';
+import { createSearchMatcher } from '@/domain/text/search';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import type { Member } from '@/schemas/member';
 import type { Party } from '@/schemas/party';
-import { AdministratorList } from './AdministratorList';
-import { useRoleChange } from './useRoleChange';
 
 type AdministratorsViewProps = {
   member: Member;

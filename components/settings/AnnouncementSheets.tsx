@@ -1,5 +1,9 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import {
+  MessageSheet,
+  type Consequence,
+} from '@/components/settings/MessageSheet';
 import type { EventSize } from '@/domain/event/eventSize';
 import { useEventFormat } from '@/hooks/useEventFormat';
 import { createId } from '@/lib/createId';
@@ -7,7 +11,6 @@ import { callFunction } from '@/lib/firebase/callFunction';
 import { messageSchema, optionalMessageSchema } from '@/schemas/callables';
 import type { EventRecord } from '@/schemas/event';
 import type { Notice } from '@/schemas/notice';
-import { MessageSheet, type Consequence } from './MessageSheet';
 
 export type Announcement = 'update' | 'cancel' | 'reactivate';
 

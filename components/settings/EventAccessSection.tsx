@@ -6,7 +6,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import type { EventSize } from '@/domain/event/eventSize';
-import { formatEventCode } from '@/domain/eventCode';
+import { formatEventCode } from '@/domain/invitation/eventCode';
 import { useAction } from '@/hooks/useAction';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { callFunction } from '@/lib/firebase/callFunction';

@@ -5,7 +5,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useCopyText } from '@/components/ui/useCopyText';
-import { buildGroupChatText } from '@/domain/groupChatText';
+import { buildGroupChatText } from '@/domain/notices/groupChatText';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useShareText } from '@/hooks/useShareText';
 import { getAppConfig } from '@/lib/firebase/client';

@@ -1,5 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MessageSheet } from '@/components/settings/MessageSheet';
+import {
+  saveEventFields,
+  useGuestOptions,
+} from '@/components/settings/useGuestOptions';
 import { Banner } from '@/components/ui/Banner';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Section } from '@/components/ui/Section';
@@ -10,8 +15,6 @@ import { describeRefusal } from '@/domain/refusal';
 import type { EventRecord } from '@/schemas/event';
 import type { Notice } from '@/schemas/notice';
 import { createLineSchema } from '@/schemas/text';
-import { MessageSheet } from './MessageSheet';
-import { saveEventFields, useGuestOptions } from './useGuestOptions';
 
 type GuestOptionsSectionProps = {
   event: EventRecord;

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { LeaveEventRow } from '@/components/party/LeaveEventRow';
+import type { Announcement } from '@/components/settings/AnnouncementSheets';
+import { useDeleteEvent } from '@/components/settings/useDeleteEvent';
 import { Banner } from '@/components/ui/Banner';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import type { EventSize } from '@/domain/event/eventSize';
 import type { MemberEvent } from '@/hooks/useMemberships';
-import type { Announcement } from './AnnouncementSheets';
-import { useDeleteEvent } from './useDeleteEvent';
 
 type LifecycleSectionProps = MemberEvent & {
   size: EventSize;

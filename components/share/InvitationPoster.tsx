@@ -7,7 +7,7 @@ import { EventHero } from '@/components/event/EventHero';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { fixedColors, radii, spacing } from '@/constants/theme';
-import { formatEventCode } from '@/domain/eventCode';
+import { formatEventCode } from '@/domain/invitation/eventCode';
 import { useTheme } from '@/hooks/useTheme';
 import type { EventRecord } from '@/schemas/event';
 

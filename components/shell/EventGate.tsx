@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { isAdministrator } from '@/domain/roles';
+import { isAdministrator } from '@/domain/members/roles';
 import { useMemberEvent, type MemberEvent } from '@/hooks/useMemberships';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { AppScreen } from './AppScreen';

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { TextField } from '@/components/ui/TextField';
-import { parseMapsLink } from '@/domain/maps';
+import { parseMapsLink } from '@/domain/venue/maps';
 import {
   EMPTY_LOCATION,
   getCoordinates,
@@ -12,7 +12,7 @@ import {
   parseLocation,
   type Coordinates,
   type VenueLocation,
-} from '@/domain/venue';
+} from '@/domain/venue/location';
 import type { Venue } from '@/schemas/event';
 import { parseHttpsUrl } from '@/schemas/text';
 import { canShowMap } from './canShowMap';

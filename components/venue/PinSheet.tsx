@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import type { Coordinates } from '@/domain/venue';
+import type { Coordinates } from '@/domain/venue/location';
 import { MapPinPicker } from './VenueMap';
 
 type PinFormProps = {

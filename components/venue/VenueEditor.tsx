@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSchemaErrors } from '@/components/settings/useSchemaErrors';
+import { useSchemaErrors } from '@/components/forms/useSchemaErrors';
 import { useOpenLink } from '@/components/shell/useOpenLink';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
@@ -10,7 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { showToast } from '@/components/ui/showToast';
 import { Stack } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
-import { getPlaceUrl, parseMapsLink } from '@/domain/maps';
+import { getPlaceUrl, parseMapsLink } from '@/domain/venue/maps';
 import {
   EMPTY_LOCATION,
   hasExactLocation,
@@ -20,7 +20,7 @@ import {
   updateVenueText,
   type VenueLocation,
   type VenueText,
-} from '@/domain/venue';
+} from '@/domain/venue/location';
 import { venueSchema, type Venue } from '@/schemas/event';
 import { ExactLocationFields } from './ExactLocationFields';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 import { radii } from '@/constants/theme';
-import type { Coordinates } from '@/domain/venue';
+import type { Coordinates } from '@/domain/venue/location';
 import { useTheme } from '@/hooks/useTheme';
 
 type MapPreviewProps = { pin: Coordinates };

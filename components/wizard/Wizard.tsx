@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EditorScreen } from '@/components/editor/EditorScreen';
 import { isBackAction } from '@/components/editor/isBackAction';
 import { SectionEditor } from '@/components/editor/SectionEditor';
-import { NameChoiceField } from '@/components/names/NameChoiceField';
+import { NameChoiceField } from '@/components/forms/NameChoiceField';
 import { QuestionEditor } from '@/components/questions/QuestionEditor';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -13,14 +13,18 @@ import { IconButton } from '@/components/ui/IconButton';
 import { showToast } from '@/components/ui/showToast';
 import { StepProgress } from '@/components/ui/StepProgress';
 import { useValidationMessage } from '@/components/ui/useValidationMessage';
+import { AccountWarning } from '@/components/wizard/AccountWarning';
+import { PublishFooter } from '@/components/wizard/PublishFooter';
+import { TemplateGrid } from '@/components/wizard/TemplateGrid';
+import { usePublishEvent } from '@/components/wizard/usePublishEvent';
 import { WIZARD_STEPS, type WizardStep } from '@/constants/editorSections';
 import type { TemplateKey } from '@/constants/templateKeys';
-import { EMPTY_NAMES, getEventNameChoice } from '@/domain/appearance';
 import {
   applyTemplate,
   listInvalidSteps,
   parseWizardDraft,
 } from '@/domain/draft/wizardDraft';
+import { EMPTY_NAMES, getEventNameChoice } from '@/domain/names/appearance';
 import { useDraftContext } from '@/hooks/useDraftContext';
 import { useNow } from '@/hooks/useNow';
 import { useProfile } from '@/hooks/useProfile';
@@ -30,10 +34,6 @@ import { useWizardDraft } from '@/hooks/useWizardDraft';
 import { createId } from '@/lib/createId';
 import { removeUnsavedPdf } from '@/lib/menuPdf/removeUnsavedPdf';
 import type { WizardDraft } from '@/schemas/eventDraft';
-import { AccountWarning } from './AccountWarning';
-import { PublishFooter } from './PublishFooter';
-import { TemplateGrid } from './TemplateGrid';
-import { usePublishEvent } from './usePublishEvent';
 
 type WizardProps = { initialDraft: WizardDraft; onStartOver: () => void };
 

@@ -4,7 +4,7 @@ import { onRequest, type Request } from 'firebase-functions/https';
 import { FUNCTIONS_REGION } from '@/constants/backend';
 import { documentPaths } from '@/domain/documentPaths';
 import { findPdfProblem, PDF_MIME_TYPE } from '@/domain/menu/pdfValidation';
-import { isAdministrator } from '@/domain/roles';
+import { isAdministrator } from '@/domain/members/roles';
 import type { Backend } from '@/functions/backend';
 import { getDocument } from '@/functions/store/database';
 import { menuSchema } from '@/schemas/event';

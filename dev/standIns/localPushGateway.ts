@@ -1,5 +1,5 @@
-import { describeNotice } from '@/domain/describeNotice';
-import { getReadMark } from '@/domain/readMarks';
+import { describeNotice } from '@/domain/notices/describeNotice';
+import { getReadMark } from '@/domain/notices/readMarks';
 import { getDeviceTimeZone } from '@/lib/deviceTimeZone';
 import { getCurrentLanguage, i18n } from '@/lib/i18n';
 import { liveSources } from '@/lib/live/sources';

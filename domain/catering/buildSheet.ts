@@ -1,6 +1,8 @@
 import type { TFunction } from 'i18next';
 import type { Language } from '@/constants/languages';
+import { createRedactor } from '@/domain/catering/redactText';
 import { formatEventTime } from '@/domain/dates';
+import { getGoingEntry } from '@/domain/event/questions';
 import { formatAmount } from '@/domain/money';
 import type { Attendee } from '@/domain/panel/attendees';
 import {
@@ -12,11 +14,9 @@ import {
 import { isAnswered } from '@/domain/party/progress';
 import { formatOptionLabel } from '@/domain/payments/describePayment';
 import { sumAmounts } from '@/domain/payments/totals';
-import { getGoingEntry } from '@/domain/questions';
 import type { EventRecord } from '@/schemas/event';
 import type { Party } from '@/schemas/party';
 import type { Option, Question } from '@/schemas/question';
-import { createRedactor } from './redactText';
 
 export type SheetRow = {
   id: string;

@@ -6,7 +6,7 @@ import type {
   SheetRow,
   SheetSection,
   SheetTable,
-} from './buildSheet';
+} from '@/domain/catering/buildSheet';
 
 /** The only fields of a row that may leave the app. */
 type ExportedRow = Pick<SheetRow, 'label' | 'detail' | 'value'>;

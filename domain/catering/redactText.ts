@@ -1,6 +1,6 @@
-import { PHONE } from '@/domain/guestListParty';
+import { PHONE } from '@/domain/guestImport/parsePartyText';
 import { isPlaceholderName } from '@/domain/party/persons';
-import { normalizeForSearch } from '@/domain/search';
+import { normalizeForSearch } from '@/domain/text/search';
 import type { Party } from '@/schemas/party';
 
 const REDACTION = '[…]';

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
+import type { DraftContext } from '@/domain/draft/parseDraft';
 import { formatAmount } from '@/domain/money';
 import { joinDetails } from '@/domain/party/describeAnswers';
 import type { Option } from '@/schemas/question';
-import type { DraftContext } from './parseDraft';
 
 /** Example: "€35.00 · 12 places · 4 taken". Empty for a free, unlimited option that nobody has chosen. */
 export function describeTerms(

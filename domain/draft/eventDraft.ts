@@ -1,10 +1,10 @@
 import type { Currency } from '@/constants/currencies';
 import { moveToTimeZone } from '@/domain/dates';
+import { listUsedOptions } from '@/domain/draft/questionDrafts';
 import { formatAmountForInput, parseAmount } from '@/domain/money';
 import type { EventContent } from '@/schemas/event';
 import type { EventDraft, TermsDraft } from '@/schemas/eventDraft';
 import type { OptionTerms } from '@/schemas/question';
-import { listUsedOptions } from './questionDrafts';
 
 const AMOUNT_WITHOUT_SYMBOL = /^[\d.,\s]*$/;
 

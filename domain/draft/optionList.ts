@@ -1,4 +1,4 @@
-import { removeListMarkers } from '@/domain/listMarkers';
+import { removeListMarkers } from '@/domain/text/listMarkers';
 import { cleanLine } from '@/schemas/text';
 
 export type ListedOption = { label: string; price: string };

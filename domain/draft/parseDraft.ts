@@ -2,6 +2,10 @@ import type * as z from 'zod';
 import { GOING_OPTION_ID } from '@/constants/attendance';
 import type { Currency } from '@/constants/currencies';
 import { TEMPLATE_EMOJI } from '@/constants/templateKeys';
+import {
+  isBlankQuestion,
+  listUsedOptions,
+} from '@/domain/draft/questionDrafts';
 import { parseAmount } from '@/domain/money';
 import { eventContentSchema, type EventContent } from '@/schemas/event';
 import type {
@@ -21,7 +25,6 @@ import {
   type OptionTerms,
   type Question,
 } from '@/schemas/question';
-import { isBlankQuestion, listUsedOptions } from './questionDrafts';
 
 /** Translation keys by the dotted path of the stored field, such as `options.0.priceCents`. */
 export type FieldErrors = Partial<Record<string, string>>;

@@ -5,10 +5,10 @@ import {
   TEMPLATE_QUESTIONS,
   type SuggestedQuestionKey,
 } from '@/constants/suggestedQuestions';
+import { removeDuplicateLabels } from '@/domain/draft/optionList';
+import type { QuestionFields } from '@/domain/draft/questionDrafts';
 import type { EventDraft } from '@/schemas/eventDraft';
 import { cleanLine } from '@/schemas/text';
-import { removeDuplicateLabels } from './optionList';
-import type { QuestionFields } from './questionDrafts';
 
 function hasPrompt({ questions }: EventDraft, prompt: string): boolean {
   return questions.some((question) => question.prompt === prompt);

@@ -4,6 +4,15 @@ import { WIZARD_STEPS, type WizardStep } from '@/constants/editorSections';
 import { LIMITS } from '@/constants/limits';
 import { TEMPLATE_QUESTIONS } from '@/constants/suggestedQuestions';
 import type { TemplateKey } from '@/constants/templateKeys';
+import { toEventDraft } from '@/domain/draft/eventDraft';
+import {
+  parseEventDraft,
+  type DraftContext,
+  type FieldErrors,
+  type ParseResult,
+} from '@/domain/draft/parseDraft';
+import { createQuestionDraft } from '@/domain/draft/questionDrafts';
+import { buildSuggestedQuestion } from '@/domain/draft/suggestions';
 import { createEventContent } from '@/domain/event/defaults';
 import type { ContentField } from '@/domain/event/mergeEventEdit';
 import type { CallableInput } from '@/schemas/callables';
@@ -11,15 +20,6 @@ import { dressCodeFieldsSchema } from '@/schemas/dressCode';
 import { eventTimeSchema, menuSchema, venueSchema } from '@/schemas/event';
 import type { EventDraft, WizardDraft } from '@/schemas/eventDraft';
 import { nameChoiceSchema, type NameChoice } from '@/schemas/profile';
-import { toEventDraft } from './eventDraft';
-import {
-  parseEventDraft,
-  type DraftContext,
-  type FieldErrors,
-  type ParseResult,
-} from './parseDraft';
-import { createQuestionDraft } from './questionDrafts';
-import { buildSuggestedQuestion } from './suggestions';
 
 const STEP_FIELDS: Record<WizardStep, (ContentField | 'nameChoice')[]> = {
   template: [],

@@ -1,7 +1,7 @@
+import { computePartyImpact } from '@/domain/event/editImpact';
 import { getPartyName } from '@/domain/party/persons';
 import type { EventContent } from '@/schemas/event';
 import type { Party } from '@/schemas/party';
-import { computePartyImpact } from './editImpact';
 
 export type AffectedParty = {
   id: string;

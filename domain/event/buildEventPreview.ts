@@ -1,7 +1,7 @@
+import { getGoingEntry, isQuestionClosed } from '@/domain/event/questions';
+import { countFreePlaces } from '@/domain/places/capacity';
 import type { EventPreview, EventRecord } from '@/schemas/event';
 import type { Places } from '@/schemas/places';
-import { countFreePlaces } from '@/domain/capacity';
-import { getGoingEntry, isQuestionClosed } from '@/domain/questions';
 
 export function getGoingAvailability(
   event: EventRecord,

@@ -2,9 +2,9 @@ import type { TFunction } from 'i18next';
 import { dequal } from 'dequal';
 import { formatEventTime } from '@/domain/dates';
 import { summarizeDressCode } from '@/domain/dressCode/summary';
+import type { ConflictField, EditConflict } from '@/domain/event/editConflicts';
 import { joinDetails } from '@/domain/party/describeAnswers';
 import type { EventContent } from '@/schemas/event';
-import type { ConflictField, EditConflict } from './editConflicts';
 
 /** Lists the prompts of the questions that were added, edited or removed. */
 function listChangedPrompts({ previous, current }: EditConflict): string[] {

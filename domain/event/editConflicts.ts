@@ -1,5 +1,8 @@
+import {
+  mergeEventEdit,
+  type ContentField,
+} from '@/domain/event/mergeEventEdit';
 import type { EventContent } from '@/schemas/event';
-import { mergeEventEdit, type ContentField } from './mergeEventEdit';
 
 /** One field of each group that `mergeEventEdit` compares and that the editors change. */
 const CONFLICT_FIELDS = [

@@ -1,4 +1,6 @@
 import { dequal } from 'dequal';
+import { findOption } from '@/domain/event/questions';
+import { RefusalError } from '@/domain/refusal';
 import { dressCodeFieldsSchema } from '@/schemas/dressCode';
 import {
   eventContentSchema,
@@ -8,8 +10,6 @@ import {
   type EventContent,
 } from '@/schemas/event';
 import type { Places } from '@/schemas/places';
-import { findOption } from '@/domain/questions';
-import { RefusalError } from '@/domain/refusal';
 
 export type ContentField = keyof EventContent;
 

@@ -1,6 +1,6 @@
+import { removeListMarkers } from '@/domain/text/listMarkers';
 import type { Dish } from '@/schemas/event';
 import { cleanParagraph } from '@/schemas/text';
-import { removeListMarkers } from '@/domain/listMarkers';
 
 export type ParsedDish = Omit<Dish, 'id'>;
 

@@ -1,9 +1,13 @@
 import { memoizeByIdentity } from '@/domain/memoizeByIdentity';
+import {
+  listAttendees,
+  listPartyAttendees,
+  type Attendee,
+} from '@/domain/panel/attendees';
+import type { LikelyDuplicates } from '@/domain/panel/duplicates';
 import { listMissingQuestions } from '@/domain/party/progress';
 import type { EventRecord } from '@/schemas/event';
 import type { Party } from '@/schemas/party';
-import { listAttendees, listPartyAttendees, type Attendee } from './attendees';
-import type { LikelyDuplicates } from './duplicates';
 
 export const ATTENDEE_FILTERS = [
   'all',

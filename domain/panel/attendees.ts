@@ -5,7 +5,7 @@ import {
   getPartyName,
   type AttendanceStatus,
 } from '@/domain/party/persons';
-import { createSearchMatcher, normalizeForSearch } from '@/domain/search';
+import { createSearchMatcher, normalizeForSearch } from '@/domain/text/search';
 import type { Party, Person } from '@/schemas/party';
 
 /** One person of a party. Its identity lasts as long as the party's, so rows can be memoized on it. */

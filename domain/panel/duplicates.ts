@@ -1,7 +1,7 @@
 import { memoizeByIdentity } from '@/domain/memoizeByIdentity';
-import { normalizeForSearch } from '@/domain/search';
+import { listActiveParties } from '@/domain/panel/attendees';
+import { normalizeForSearch } from '@/domain/text/search';
 import type { Party } from '@/schemas/party';
-import { listActiveParties } from './attendees';
 
 /** The ids of the parties that each party probably duplicates, by party id. Symmetric. */
 export type LikelyDuplicates = ReadonlyMap<string, string[]>;

@@ -1,10 +1,10 @@
+import { listGoingPersons } from '@/domain/panel/attendees';
 import { mergeParties } from '@/domain/party/mergeParties';
 import { isOwed, isPaid, needsReview } from '@/domain/payments/status';
 import { sumAmounts } from '@/domain/payments/totals';
 import type { EventRecord } from '@/schemas/event';
 import type { Party } from '@/schemas/party';
 import type { Payment } from '@/schemas/payment';
-import { listGoingPersons } from './attendees';
 
 function sumPayments(
   party: Party,

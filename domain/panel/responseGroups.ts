@@ -1,13 +1,13 @@
 import { ATTENDANCE_QUESTION_ID } from '@/constants/attendance';
-import { isAnswered } from '@/domain/party/progress';
-import type { Party } from '@/schemas/party';
-import type { Option, Question } from '@/schemas/question';
-import { listAttendees, type Attendee } from './attendees';
+import { listAttendees, type Attendee } from '@/domain/panel/attendees';
 import {
   getOptionResponses,
   listGoingAttendees,
   listWithoutAnswer,
-} from './responses';
+} from '@/domain/panel/responses';
+import { isAnswered } from '@/domain/party/progress';
+import type { Party } from '@/schemas/party';
+import type { Option, Question } from '@/schemas/question';
 
 export type ResponseGroup = { id: string; attendees: Attendee[] } & (
   | { kind: 'holders' | 'queue'; option: Option }

@@ -1,10 +1,10 @@
 import { memoizeByIdentity } from '@/domain/memoizeByIdentity';
+import { listAttendees, type Attendee } from '@/domain/panel/attendees';
 import { formatAnswer, joinDetails } from '@/domain/party/describeAnswers';
 import { getHeldOptionIds } from '@/domain/party/persons';
 import { isAnswered } from '@/domain/party/progress';
 import type { Party, Person } from '@/schemas/party';
 import type { Question } from '@/schemas/question';
-import { listAttendees, type Attendee } from './attendees';
 
 /** `holders` is sorted by name, and `queue` in the order in which places are given. */
 export type OptionResponses = { holders: Attendee[]; queue: Attendee[] };

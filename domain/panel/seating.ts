@@ -1,8 +1,8 @@
+import { listGoingPersons } from '@/domain/panel/attendees';
 import { getChosenOptionIds } from '@/domain/party/persons';
 import type { EventContent } from '@/schemas/event';
 import type { Party } from '@/schemas/party';
 import type { Option, Question } from '@/schemas/question';
-import { listGoingPersons } from './attendees';
 
 /** Seating questions are those where administrators give each person one option. */
 export function listSeatingQuestions(event: EventContent): Question[] {

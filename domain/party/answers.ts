@@ -1,17 +1,20 @@
 import { GOING_OPTION_ID } from '@/constants/attendance';
-import type { CommandOf } from '@/schemas/commands';
-import type { Party } from '@/schemas/party';
-import type { Question } from '@/schemas/question';
-import { findOption } from '@/domain/questions';
-import { RefusalError } from '@/domain/refusal';
-import { setAttendance } from './attendance';
-import { assertCanAnswer, type CommandContext } from './commandContext';
+import { findOption } from '@/domain/event/questions';
+import { setAttendance } from '@/domain/party/attendance';
+import {
+  assertCanAnswer,
+  type CommandContext,
+} from '@/domain/party/commandContext';
 import {
   getHeldOptionIds,
   isWaitingFor,
   replaceAnswers,
   updatePersons,
-} from './persons';
+} from '@/domain/party/persons';
+import { RefusalError } from '@/domain/refusal';
+import type { CommandOf } from '@/schemas/commands';
+import type { Party } from '@/schemas/party';
+import type { Question } from '@/schemas/question';
 
 function requireAnswerableQuestion(
   questionId: string,

@@ -1,20 +1,20 @@
 import { LIMITS } from '@/constants/limits';
-import type { PartyCommand } from '@/schemas/commands';
-import type { Party } from '@/schemas/party';
-import {
-  declarePayments,
-  withdrawPayments,
-} from '@/domain/payments/declarations';
-import { RefusalError } from '@/domain/refusal';
-import { setAnswer, setText, setWaiting } from './answers';
+import { setAnswer, setText, setWaiting } from '@/domain/party/answers';
 import {
   addCompanion,
   removeCompanion,
   renamePerson,
   setAttendance,
-} from './attendance';
-import type { CommandContext } from './commandContext';
-import { reconcileParty } from './reconcileParty';
+} from '@/domain/party/attendance';
+import type { CommandContext } from '@/domain/party/commandContext';
+import { reconcileParty } from '@/domain/party/reconcileParty';
+import {
+  declarePayments,
+  withdrawPayments,
+} from '@/domain/payments/declarations';
+import { RefusalError } from '@/domain/refusal';
+import type { PartyCommand } from '@/schemas/commands';
+import type { Party } from '@/schemas/party';
 
 type DispatchContext = CommandContext & { nextTicket: number };
 

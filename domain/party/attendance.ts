@@ -1,17 +1,24 @@
 import { GOING_OPTION_ID } from '@/constants/attendance';
 import { LIMITS } from '@/constants/limits';
-import type { CommandOf } from '@/schemas/commands';
-import type { Attending, Party } from '@/schemas/party';
-import type { Payment } from '@/schemas/payment';
 import {
   findOption,
   getGoingEntry,
   isQuestionClosed,
-} from '@/domain/questions';
+} from '@/domain/event/questions';
+import {
+  assertCanAnswer,
+  type CommandContext,
+} from '@/domain/party/commandContext';
+import {
+  createPerson,
+  requirePerson,
+  updatePersons,
+} from '@/domain/party/persons';
+import { reconcileParty } from '@/domain/party/reconcileParty';
 import { RefusalError } from '@/domain/refusal';
-import { assertCanAnswer, type CommandContext } from './commandContext';
-import { createPerson, requirePerson, updatePersons } from './persons';
-import { reconcileParty } from './reconcileParty';
+import type { CommandOf } from '@/schemas/commands';
+import type { Attending, Party } from '@/schemas/party';
+import type { Payment } from '@/schemas/payment';
 
 /** A payment for a closed question outlives its answer: the venue already has that count. */
 function flagLateDropOut(

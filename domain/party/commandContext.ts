@@ -1,7 +1,7 @@
+import { isQuestionClosed } from '@/domain/event/questions';
+import { RefusalError } from '@/domain/refusal';
 import type { EventRecord } from '@/schemas/event';
 import type { Question } from '@/schemas/question';
-import { isQuestionClosed } from '@/domain/questions';
-import { RefusalError } from '@/domain/refusal';
 
 export type CommandContext = {
   event: EventRecord;

@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 import { ATTENDANCE_QUESTION_ID } from '@/constants/attendance';
+import { findOption } from '@/domain/event/questions';
 import type { PartyCommand } from '@/schemas/commands';
 import type { EventRecord } from '@/schemas/event';
 import type { OutboxItem } from '@/schemas/outbox';
 import type { Party } from '@/schemas/party';
-import { findOption } from '@/domain/questions';
 
 /** Payment commands name payments, not persons, so they have none. */
 export function listTargetPersonIds(command: PartyCommand): string[] {

@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
+import { isQuestionClosed } from '@/domain/event/questions';
+import { getChosenOptionIds } from '@/domain/party/persons';
+import { isAnswered, listMissingQuestions } from '@/domain/party/progress';
 import type { EventRecord } from '@/schemas/event';
 import type { Person } from '@/schemas/party';
 import type { Question } from '@/schemas/question';
-import { isQuestionClosed } from '@/domain/questions';
-import { getChosenOptionIds } from './persons';
-import { isAnswered, listMissingQuestions } from './progress';
 
 /** Joins the facts of one caption, skipping absent ones. */
 export function joinDetails(

@@ -1,11 +1,14 @@
 import type { TFunction } from 'i18next';
-import type { Party } from '@/schemas/party';
+import { findOption } from '@/domain/event/questions';
+import { setAttendance } from '@/domain/party/attendance';
+import {
+  findAnswerRestriction,
+  type CommandContext,
+} from '@/domain/party/commandContext';
+import { getHeldOptionIds } from '@/domain/party/persons';
+import { reconcileParty } from '@/domain/party/reconcileParty';
 import { computePaymentTotals } from '@/domain/payments/totals';
-import { findOption } from '@/domain/questions';
-import { setAttendance } from './attendance';
-import { findAnswerRestriction, type CommandContext } from './commandContext';
-import { getHeldOptionIds } from './persons';
-import { reconcileParty } from './reconcileParty';
+import type { Party } from '@/schemas/party';
 
 export type DropOutImpact = {
   /** Places of options that have a capacity, going included. */

@@ -1,11 +1,11 @@
+import { isQuestionClosed } from '@/domain/event/questions';
+import { listOpenQuestions } from '@/domain/party/describeAnswers';
+import { isAnswered, listMissingQuestions } from '@/domain/party/progress';
+import { isOwed } from '@/domain/payments/status';
+import { sumAmounts } from '@/domain/payments/totals';
 import type { EventRecord } from '@/schemas/event';
 import type { Party, Person } from '@/schemas/party';
 import type { Question } from '@/schemas/question';
-import { isOwed } from '@/domain/payments/status';
-import { sumAmounts } from '@/domain/payments/totals';
-import { isQuestionClosed } from '@/domain/questions';
-import { listOpenQuestions } from './describeAnswers';
-import { isAnswered, listMissingQuestions } from './progress';
 
 /** One person's most urgent question, and how many more follow it. */
 export type AnswerTask = {

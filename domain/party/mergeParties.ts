@@ -1,9 +1,13 @@
+import { getNameKey } from '@/domain/names/shownName';
+import {
+  getHeldOptionIds,
+  isPlaceholderName,
+  mapPersons,
+} from '@/domain/party/persons';
+import { reconcileParty } from '@/domain/party/reconcileParty';
+import { createPaymentIdGenerator } from '@/domain/payments/paymentRecords';
 import type { EventContent } from '@/schemas/event';
 import type { Party, Person } from '@/schemas/party';
-import { getNameKey } from '@/domain/names';
-import { createPaymentIdGenerator } from '@/domain/payments/paymentRecords';
-import { getHeldOptionIds, isPlaceholderName, mapPersons } from './persons';
-import { reconcileParty } from './reconcileParty';
 
 type PersonMatcher = (source: Person, target: Person) => boolean;
 

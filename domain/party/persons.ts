@@ -1,7 +1,7 @@
 import { GOING_OPTION_ID } from '@/constants/attendance';
-import type { Attending, Party, Person } from '@/schemas/party';
-import { formatMarkedName, getNameKey } from '@/domain/names';
+import { formatMarkedName, getNameKey } from '@/domain/names/shownName';
 import { RefusalError } from '@/domain/refusal';
+import type { Attending, Party, Person } from '@/schemas/party';
 
 export function createPerson(
   id: string,

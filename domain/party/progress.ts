@@ -1,10 +1,10 @@
 import { LIMITS } from '@/constants/limits';
+import { getGoingEntry, isQuestionClosed } from '@/domain/event/questions';
+import { getAttendanceStatus } from '@/domain/party/persons';
+import { isOwed } from '@/domain/payments/status';
 import type { EventRecord, ReminderTopic } from '@/schemas/event';
 import type { Party, Person } from '@/schemas/party';
 import type { Question } from '@/schemas/question';
-import { isOwed } from '@/domain/payments/status';
-import { getGoingEntry, isQuestionClosed } from '@/domain/questions';
-import { getAttendanceStatus } from './persons';
 
 export function isAnswered(person: Person, question: Question): boolean {
   if (question.kind === 'text') return person.texts[question.id] !== undefined;

@@ -1,16 +1,22 @@
 import { ATTENDANCE_QUESTION_ID } from '@/constants/attendance';
+import { getGoingEntry, isQuestionClosed } from '@/domain/event/questions';
+import {
+  findAnswerRestriction,
+  type CommandContext,
+} from '@/domain/party/commandContext';
+import {
+  findTargetQuestionId,
+  listCommandsForPerson,
+} from '@/domain/party/commandTargets';
+import { formatAnswer } from '@/domain/party/describeAnswers';
+import { getHeldOptionIds, isWaitingFor } from '@/domain/party/persons';
+import { isAnswered } from '@/domain/party/progress';
+import { countFreePlaces } from '@/domain/places/capacity';
+import { getQueuePosition } from '@/domain/places/waitingList';
 import type { PartyCommand } from '@/schemas/commands';
 import type { Party, Person } from '@/schemas/party';
 import type { Places } from '@/schemas/places';
 import type { Option, Question } from '@/schemas/question';
-import { countFreePlaces } from '@/domain/capacity';
-import { getGoingEntry, isQuestionClosed } from '@/domain/questions';
-import { getQueuePosition } from '@/domain/waitingList';
-import { findAnswerRestriction, type CommandContext } from './commandContext';
-import { findTargetQuestionId, listCommandsForPerson } from './commandTargets';
-import { formatAnswer } from './describeAnswers';
-import { getHeldOptionIds, isWaitingFor } from './persons';
-import { isAnswered } from './progress';
 
 export type OptionState = {
   option: Option;

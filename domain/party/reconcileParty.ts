@@ -1,8 +1,8 @@
+import { findOption } from '@/domain/event/questions';
+import { mapPersons } from '@/domain/party/persons';
+import { settlePayments } from '@/domain/payments/settlePayments';
 import type { EventContent } from '@/schemas/event';
 import type { Party, Person } from '@/schemas/party';
-import { settlePayments } from '@/domain/payments/settlePayments';
-import { findOption } from '@/domain/questions';
-import { mapPersons } from './persons';
 
 function reconcilePerson(person: Person, event: EventContent): Person {
   const answeredQuestionIds = new Set<string>();

@@ -1,10 +1,10 @@
+import { applyPartyCommand } from '@/domain/party/applyPartyCommand';
+import type { CommandContext } from '@/domain/party/commandContext';
+import { reconcileParty } from '@/domain/party/reconcileParty';
+import { RefusalError } from '@/domain/refusal';
 import type { PartyCommand } from '@/schemas/commands';
 import type { OutboxItem } from '@/schemas/outbox';
 import type { Party } from '@/schemas/party';
-import { RefusalError } from '@/domain/refusal';
-import { applyPartyCommand } from './applyPartyCommand';
-import type { CommandContext } from './commandContext';
-import { reconcileParty } from './reconcileParty';
 
 /** Real tickets start at 1, so an unconfirmed wait has no queue position. */
 const UNCONFIRMED_TICKET = 0;

@@ -1,23 +1,22 @@
-import type { PaymentItem, PaymentReview } from '@/schemas/commands';
-import type { EventContent } from '@/schemas/event';
-import type { Party } from '@/schemas/party';
-import type { Payment } from '@/schemas/payment';
 import { reconcileParty } from '@/domain/party/reconcileParty';
-import { RefusalError } from '@/domain/refusal';
 import {
   createPaymentIdGenerator,
   PENDING_FIELDS,
   splitPayment,
   updatePayments,
-} from './paymentRecords';
+} from '@/domain/payments/paymentRecords';
 import {
-  getPaymentStatus,
   isDeclared,
   isOwed,
   isPaid,
   needsReview,
-} from './status';
-import { sumAmounts } from './totals';
+} from '@/domain/payments/status';
+import { sumAmounts } from '@/domain/payments/totals';
+import { RefusalError } from '@/domain/refusal';
+import type { PaymentItem, PaymentReview } from '@/schemas/commands';
+import type { EventContent } from '@/schemas/event';
+import type { Party } from '@/schemas/party';
+import type { Payment } from '@/schemas/payment';
 
 export type ReviewContext = {
   event: EventContent;

@@ -1,10 +1,13 @@
+import { getAcceptedMethods } from '@/domain/event/questions';
+import type { CommandContext } from '@/domain/party/commandContext';
+import {
+  PENDING_FIELDS,
+  updatePayments,
+} from '@/domain/payments/paymentRecords';
+import { isDeclared, isOwed } from '@/domain/payments/status';
+import { RefusalError } from '@/domain/refusal';
 import type { CommandOf, PaymentItem } from '@/schemas/commands';
 import type { Party } from '@/schemas/party';
-import type { CommandContext } from '@/domain/party/commandContext';
-import { getAcceptedMethods } from '@/domain/questions';
-import { RefusalError } from '@/domain/refusal';
-import { PENDING_FIELDS, updatePayments } from './paymentRecords';
-import { isDeclared, isOwed } from './status';
 
 export function declarePayments(
   party: Party,

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
+import { isOwed } from '@/domain/payments/status';
 import type { Payment } from '@/schemas/payment';
-import { isOwed } from './status';
 
 /** Explains why `payment` is flagged, or how the flag was resolved. Returns `null` if it has no flag or is waived. */
 export function describeFlag(payment: Payment, t: TFunction): string | null {

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
+import { joinDetails } from '@/domain/party/describeAnswers';
+import type { PaymentGroup } from '@/domain/payments/paymentList';
+import { formatItemTitle } from '@/domain/payments/paymentPersons';
 import type { Party } from '@/schemas/party';
 import type { Payment } from '@/schemas/payment';
-import { joinDetails } from '@/domain/party/describeAnswers';
-import type { PaymentGroup } from './paymentList';
-import { formatItemTitle } from './paymentPersons';
 
 /** Returns `null` for an active party. */
 export function describeDeparture(

@@ -1,16 +1,19 @@
-import type { Party } from '@/schemas/party';
-import type { Payment } from '@/schemas/payment';
 import { memoizeByIdentity } from '@/domain/memoizeByIdentity';
 import { getPartyName } from '@/domain/party/persons';
-import { normalizeForSearch } from '@/domain/search';
-import { buildPaymentSearchText, createPaymentMatcher } from './paymentSearch';
+import {
+  buildPaymentSearchText,
+  createPaymentMatcher,
+} from '@/domain/payments/paymentSearch';
 import {
   getPaymentStatus,
   isDeclared,
   isOverdue,
   isOwed,
   needsReview,
-} from './status';
+} from '@/domain/payments/status';
+import { normalizeForSearch } from '@/domain/text/search';
+import type { Party } from '@/schemas/party';
+import type { Payment } from '@/schemas/payment';
 
 export const PAYMENT_FILTERS = [
   'all',

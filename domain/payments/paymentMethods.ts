@@ -1,10 +1,13 @@
 import type { TFunction } from 'i18next';
 import { PAYMENT_METHODS, type PaymentMethod } from '@/constants/payments';
+import { getAcceptedMethods } from '@/domain/event/questions';
+import { isPaid } from '@/domain/payments/status';
+import {
+  computePaymentTotals,
+  type PaymentTotals,
+} from '@/domain/payments/totals';
 import type { EventContent } from '@/schemas/event';
 import type { Payment } from '@/schemas/payment';
-import { getAcceptedMethods } from '@/domain/questions';
-import { isPaid } from './status';
-import { computePaymentTotals, type PaymentTotals } from './totals';
 
 export type MethodTotals = PaymentTotals & { method: PaymentMethod };
 

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
+import { getPartyName } from '@/domain/party/persons';
+import { formatPaymentLabel } from '@/domain/payments/describePayment';
 import type { Party } from '@/schemas/party';
 import type { Payment } from '@/schemas/payment';
-import { getPartyName } from '@/domain/party/persons';
-import { formatPaymentLabel } from './describePayment';
 
 export type PersonPayments = {
   personId: string;

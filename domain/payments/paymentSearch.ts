@@ -1,6 +1,6 @@
-import type { Party } from '@/schemas/party';
 import { getPartyName } from '@/domain/party/persons';
-import { createSearchMatcher, normalizeForSearch } from '@/domain/search';
+import { createSearchMatcher, normalizeForSearch } from '@/domain/text/search';
+import type { Party } from '@/schemas/party';
 
 /** Matches "km042" in normalized text, also as "km 042", "km-042" and "kmo42". */
 const REFERENCE_PATTERN = /([a-z]{2})[ ._#/-]{0,3}(o{0,2}\d+)/g;

@@ -1,6 +1,6 @@
+import type { PaymentGroup } from '@/domain/payments/paymentList';
 import type { Party } from '@/schemas/party';
 import type { Payment } from '@/schemas/payment';
-import type { PaymentGroup } from './paymentList';
 
 export type PaymentSelection = ReadonlySet<string>;
 

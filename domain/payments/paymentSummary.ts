@@ -1,6 +1,11 @@
+import {
+  getPaymentStatus,
+  isOverdue,
+  isOwed,
+  needsReview,
+} from '@/domain/payments/status';
+import { computePaymentTotals, sumAmounts } from '@/domain/payments/totals';
 import type { Payment } from '@/schemas/payment';
-import { getPaymentStatus, isOverdue, isOwed, needsReview } from './status';
-import { computePaymentTotals, sumAmounts } from './totals';
 
 /** Most urgent first. */
 const SUMMARY_STATUSES = [

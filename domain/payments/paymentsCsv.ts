@@ -1,14 +1,14 @@
 import type { TFunction } from 'i18next';
 import Papa from 'papaparse';
 import type { Language } from '@/constants/languages';
+import { toWallClock } from '@/domain/dates';
+import { formatAmountForInput } from '@/domain/money';
+import { formatPaymentLabel } from '@/domain/payments/describePayment';
+import { getPaymentStatus, needsReview } from '@/domain/payments/status';
+import { computePaymentTotals } from '@/domain/payments/totals';
 import type { EventContent } from '@/schemas/event';
 import type { Party } from '@/schemas/party';
 import type { Payment } from '@/schemas/payment';
-import { toWallClock } from '@/domain/dates';
-import { formatAmountForInput } from '@/domain/money';
-import { formatPaymentLabel } from './describePayment';
-import { getPaymentStatus, needsReview } from './status';
-import { computePaymentTotals } from './totals';
 
 export type CsvOptions = {
   event: Pick<EventContent, 'currency' | 'timeZone'>;

@@ -1,7 +1,15 @@
+import {
+  getUndoStep,
+  type UndoStep,
+} from '@/domain/payments/applyPaymentReview';
+import {
+  isDeclared,
+  isOwed,
+  isPaid,
+  needsReview,
+} from '@/domain/payments/status';
 import type { Party } from '@/schemas/party';
 import type { Payment } from '@/schemas/payment';
-import { getUndoStep, type UndoStep } from './applyPaymentReview';
-import { isDeclared, isOwed, isPaid, needsReview } from './status';
 
 const REVIEW_STAGES = ['review', 'declared', 'unpaid', 'settled'] as const;
 export type ReviewStage = (typeof REVIEW_STAGES)[number];

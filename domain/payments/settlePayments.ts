@@ -1,17 +1,17 @@
-import type { EventContent } from '@/schemas/event';
-import type { Party } from '@/schemas/party';
-import type { Payment } from '@/schemas/payment';
-import type { Option } from '@/schemas/question';
+import { findOption } from '@/domain/event/questions';
 import { getHeldOptionIds } from '@/domain/party/persons';
-import { findOption } from '@/domain/questions';
 import {
   createPaymentIdGenerator,
   PENDING_FIELDS,
   splitPayment,
   type PaymentIdGenerator,
   type PaymentSubject,
-} from './paymentRecords';
-import { getPaymentStatus, isOwed, isPaid } from './status';
+} from '@/domain/payments/paymentRecords';
+import { getPaymentStatus, isOwed, isPaid } from '@/domain/payments/status';
+import type { EventContent } from '@/schemas/event';
+import type { Party } from '@/schemas/party';
+import type { Payment } from '@/schemas/payment';
+import type { Option } from '@/schemas/question';
 
 /** One person's answer, with the paid money assigned to it so far. */
 type Charge = {

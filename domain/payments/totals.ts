@@ -1,11 +1,11 @@
-import type { Payment } from '@/schemas/payment';
 import {
   getPaymentStatus,
   isOverdue,
   isOwed,
   needsReview,
   type PaymentStatus,
-} from './status';
+} from '@/domain/payments/status';
+import type { Payment } from '@/schemas/payment';
 
 export type PaymentTotals = {
   /** Owed, declared and validated together. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { collectionPaths, documentPaths } from '@/domain/documentPaths';
-import { getNameKey } from '@/domain/names';
+import { getNameKey } from '@/domain/names/shownName';
 import { formatPlaceholderName } from '@/domain/party/persons';
 import type { PartyCommand } from '@/schemas/commands';
 import type { UseCase } from '@/functions/backend';

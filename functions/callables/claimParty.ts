@@ -1,6 +1,6 @@
 import { documentPaths } from '@/domain/documentPaths';
 import { RefusalError } from '@/domain/refusal';
-import { isAdministrator } from '@/domain/roles';
+import { isAdministrator } from '@/domain/members/roles';
 import type { UseCase } from '@/functions/backend';
 import { requireExistingCaller } from '@/functions/shared/access';
 import { findPartyMember } from '@/functions/shared/documents';

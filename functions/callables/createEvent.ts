@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { FORMAT_VERSION } from '@/constants/storageFormat';
 import { documentPaths } from '@/domain/documentPaths';
-import { EMPTY_PLACES } from '@/domain/places';
+import { EMPTY_PLACES } from '@/domain/places/counters';
 import { RefusalError } from '@/domain/refusal';
 import type { UseCase } from '@/functions/backend';
 import { requireExistingCaller } from '@/functions/shared/access';

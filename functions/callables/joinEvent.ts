@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { GOING_OPTION_ID } from '@/constants/attendance';
 import { documentPaths } from '@/domain/documentPaths';
-import { getNameKey } from '@/domain/names';
+import { getNameKey } from '@/domain/names/shownName';
 import { RefusalError } from '@/domain/refusal';
 import type { PartyCommand } from '@/schemas/commands';
 import type { UseCase } from '@/functions/backend';

@@ -1,4 +1,4 @@
-import { applyAppearance } from '@/domain/appearance';
+import { applyAppearance } from '@/domain/names/appearance';
 import type { UseCase } from '@/functions/backend';
 import { requireCaller, runAsMember } from '@/functions/shared/access';
 import { requireParty } from '@/functions/shared/documents';

@@ -1,7 +1,7 @@
 import { LIMITS } from '@/constants/limits';
 import { isStampApplied, recordStamp } from '@/domain/party/stamps';
 import { RefusalError } from '@/domain/refusal';
-import { isAdministrator } from '@/domain/roles';
+import { isAdministrator } from '@/domain/members/roles';
 import type { PartyCommand } from '@/schemas/commands';
 import type { UseCase } from '@/functions/backend';
 import { runAsMember, type MemberScope } from '@/functions/shared/access';

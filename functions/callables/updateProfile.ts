@@ -1,6 +1,6 @@
-import { applyAppearance } from '@/domain/appearance';
+import { applyAppearance } from '@/domain/names/appearance';
 import { documentPaths } from '@/domain/documentPaths';
-import { getShownName } from '@/domain/names';
+import { getShownName } from '@/domain/names/shownName';
 import { RefusalError } from '@/domain/refusal';
 import type { UseCase } from '@/functions/backend';
 import { requireExistingCaller } from '@/functions/shared/access';

@@ -1,4 +1,4 @@
-import { getEventNameChoice } from '@/domain/appearance';
+import { getEventNameChoice } from '@/domain/names/appearance';
 import { documentPaths } from '@/domain/documentPaths';
 import { reactivateParty } from '@/domain/party/attendance';
 import type { Backend, EventScope } from '@/functions/backend';

@@ -1,7 +1,7 @@
 import { ADMINISTRATORS_AUDIENCE } from '@/constants/notices';
 import { collectionPaths } from '@/domain/documentPaths';
 import { computePaymentTotals } from '@/domain/payments/totals';
-import { findNextOrganizer } from '@/domain/roles';
+import { findNextOrganizer } from '@/domain/members/roles';
 import type { Member } from '@/schemas/member';
 import type { Backend, EventScope } from '@/functions/backend';
 import { requireParty } from '@/functions/shared/documents';

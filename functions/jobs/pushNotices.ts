@@ -1,8 +1,8 @@
 import { LANGUAGES } from '@/constants/languages';
 import { MEMBERS_AUDIENCE } from '@/constants/notices';
-import { describeNotice } from '@/domain/describeNotice';
+import { describeNotice } from '@/domain/notices/describeNotice';
 import { collectionPaths, documentPaths } from '@/domain/documentPaths';
-import { isAdministrator } from '@/domain/roles';
+import { isAdministrator } from '@/domain/members/roles';
 import { createTranslator } from '@/locales';
 import type { Member } from '@/schemas/member';
 import type { Notice } from '@/schemas/notice';

@@ -1,6 +1,6 @@
 import { documentPaths } from '@/domain/documentPaths';
 import { RefusalError } from '@/domain/refusal';
-import { isAdministrator } from '@/domain/roles';
+import { isAdministrator } from '@/domain/members/roles';
 import type { EventRecord } from '@/schemas/event';
 import type { Member } from '@/schemas/member';
 import type { Caller, EventScope, RequestContext } from '@/functions/backend';

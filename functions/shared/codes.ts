@@ -1,6 +1,9 @@
 import { randomInt } from 'node:crypto';
 import { LIMITS } from '@/constants/limits';
-import { findEventCode, generateEventCode } from '@/domain/eventCode';
+import {
+  findEventCode,
+  generateEventCode,
+} from '@/domain/invitation/eventCode';
 import { RefusalError } from '@/domain/refusal';
 import type { EventScope, RequestContext } from '@/functions/backend';
 import { getDocument } from '@/functions/store/database';

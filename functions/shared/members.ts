@@ -1,4 +1,4 @@
-import { applyAppearance, applyNameChoice } from '@/domain/appearance';
+import { applyAppearance, applyNameChoice } from '@/domain/names/appearance';
 import { documentPaths } from '@/domain/documentPaths';
 import { deactivateParty, reactivateParty } from '@/domain/party/attendance';
 import { RefusalError } from '@/domain/refusal';

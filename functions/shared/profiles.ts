@@ -1,7 +1,7 @@
 import { DEFAULT_LANGUAGE } from '@/constants/languages';
 import { LIMITS } from '@/constants/limits';
 import { FORMAT_VERSION } from '@/constants/storageFormat';
-import { EMPTY_NAMES } from '@/domain/appearance';
+import { EMPTY_NAMES } from '@/domain/names/appearance';
 import { documentPaths } from '@/domain/documentPaths';
 import { RefusalError } from '@/domain/refusal';
 import {

@@ -3,7 +3,7 @@ import {
   applyWaitingStep,
   findWaitingStep,
   holdsTicket,
-} from '@/domain/waitingList';
+} from '@/domain/places/waitingList';
 import type { EventScope } from '@/functions/backend';
 import { requirePlaces } from './documents';
 import { addNotice } from './notices';

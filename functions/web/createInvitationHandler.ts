@@ -7,7 +7,7 @@ import {
   LANGUAGES,
   type Language,
 } from '@/constants/languages';
-import { findEventCode } from '@/domain/eventCode';
+import { findEventCode } from '@/domain/invitation/eventCode';
 import { RefusalError } from '@/domain/refusal';
 import { getClientAddress } from '@/functions/clientAddress';
 import { lookupEvent } from '@/functions/callables/lookupEvent';

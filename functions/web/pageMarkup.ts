@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { COVERS } from '@/constants/covers';
 import { UNMEASURED_COVER_SIZE } from '@/constants/invitationPage';
 import type { Language } from '@/constants/languages';
-import { createCoverSvg } from '@/domain/coverArt';
+import { createCoverSvg } from '@/domain/event/coverArt';
 import type { EventPreview } from '@/schemas/event';
 import { PAGE_STYLES } from './pageStyles';
 

@@ -6,8 +6,11 @@ import {
 } from '@/constants/invitationPage';
 import type { Language } from '@/constants/languages';
 import { formatEventTime } from '@/domain/dates';
-import { getInvitationState, type InvitationState } from '@/domain/invitation';
-import { listInvitationDetails } from '@/domain/invitationDetails';
+import {
+  getInvitationState,
+  type InvitationState,
+} from '@/domain/invitation/invitation';
+import { listInvitationDetails } from '@/domain/invitation/invitationDetails';
 import type { EventPreview } from '@/schemas/event';
 import type { EmbeddedInvitation } from '@/types/embeddedInvitation';
 import {

@@ -7,7 +7,7 @@ import {
   type AuthCredential,
 } from 'firebase/auth';
 import { RefusalError } from '@/domain/refusal';
-import { isUnsentItem } from '@/domain/unsentItems';
+import { isUnsentItem } from '@/domain/party/outboxItems';
 import { getAppServices } from '@/lib/appServices';
 import { createId } from '@/lib/createId';
 import { callFunction } from '@/lib/firebase/callFunction';

@@ -1,7 +1,7 @@
 import { limit, orderBy, query, startAfter, where } from 'firebase/firestore';
 import { ADMINISTRATORS_AUDIENCE, MEMBERS_AUDIENCE } from '@/constants/notices';
 import { collectionPaths } from '@/domain/documentPaths';
-import { isAdministrator } from '@/domain/roles';
+import { isAdministrator } from '@/domain/members/roles';
 import type { Member } from '@/schemas/member';
 import type { ContactRecord } from '@/schemas/profile';
 import { getCollectionGroupQuery, getCollectionQuery } from './firestore';

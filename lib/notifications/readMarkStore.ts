@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { advanceReadMarks } from '@/domain/readMarks';
+import { advanceReadMarks } from '@/domain/notices/readMarks';
 import type { UserData } from '@/lib/userData';
 import type { Notice } from '@/schemas/notice';
 import { readMarksSchema, type ReadMarks } from '@/schemas/notificationRecords';

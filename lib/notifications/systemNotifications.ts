@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { DeadlineReminder } from '@/domain/deadlineReminders';
+import type { DeadlineReminder } from '@/domain/notices/deadlineReminders';
 import type { DeviceStorage } from '@/lib/deviceStorage';
 import { i18n } from '@/lib/i18n';
 import {

@@ -1,4 +1,4 @@
-import { getEventPhase } from '@/domain/questions';
+import { getEventPhase } from '@/domain/event/questions';
 import {
   buildContent,
   buildQuestion,

@@ -1,5 +1,5 @@
 import ICAL from 'ical.js';
-import { buildCalendarFile } from '@/domain/calendarFile';
+import { buildCalendarFile } from '@/domain/event/calendarFile';
 import { createTranslator } from '@/locales';
 import { buildMemberEvent } from '@/tests/support/memberEvents';
 

@@ -1,4 +1,4 @@
-import { planDeadlineReminders } from '@/domain/deadlineReminders';
+import { planDeadlineReminders } from '@/domain/notices/deadlineReminders';
 import { createParty } from '@/domain/party/persons';
 import { replayCommands } from '@/domain/party/replayCommands';
 import { createTranslator } from '@/locales';

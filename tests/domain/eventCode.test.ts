@@ -4,7 +4,7 @@ import {
   findEventCode,
   formatEventCode,
   generateEventCode,
-} from '@/domain/eventCode';
+} from '@/domain/invitation/eventCode';
 
 test.each([
   'k7m3q9txa',

@@ -16,11 +16,11 @@ import {
   findOptionLimit,
   findQuestionLimit,
 } from '@/domain/draft/questionDrafts';
+import { searchTimeZones } from '@/domain/draft/timeZones';
 import {
   createWizardDraft,
   listInvalidSteps,
 } from '@/domain/draft/wizardDraft';
-import { searchTimeZones } from '@/domain/timeZones';
 import { wizardDraftSchema } from '@/schemas/eventDraft';
 import { createDressCode, WEDDING_DRESS_CODE } from '@/tests/support/dressCode';
 import { buildContent, buildQuestion } from '@/tests/support/eventContent';

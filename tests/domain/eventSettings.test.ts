@@ -1,7 +1,7 @@
 import { measureEvent } from '@/domain/event/eventSize';
-import { buildGroupChatText } from '@/domain/groupChatText';
+import { listPromotionCandidates } from '@/domain/members/promotionCandidates';
+import { buildGroupChatText } from '@/domain/notices/groupChatText';
 import { createParty, createPerson } from '@/domain/party/persons';
-import { listPromotionCandidates } from '@/domain/promotionCandidates';
 import { createTranslator } from '@/locales';
 
 function buildParty(name, fields = {}) {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { LIMITS } from '@/constants/limits';
-import { parseGuestList } from '@/domain/guestList';
+import { parseGuestList } from '@/domain/guestImport/parseGuestList';
 import { nameSchema } from '@/schemas/text';
 
 function listParties(text) {

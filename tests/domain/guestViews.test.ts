@@ -5,9 +5,9 @@ import {
   findNextInstallment,
   listAnswerTasks,
 } from '@/domain/party/guestTasks';
-import { findPlaceShortage } from '@/domain/party/placeShortage';
 import { getQuestionState } from '@/domain/party/questionState';
-import { EMPTY_PLACES } from '@/domain/places';
+import { EMPTY_PLACES } from '@/domain/places/counters';
+import { findPlaceShortage } from '@/domain/places/placeShortage';
 import { createTranslator } from '@/locales';
 import { buildQuestion } from '@/tests/support/eventContent';
 import {

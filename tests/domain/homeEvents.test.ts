@@ -1,4 +1,4 @@
-import { formatCountdown, groupHomeEvents } from '@/domain/homeEvents';
+import { formatCountdown, groupHomeEvents } from '@/domain/event/homeEvents';
 import { createTranslator } from '@/locales';
 import { DAY_MS } from '@/tests/support/eventContent';
 import { buildMemberEvent } from '@/tests/support/memberEvents';

@@ -1,9 +1,15 @@
 import { buildEventPreview } from '@/domain/event/buildEventPreview';
-import { findEventCode } from '@/domain/eventCode';
-import { sanitizeFileName } from '@/domain/fileNames';
-import { buildInvitationText, getInvitationState } from '@/domain/invitation';
-import { findInvitationKey, parseInvitationQr } from '@/domain/invitationLinks';
-import { EMPTY_PLACES } from '@/domain/places';
+import { findEventCode } from '@/domain/invitation/eventCode';
+import {
+  buildInvitationText,
+  getInvitationState,
+} from '@/domain/invitation/invitation';
+import {
+  findInvitationKey,
+  parseInvitationQr,
+} from '@/domain/invitation/invitationLinks';
+import { EMPTY_PLACES } from '@/domain/places/counters';
+import { sanitizeFileName } from '@/domain/text/fileNames';
 import { createTranslator } from '@/locales';
 import { buildMemberEvent } from '@/tests/support/memberEvents';
 

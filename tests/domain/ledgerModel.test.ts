@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import * as capacity from '@/domain/capacity';
+import * as capacity from '@/domain/places/capacity';
 import { CALLABLE_NAMES } from '@/schemas/callables';
 import { partyCommandSchema, paymentReviewSchema } from '@/schemas/commands';
 import { createMemoryBackend } from '@/tests/support/memoryBackend';

@@ -1,4 +1,4 @@
-import { buildMapsUrl, getPlaceUrl, parseMapsLink } from '@/domain/maps';
+import { buildMapsUrl, getPlaceUrl, parseMapsLink } from '@/domain/venue/maps';
 
 const SEARCH_URL = 'https://www.google.com/maps/search/?api=1&query=';
 const SHORT_URL = 'https://maps.app.goo.gl/AbC123';

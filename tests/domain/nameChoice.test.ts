@@ -2,8 +2,8 @@ import {
   applyNameChoice,
   EMPTY_NAMES,
   getEventNameChoice,
-} from '@/domain/appearance';
-import { getShownName } from '@/domain/names';
+} from '@/domain/names/appearance';
+import { getShownName } from '@/domain/names/shownName';
 
 const PROFILES = ['', 'José García'].flatMap((fullName) =>
   [null, 'Pepe'].flatMap((nickname) =>

@@ -1,11 +1,11 @@
-import { DEFAULT_APPEARANCE } from '@/domain/appearance';
-import { getShownName } from '@/domain/names';
+import { DEFAULT_APPEARANCE } from '@/domain/names/appearance';
 import {
   applyEventNameValues,
   countFullNameEvents,
   listRevealingEventIds,
   toEventNameValues,
-} from '@/domain/nameSettings';
+} from '@/domain/names/nameSettings';
+import { getShownName } from '@/domain/names/shownName';
 import { eventNameSchema } from '@/schemas/nameForms';
 
 const NAMES = {

@@ -5,8 +5,8 @@ import {
   getNameKey,
   getShownName,
   initialsOf,
-} from '@/domain/names';
-import { createSearchMatcher, normalizeForSearch } from '@/domain/search';
+} from '@/domain/names/shownName';
+import { createSearchMatcher, normalizeForSearch } from '@/domain/text/search';
 
 test.each([
   ['ana', 'A'],

@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@/constants/limits';
 import {
+  previewImport,
+  removePartyLines,
+} from '@/domain/guestImport/importPreview';
+import {
   createDuplicateFinder,
   findLikelyDuplicates,
   getPairKey,
 } from '@/domain/panel/duplicates';
-import { previewImport, removePartyLines } from '@/domain/panel/guestImport';
 import { orderForMerge, previewMerge } from '@/domain/panel/mergePreview';
 import {
   buildParty,

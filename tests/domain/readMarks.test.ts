@@ -1,4 +1,4 @@
-import { advanceReadMarks, isNoticeUnread } from '@/domain/readMarks';
+import { advanceReadMarks, isNoticeUnread } from '@/domain/notices/readMarks';
 
 const MEMBER = { eventId: 'dinner', partyId: 'marta', joinedAt: 100 };
 const NOTICE = { eventId: 'dinner', authorId: 'olga', sentAt: 200 };

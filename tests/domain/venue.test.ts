@@ -1,11 +1,11 @@
-import { buildMapsUrl } from '@/domain/maps';
 import {
   EMPTY_LOCATION,
   hasExactLocation,
   isDifferentVenue,
   parseLocation,
   updateVenueText,
-} from '@/domain/venue';
+} from '@/domain/venue/location';
+import { buildMapsUrl } from '@/domain/venue/maps';
 import { venueSchema } from '@/schemas/event';
 
 function createSearchedVenue(venueName, address) {

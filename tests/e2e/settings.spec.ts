@@ -1,6 +1,6 @@
 import { callEmulator } from '@/dev/emulatorClient';
 import { collectionPaths, documentPaths } from '@/domain/documentPaths';
-import { formatEventCode } from '@/domain/eventCode';
+import { formatEventCode } from '@/domain/invitation/eventCode';
 import {
   clickButton,
   clickDialogButton,

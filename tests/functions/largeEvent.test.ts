@@ -1,4 +1,4 @@
-import * as capacity from '@/domain/capacity';
+import * as capacity from '@/domain/places/capacity';
 import { collectionPaths, documentPaths } from '@/domain/documentPaths';
 import { buildQuestion } from '@/tests/support/eventContent';
 import { hostBackend, invokeCallable } from '@/tests/support/hostedBackend';

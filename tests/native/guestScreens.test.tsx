@@ -13,7 +13,7 @@ import { resolveConfirmation } from '@/components/ui/confirm';
 import { lightTheme } from '@/constants/theme';
 import { documentPaths } from '@/domain/documentPaths';
 import { EMPTY_ATTENDANCE } from '@/domain/event/defaults';
-import { EMPTY_PLACES } from '@/domain/places';
+import { EMPTY_PLACES } from '@/domain/places/counters';
 import { RefusalError } from '@/domain/refusal';
 import { callFunction } from '@/lib/firebase/callFunction';
 import { shareFile } from '@/lib/sharing';

@@ -7,7 +7,7 @@ import { createRootNavigator } from '@/app/navigation/createRootNavigator';
 import { ClaimScreen } from '@/app/stack/ClaimScreen';
 import { JoinScreen } from '@/app/stack/JoinScreen';
 import { buildEventPreview } from '@/domain/event/buildEventPreview';
-import { EMPTY_PLACES } from '@/domain/places';
+import { EMPTY_PLACES } from '@/domain/places/counters';
 import { RefusalError } from '@/domain/refusal';
 import { ensureSignedIn } from '@/lib/auth/ensureSignedIn';
 import { callFunction } from '@/lib/firebase/callFunction';

@@ -1,5 +1,5 @@
 import { createTranslator } from '@/locales';
-import { buildCalendarFile } from '@/domain/calendarFile';
+import { buildCalendarFile } from '@/domain/event/calendarFile';
 import { buildMemberEvent } from '@/tests/support/memberEvents';
 
 jest.mock('expo-crypto', () => ({

@@ -9,7 +9,7 @@ import {
 import { Platform, Share } from 'react-native';
 import { AdministratorsScreen } from '@/app/stack/AdministratorsScreen';
 import { SettingsScreen } from '@/app/stack/SettingsScreen';
-import { ScheduleEditor } from '@/components/settings/ScheduleEditor';
+import { ScheduleEditor } from '@/components/editor/ScheduleEditor';
 import { createParty } from '@/domain/party/persons';
 import { RefusalError } from '@/domain/refusal';
 import { callFunction } from '@/lib/firebase/callFunction';

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import MapView from 'react-native-maps';
 import { VenueEditor } from '@/components/venue/VenueEditor';
 import { VenueSection } from '@/components/venue/VenueSection';
-import { EMPTY_LOCATION } from '@/domain/venue';
+import { EMPTY_LOCATION } from '@/domain/venue/location';
 import { getAppConfig } from '@/lib/firebase/client';
 import { renderWithUi } from '@/tests/support/renderWithUi';
 

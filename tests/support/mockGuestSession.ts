@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { DEFAULT_APPEARANCE } from '@/domain/appearance';
+import { DEFAULT_APPEARANCE } from '@/domain/names/appearance';
 import { documentPaths } from '@/domain/documentPaths';
 import { sessionStore } from '@/lib/session';
 import { getUserData } from '@/lib/userData';

@@ -1,6 +1,14 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import {
+  AttendingField,
+  type AddedAttending,
+} from '@/components/panel/addGuests/AttendingField';
+import { GuestFields } from '@/components/panel/addGuests/GuestFields';
+import { ImportPreviewView } from '@/components/panel/addGuests/ImportPreviewView';
+import { useGuestForm } from '@/components/panel/addGuests/useGuestForm';
+import { useGuestImport } from '@/components/panel/addGuests/useGuestImport';
 import { AppScreen } from '@/components/shell/AppScreen';
 import type { PanelData } from '@/components/shell/PartiesGate';
 import { Banner } from '@/components/ui/Banner';
@@ -8,15 +16,10 @@ import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
+import { getGoingEntry } from '@/domain/event/questions';
 import { listGoingAttendees } from '@/domain/panel/responses';
 import { countPlacesLeft } from '@/domain/panel/seating';
-import { getGoingEntry } from '@/domain/questions';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { AttendingField, type AddedAttending } from './AttendingField';
-import { GuestFields } from './GuestFields';
-import { ImportPreviewView } from './ImportPreviewView';
-import { useGuestForm } from './useGuestForm';
-import { useGuestImport } from './useGuestImport';
 
 const MODES = ['single', 'list'] as const;
 const LIST_LINE_COUNT = 9;

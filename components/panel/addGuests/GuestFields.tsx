@@ -1,13 +1,13 @@
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { GuestForm } from '@/components/panel/addGuests/useGuestForm';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Stack } from '@/components/ui/Stack';
 import { Stepper } from '@/components/ui/Stepper';
 import { LIMITS } from '@/constants/limits';
-import { isNameInEvent } from '@/domain/panel/guestImport';
+import { isNameInEvent } from '@/domain/guestImport/importPreview';
 import type { Party } from '@/schemas/party';
-import type { GuestForm } from './useGuestForm';
 
 type GuestFieldsProps = { form: GuestForm; parties: Party[] };
 

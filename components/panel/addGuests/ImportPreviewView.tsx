@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { GuestImport } from '@/components/panel/addGuests/useGuestImport';
 import { GroupedList, type RowGroup } from '@/components/panel/GroupedList';
 import { GroupHeader } from '@/components/panel/GroupHeader';
 import { describeCompanions } from '@/components/panel/PartyRow';
@@ -10,10 +11,15 @@ import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
-import type { GuestListLine, GuestListProblem } from '@/domain/guestList';
-import type { ImportPreview, ImportRow } from '@/domain/panel/guestImport';
+import type {
+  ImportPreview,
+  ImportRow,
+} from '@/domain/guestImport/importPreview';
+import type {
+  GuestListLine,
+  GuestListProblem,
+} from '@/domain/guestImport/parseGuestList';
 import { joinDetails } from '@/domain/party/describeAnswers';
-import type { GuestImport } from './useGuestImport';
 
 type ImportPreviewViewProps = {
   preview: ImportPreview;

@@ -2,12 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { AddedAttending } from '@/components/panel/addGuests/AttendingField';
 import { showToast } from '@/components/ui/showToast';
 import { useAction } from '@/hooks/useAction';
 import { createId } from '@/lib/createId';
 import { callFunction } from '@/lib/firebase/callFunction';
 import { guestFormSchema, type GuestFormValues } from '@/schemas/panel';
-import type { AddedAttending } from './AttendingField';
 
 export function useGuestForm(eventId: string, attending: AddedAttending) {
   const { t } = useTranslation();

@@ -1,19 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import type { AddedAttending } from '@/components/panel/addGuests/AttendingField';
 import { showToast } from '@/components/ui/showToast';
 import {
   countListedPersons,
   previewImport,
   removePartyLines,
   type ImportPreview,
-} from '@/domain/panel/guestImport';
+} from '@/domain/guestImport/importPreview';
 import { useAction } from '@/hooks/useAction';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { createId } from '@/lib/createId';
 import { callFunction } from '@/lib/firebase/callFunction';
 import type { Party } from '@/schemas/party';
-import type { AddedAttending } from './AttendingField';
 
 /** A pasted list goes from `text` to `preview` to the server. Repeated names start unselected. */
 export function useGuestImport(

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AttendeeStatusRow } from '@/components/panel/attendees/AttendeeStatusRow';
 import { GroupedList } from '@/components/panel/GroupedList';
 import { NoMatchState } from '@/components/panel/NoMatchState';
 import { PanelTabScreen } from '@/components/panel/PanelTabScreen';
@@ -16,7 +17,6 @@ import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { usePartyRoles } from '@/hooks/usePartyRoles';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import type { EventRecord } from '@/schemas/event';
-import { AttendeeStatusRow } from './AttendeeStatusRow';
 
 type AttendeesTabProps = {
   event: EventRecord;

@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { SheetList } from '@/components/panel/catering/SheetList';
+import { SheetSettingsFields } from '@/components/panel/catering/SheetSettingsFields';
+import { useCateringSheet } from '@/components/panel/catering/useCateringSheet';
 import { AppScreen } from '@/components/shell/AppScreen';
 import type { PanelData } from '@/components/shell/PartiesGate';
 import { Banner } from '@/components/ui/Banner';
@@ -17,9 +20,6 @@ import { listGoingAttendees } from '@/domain/panel/responses';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useShareText } from '@/hooks/useShareText';
 import { printHtml } from '@/lib/printing';
-import { SheetList } from './SheetList';
-import { SheetSettingsFields } from './SheetSettingsFields';
-import { useCateringSheet } from './useCateringSheet';
 
 export function CateringSheetView({ event, parties }: PanelData) {
   const { t } = useTranslation();

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { SheetRowView } from '@/components/panel/catering/SheetRowView';
 import { GroupedList, type RowGroup } from '@/components/panel/GroupedList';
 import { GroupHeader } from '@/components/panel/GroupHeader';
 import { Text } from '@/components/ui/Text';
@@ -7,7 +8,6 @@ import type {
   SheetRow,
   SheetSection,
 } from '@/domain/catering/buildSheet';
-import { SheetRowView } from './SheetRowView';
 
 type SheetListProps = { sheet: CateringSheet; header: ReactElement };
 

@@ -1,4 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import {
+  NO_GROUPING,
+  type SheetSettings,
+} from '@/components/panel/catering/useCateringSheet';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Collapsible } from '@/components/ui/Collapsible';
 import { Stack } from '@/components/ui/Stack';
@@ -7,7 +11,6 @@ import { Text } from '@/components/ui/Text';
 import { listPricedOptions } from '@/domain/catering/buildSheet';
 import type { EventRecord } from '@/schemas/event';
 import type { Question } from '@/schemas/question';
-import { NO_GROUPING, type SheetSettings } from './useCateringSheet';
 
 type SheetSettingsFieldsProps = {
   event: EventRecord;

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ContactRow } from '@/components/panel/contacts/ContactRow';
 import { GroupedList } from '@/components/panel/GroupedList';
 import { NoMatchState } from '@/components/panel/NoMatchState';
 import { AppScreen } from '@/components/shell/AppScreen';
@@ -14,7 +15,6 @@ import { listActiveParties, searchParties } from '@/domain/panel/attendees';
 import { useSharedContacts } from '@/hooks/useSharedContacts';
 import type { SharedContact } from '@/lib/contacts';
 import type { Party } from '@/schemas/party';
-import { ContactRow } from './ContactRow';
 
 function ContactList({
   contacts,

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MergeOutcome } from '@/components/panel/party/MergeOutcome';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
@@ -16,7 +17,6 @@ import { usePartyRoles } from '@/hooks/usePartyRoles';
 import { callFunction } from '@/lib/firebase/callFunction';
 import type { EventRecord } from '@/schemas/event';
 import type { Party } from '@/schemas/party';
-import { MergeOutcome } from './MergeOutcome';
 
 type MergeReviewProps = {
   event: EventRecord;

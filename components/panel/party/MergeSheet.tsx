@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { MergeCandidateList } from '@/components/panel/party/MergeCandidateList';
+import { MergeReview } from '@/components/panel/party/MergeReview';
+import type { PartyMerge } from '@/components/panel/party/usePartyMerge';
 import { Sheet } from '@/components/ui/Sheet';
 import type { EventRecord } from '@/schemas/event';
 import type { Party } from '@/schemas/party';
-import { MergeCandidateList } from './MergeCandidateList';
-import { MergeReview } from './MergeReview';
-import type { PartyMerge } from './usePartyMerge';
 
 type MergeSheetProps = {
   event: EventRecord;

@@ -1,5 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CompanionLimitSheet } from '@/components/panel/party/CompanionLimitSheet';
+import { PersonalLinkSheet } from '@/components/panel/party/PersonalLinkSheet';
+import { usePartyRemoval } from '@/components/panel/party/usePartyRemoval';
 import { PartyReminderSheet } from '@/components/panel/remind/PartyReminderSheet';
 import { useRoleChange } from '@/components/settings/useRoleChange';
 import { Banner } from '@/components/ui/Banner';
@@ -13,9 +16,6 @@ import { useNow } from '@/hooks/useNow';
 import { reminderTopicSchema } from '@/schemas/event';
 import type { Role } from '@/schemas/member';
 import type { Party } from '@/schemas/party';
-import { CompanionLimitSheet } from './CompanionLimitSheet';
-import { PersonalLinkSheet } from './PersonalLinkSheet';
-import { usePartyRemoval } from './usePartyRemoval';
 
 type PartyActionsProps = MemberEvent & {
   party: Party;

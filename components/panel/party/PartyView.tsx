@@ -1,5 +1,9 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MergeSheet } from '@/components/panel/party/MergeSheet';
+import { PartyActions } from '@/components/panel/party/PartyActions';
+import { PartyHeader } from '@/components/panel/party/PartyHeader';
+import { usePartyMerge } from '@/components/panel/party/usePartyMerge';
 import { PartyPeople } from '@/components/party/PartyPeople';
 import { PartyPayments } from '@/components/payments/PartyPayments';
 import { AppScreen } from '@/components/shell/AppScreen';
@@ -11,10 +15,6 @@ import { Section } from '@/components/ui/Section';
 import { getPartyName } from '@/domain/party/persons';
 import { usePartyRoles } from '@/hooks/usePartyRoles';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { MergeSheet } from './MergeSheet';
-import { PartyActions } from './PartyActions';
-import { PartyHeader } from './PartyHeader';
-import { usePartyMerge } from './usePartyMerge';
 
 const MAX_SUGGESTION_COUNT = 3;
 

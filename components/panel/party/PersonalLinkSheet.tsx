@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { PersonalLinkGate } from '@/components/panel/party/PersonalLinkGate';
 import { ReadyText } from '@/components/panel/ReadyText';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { getPartyName } from '@/domain/party/persons';
 import type { EventRecord } from '@/schemas/event';
 import type { Party } from '@/schemas/party';
-import { PersonalLinkGate } from './PersonalLinkGate';
 
 type PersonalLinkSheetProps = {
   event: EventRecord;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { GuardedSheet } from '@/components/payments/GuardedSheet';
+import { GuardedSheet } from '@/components/forms/GuardedSheet';
 import { PartyLedger } from '@/components/payments/review/PartyLedger';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';

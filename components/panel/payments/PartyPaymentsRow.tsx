@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { PaymentListRowProps } from '@/components/panel/payments/rowProps';
 import { AmountRow } from '@/components/payments/AmountRow';
 import { PaymentStatusBadge } from '@/components/payments/PaymentStatusBadge';
 import { ValidateButton } from '@/components/payments/review/ValidateButton';
@@ -17,7 +18,6 @@ import {
 import { summarizePayments } from '@/domain/payments/paymentSummary';
 import { isDeclared } from '@/domain/payments/status';
 import type { Payment } from '@/schemas/payment';
-import type { PaymentListRowProps } from './rowProps';
 
 type PartyPaymentsRowProps = PaymentListRowProps & {
   /** The party's payments that pass the current filter. */

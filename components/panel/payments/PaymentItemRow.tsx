@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { PaymentListRowProps } from '@/components/panel/payments/rowProps';
 import { AmountRow } from '@/components/payments/AmountRow';
 import { ValidateButton } from '@/components/payments/review/ValidateButton';
 import { Checkbox } from '@/components/ui/Checkbox';
@@ -15,7 +16,6 @@ import {
 import { summarizePayments } from '@/domain/payments/paymentSummary';
 import { isDeclared } from '@/domain/payments/status';
 import type { Payment } from '@/schemas/payment';
-import type { PaymentListRowProps } from './rowProps';
 
 type PaymentItemRowProps = PaymentListRowProps & { payment: Payment };
 

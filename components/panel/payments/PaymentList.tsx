@@ -1,5 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 import { GroupedList } from '@/components/panel/GroupedList';
+import { PartyPaymentsRow } from '@/components/panel/payments/PartyPaymentsRow';
+import { PaymentItemRow } from '@/components/panel/payments/PaymentItemRow';
+import type { PaymentListRowProps } from '@/components/panel/payments/rowProps';
 import {
   buildPaymentSections,
   type PaymentFilter,
@@ -10,9 +13,6 @@ import {
   isGroupSelected,
   type PaymentSelection,
 } from '@/domain/payments/paymentSelection';
-import { PartyPaymentsRow } from './PartyPaymentsRow';
-import { PaymentItemRow } from './PaymentItemRow';
-import type { PaymentListRowProps } from './rowProps';
 
 type PaymentListProps = Omit<PaymentListRowProps, 'party' | 'isSelected'> & {
   groups: PaymentGroup[];

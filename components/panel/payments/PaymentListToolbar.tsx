@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { PaymentListRowProps } from '@/components/panel/payments/rowProps';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -13,7 +14,6 @@ import {
   type PaymentSelection,
 } from '@/domain/payments/paymentSelection';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import type { PaymentListRowProps } from './rowProps';
 
 type PaymentListToolbarProps = Pick<
   PaymentListRowProps,

@@ -2,6 +2,16 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { PanelTabScreen } from '@/components/panel/PanelTabScreen';
+import { BulkValidation } from '@/components/panel/payments/BulkValidation';
+import { CsvExport } from '@/components/panel/payments/CsvExport';
+import { PartyLedgerSheet } from '@/components/panel/payments/PartyLedgerSheet';
+import { PaymentFilterBar } from '@/components/panel/payments/PaymentFilterBar';
+import { PaymentList } from '@/components/panel/payments/PaymentList';
+import { PaymentListToolbar } from '@/components/panel/payments/PaymentListToolbar';
+import { PaymentsEmptyState } from '@/components/panel/payments/PaymentsEmptyState';
+import { TotalsCard } from '@/components/panel/payments/TotalsCard';
+import { TotalsDetails } from '@/components/panel/payments/TotalsDetails';
+import { useReviewTarget } from '@/components/panel/payments/useReviewTarget';
 import { PaymentReviewSheet } from '@/components/payments/review/PaymentReviewSheet';
 import type { PanelData } from '@/components/shell/PartiesGate';
 import { IconButton } from '@/components/ui/IconButton';
@@ -25,16 +35,6 @@ import {
 import { computePaymentTotals } from '@/domain/payments/totals';
 import { useEventFormat } from '@/hooks/useEventFormat';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
-import { BulkValidation } from './BulkValidation';
-import { CsvExport } from './CsvExport';
-import { PartyLedgerSheet } from './PartyLedgerSheet';
-import { PaymentFilterBar } from './PaymentFilterBar';
-import { PaymentList } from './PaymentList';
-import { PaymentListToolbar } from './PaymentListToolbar';
-import { PaymentsEmptyState } from './PaymentsEmptyState';
-import { TotalsCard } from './TotalsCard';
-import { TotalsDetails } from './TotalsDetails';
-import { useReviewTarget } from './useReviewTarget';
 
 type PaymentsTabProps = PanelData & {
   /** The initial filter, from the route. */

@@ -3,7 +3,7 @@ import { PersonalLinkGate } from '@/components/panel/party/PersonalLinkGate';
 import { ReadyText } from '@/components/panel/ReadyText';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { buildEventLink } from '@/domain/eventCode';
+import { buildEventLink } from '@/domain/invitation/eventCode';
 import { buildPartyReminder } from '@/domain/panel/reminderTexts';
 import { getPartyName } from '@/domain/party/persons';
 import { useEventFormat } from '@/hooks/useEventFormat';

@@ -4,6 +4,8 @@ import { GroupedList } from '@/components/panel/GroupedList';
 import { OwedAmount } from '@/components/panel/OwedAmount';
 import { PartyRow } from '@/components/panel/PartyRow';
 import { ReadyText } from '@/components/panel/ReadyText';
+import { NoticeCard } from '@/components/panel/remind/NoticeCard';
+import { PartyReminderSheet } from '@/components/panel/remind/PartyReminderSheet';
 import { AppScreen } from '@/components/shell/AppScreen';
 import type { PanelData } from '@/components/shell/PartiesGate';
 import { Card } from '@/components/ui/Card';
@@ -12,7 +14,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { buildEventLink } from '@/domain/eventCode';
+import { buildEventLink } from '@/domain/invitation/eventCode';
 import { listActiveParties } from '@/domain/panel/attendees';
 import { buildGroupReminder } from '@/domain/panel/reminderTexts';
 import { needsReminder } from '@/domain/party/progress';
@@ -20,8 +22,6 @@ import { computePaymentTotals } from '@/domain/payments/totals';
 import { useEventFormat } from '@/hooks/useEventFormat';
 import { getAppConfig } from '@/lib/firebase/client';
 import { reminderTopicSchema, type ReminderTopic } from '@/schemas/event';
-import { NoticeCard } from './NoticeCard';
-import { PartyReminderSheet } from './PartyReminderSheet';
 
 type RemindViewProps = PanelData & { initialTopic?: ReminderTopic };
 

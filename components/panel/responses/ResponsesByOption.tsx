@@ -4,6 +4,7 @@ import { AttendeeRow } from '@/components/panel/AttendeeRow';
 import { GroupedList, type RowGroup } from '@/components/panel/GroupedList';
 import { GroupHeader } from '@/components/panel/GroupHeader';
 import { OptionFill } from '@/components/panel/OptionFill';
+import { useOpenAnswers } from '@/components/panel/responses/useOpenAnswers';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,7 +15,6 @@ import {
 } from '@/domain/panel/responseGroups';
 import type { Party } from '@/schemas/party';
 import type { Question } from '@/schemas/question';
-import { useOpenAnswers } from './useOpenAnswers';
 
 type ResponsesByOptionProps = {
   eventId: string;

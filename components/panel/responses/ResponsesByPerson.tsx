@@ -4,6 +4,7 @@ import { AttendeeRow } from '@/components/panel/AttendeeRow';
 import { AttendeeStatusBadge } from '@/components/panel/AttendeeStatusBadge';
 import { GroupedList } from '@/components/panel/GroupedList';
 import { NoMatchState } from '@/components/panel/NoMatchState';
+import { useOpenAnswers } from '@/components/panel/responses/useOpenAnswers';
 import { Badge } from '@/components/ui/Badge';
 import {
   listAttendees,
@@ -14,7 +15,6 @@ import { formatAnswers } from '@/domain/panel/responses';
 import { listMissingQuestions } from '@/domain/party/progress';
 import type { EventRecord } from '@/schemas/event';
 import type { Party } from '@/schemas/party';
-import { useOpenAnswers } from './useOpenAnswers';
 
 type ResponsesByPersonProps = {
   event: EventRecord;

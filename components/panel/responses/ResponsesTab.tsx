@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PanelTabScreen } from '@/components/panel/PanelTabScreen';
+import { ResponsesByOption } from '@/components/panel/responses/ResponsesByOption';
+import { ResponsesByPerson } from '@/components/panel/responses/ResponsesByPerson';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { getGoingEntry } from '@/domain/event/questions';
 import { formatOptionLabel } from '@/domain/payments/describePayment';
-import { getGoingEntry } from '@/domain/questions';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import type { EventRecord } from '@/schemas/event';
 import type { Party } from '@/schemas/party';
-import { ResponsesByOption } from './ResponsesByOption';
-import { ResponsesByPerson } from './ResponsesByPerson';
 
 type ResponsesTabProps = {
   event: EventRecord;

@@ -4,6 +4,7 @@ import { GroupedList, type RowGroup } from '@/components/panel/GroupedList';
 import { NoMatchState } from '@/components/panel/NoMatchState';
 import { OptionFill } from '@/components/panel/OptionFill';
 import { describeCompanions, PartyRow } from '@/components/panel/PartyRow';
+import { SeatPicker } from '@/components/panel/seating/SeatPicker';
 import { AppScreen } from '@/components/shell/AppScreen';
 import { Badge } from '@/components/ui/Badge';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -25,7 +26,6 @@ import {
 import { getPartyName } from '@/domain/party/persons';
 import type { Party } from '@/schemas/party';
 import type { Question } from '@/schemas/question';
-import { SeatPicker } from './SeatPicker';
 
 type SeatingViewProps = {
   eventId: string;

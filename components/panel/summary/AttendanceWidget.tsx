@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { LegendRow } from '@/components/panel/summary/LegendRow';
+import type { SummaryProps } from '@/components/panel/summary/summaryProps';
 import { Stack } from '@/components/ui/Stack';
 import { StatWidget } from '@/components/ui/StatWidget';
 import { Text } from '@/components/ui/Text';
-import { LegendRow } from './LegendRow';
-import type { SummaryProps } from './summaryProps';
 
 const STATUS_TONES = [
   { status: 'yes', tone: 'teal' },

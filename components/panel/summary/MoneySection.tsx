@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { OwedAmount } from '@/components/panel/OwedAmount';
 import { PartyRow } from '@/components/panel/PartyRow';
+import { LegendRow } from '@/components/panel/summary/LegendRow';
+import type { SummaryProps } from '@/components/panel/summary/summaryProps';
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Section } from '@/components/ui/Section';
@@ -9,8 +11,6 @@ import { StatWidget } from '@/components/ui/StatWidget';
 import { Text } from '@/components/ui/Text';
 import { useEventFormat } from '@/hooks/useEventFormat';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { LegendRow } from './LegendRow';
-import type { SummaryProps } from './summaryProps';
 
 const MAX_DEBTOR_COUNT = 4;
 

@@ -1,5 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { PanelTabScreen } from '@/components/panel/PanelTabScreen';
+import { AttendanceWidget } from '@/components/panel/summary/AttendanceWidget';
+import { EventStrip } from '@/components/panel/summary/EventStrip';
+import { MoneySection } from '@/components/panel/summary/MoneySection';
+import { QuestionCard } from '@/components/panel/summary/QuestionCard';
+import type { SummaryProps } from '@/components/panel/summary/summaryProps';
+import { TaskList } from '@/components/panel/summary/TaskList';
+import { ToolGrid } from '@/components/panel/summary/ToolGrid';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
@@ -7,13 +14,6 @@ import { Section } from '@/components/ui/Section';
 import { Stack } from '@/components/ui/Stack';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { AttendanceWidget } from './AttendanceWidget';
-import { EventStrip } from './EventStrip';
-import { MoneySection } from './MoneySection';
-import { QuestionCard } from './QuestionCard';
-import type { SummaryProps } from './summaryProps';
-import { TaskList } from './TaskList';
-import { ToolGrid } from './ToolGrid';
 
 export function SummaryTab(props: SummaryProps) {
   const { event, parties, onOpenResponses } = props;

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import type { SummaryProps } from '@/components/panel/summary/summaryProps';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CardHeader } from '@/components/ui/CardHeader';
@@ -7,13 +8,12 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import type { Tone } from '@/constants/theme';
+import { isEventOver } from '@/domain/event/questions';
 import { listActiveParties } from '@/domain/panel/attendees';
 import { listWithoutAnswer } from '@/domain/panel/responses';
 import { listSeatingQuestions } from '@/domain/panel/seating';
-import { isEventOver } from '@/domain/questions';
 import { useEventFormat } from '@/hooks/useEventFormat';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import type { SummaryProps } from './summaryProps';
 
 type Task = {
   kind: 'declared' | 'flagged' | 'unanswered' | 'duplicates' | 'unseated';

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSheetGuard } from '@/components/payments/GuardedSheet';
+import { useSheetGuard } from '@/components/forms/GuardedSheet';
+import type { Declaration } from '@/components/payments/guest/usePaymentMarks';
 import { MethodPicker } from '@/components/payments/MethodPicker';
 import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
@@ -21,7 +22,6 @@ import type { EventRecord } from '@/schemas/event';
 import type { Party } from '@/schemas/party';
 import type { Payment } from '@/schemas/payment';
 import { declarationFormSchema } from '@/schemas/paymentForms';
-import type { Declaration } from './usePaymentMarks';
 
 type DeclarationFormProps = {
   event: EventRecord;

@@ -1,7 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GuardedSheet } from '@/components/forms/GuardedSheet';
 import { PinnedOutboxAlerts } from '@/components/offline/PinnedOutboxAlerts';
-import { GuardedSheet } from '@/components/payments/GuardedSheet';
+import { BalanceCard } from '@/components/payments/guest/BalanceCard';
+import { DeclarationForm } from '@/components/payments/guest/DeclarationForm';
+import { DeclaredBanner } from '@/components/payments/guest/DeclaredBanner';
+import { HowToPay } from '@/components/payments/guest/HowToPay';
+import { OwnPaymentSheet } from '@/components/payments/guest/OwnPaymentSheet';
+import { PersonPaymentList } from '@/components/payments/guest/PersonPaymentList';
+import {
+  usePaymentMarks,
+  type Declaration,
+} from '@/components/payments/guest/usePaymentMarks';
 import { useOpenPayment } from '@/components/payments/useOpenPayment';
 import { AppScreen } from '@/components/shell/AppScreen';
 import { Banner } from '@/components/ui/Banner';
@@ -16,13 +26,6 @@ import type { MemberEvent } from '@/hooks/useMemberships';
 import type { PartyView } from '@/hooks/useOwnParty';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import type { Payment } from '@/schemas/payment';
-import { BalanceCard } from './BalanceCard';
-import { DeclarationForm } from './DeclarationForm';
-import { DeclaredBanner } from './DeclaredBanner';
-import { HowToPay } from './HowToPay';
-import { OwnPaymentSheet } from './OwnPaymentSheet';
-import { PersonPaymentList } from './PersonPaymentList';
-import { usePaymentMarks, type Declaration } from './usePaymentMarks';
 
 type MyPaymentsProps = MemberEvent &
   Pick<PartyView, 'party' | 'pendingCommands'>;

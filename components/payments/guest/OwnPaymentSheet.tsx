@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { GuardedSheet } from '@/components/payments/GuardedSheet';
+import { GuardedSheet } from '@/components/forms/GuardedSheet';
+import { DeclarationForm } from '@/components/payments/guest/DeclarationForm';
+import type { Declaration } from '@/components/payments/guest/usePaymentMarks';
 import { PaymentDetails } from '@/components/payments/PaymentDetails';
 import { PaymentHistory } from '@/components/payments/PaymentHistory';
 import { Banner } from '@/components/ui/Banner';
@@ -10,8 +12,6 @@ import { isDeclared, isOwed, needsReview } from '@/domain/payments/status';
 import type { MemberEvent } from '@/hooks/useMemberships';
 import type { Party } from '@/schemas/party';
 import type { Payment } from '@/schemas/payment';
-import { DeclarationForm } from './DeclarationForm';
-import type { Declaration } from './usePaymentMarks';
 
 type OwnPaymentSheetProps = MemberEvent & {
   party: Party;

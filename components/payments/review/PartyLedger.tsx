@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PaymentRow } from '@/components/payments/PaymentRow';
+import { PaymentReviewSheet } from '@/components/payments/review/PaymentReviewSheet';
+import { ReviewActions } from '@/components/payments/review/ReviewActions';
+import { ValidateButton } from '@/components/payments/review/ValidateButton';
 import { useOpenPayment } from '@/components/payments/useOpenPayment';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Row } from '@/components/ui/Row';
@@ -16,9 +19,6 @@ import { useEventFormat } from '@/hooks/useEventFormat';
 import type { MemberEvent } from '@/hooks/useMemberships';
 import type { Party } from '@/schemas/party';
 import type { Payment } from '@/schemas/payment';
-import { PaymentReviewSheet } from './PaymentReviewSheet';
-import { ReviewActions } from './ReviewActions';
-import { ValidateButton } from './ValidateButton';
 
 type PartyLedgerProps = MemberEvent & { party: Party };
 

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { GuardedSheet } from '@/components/payments/GuardedSheet';
+import { GuardedSheet } from '@/components/forms/GuardedSheet';
 import { PaymentDetails } from '@/components/payments/PaymentDetails';
 import { PaymentHistory } from '@/components/payments/PaymentHistory';
+import { ReviewActions } from '@/components/payments/review/ReviewActions';
 import { Divider } from '@/components/ui/Divider';
 import { formatPaymentSubject } from '@/domain/payments/paymentPersons';
 import type { MemberEvent } from '@/hooks/useMemberships';
 import type { Party } from '@/schemas/party';
 import type { Payment } from '@/schemas/payment';
-import { ReviewActions } from './ReviewActions';
 
 type PaymentReviewSheetProps = MemberEvent & {
   /** The sheet is open while both `party` and `payment` are defined. */

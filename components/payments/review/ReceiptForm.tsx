@@ -1,14 +1,17 @@
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AmountField } from '@/components/forms/AmountField';
-import { useSheetGuard } from '@/components/payments/GuardedSheet';
+import { useSheetGuard } from '@/components/forms/GuardedSheet';
 import { MethodPicker } from '@/components/payments/MethodPicker';
+import {
+  ReviewForm,
+  type ReviewInputProps,
+} from '@/components/payments/review/ReviewForm';
 import { PAYMENT_METHODS, type PaymentMethod } from '@/constants/payments';
 import { formatAmountForInput, parseAmount } from '@/domain/money';
 import { sumAmounts } from '@/domain/payments/totals';
 import { useEventFormat } from '@/hooks/useEventFormat';
 import { useLanguage } from '@/hooks/useLanguage';
-import { ReviewForm, type ReviewInputProps } from './ReviewForm';
 
 type ReceiptFormProps = ReviewInputProps & {
   /** `record` takes owed payments and asks for the method; `acceptPart` takes declared ones. */

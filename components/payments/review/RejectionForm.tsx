@@ -1,13 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSheetGuard } from '@/components/payments/GuardedSheet';
+import { useSheetGuard } from '@/components/forms/GuardedSheet';
+import {
+  ReviewForm,
+  type ReviewInputProps,
+} from '@/components/payments/review/ReviewForm';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { LIMITS } from '@/constants/limits';
 import { sumAmounts } from '@/domain/payments/totals';
 import { useEventFormat } from '@/hooks/useEventFormat';
 import { rejectionFormSchema } from '@/schemas/paymentForms';
-import { ReviewForm, type ReviewInputProps } from './ReviewForm';
 
 export function RejectionForm({
   event,

@@ -1,6 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ReceiptForm } from '@/components/payments/review/ReceiptForm';
+import { RejectionForm } from '@/components/payments/review/RejectionForm';
+import { REVIEW_BUTTONS } from '@/components/payments/review/reviewButtons';
+import type { ReviewInputProps } from '@/components/payments/review/ReviewForm';
+import { TransferForm } from '@/components/payments/review/TransferForm';
+import { usePaymentReview } from '@/components/payments/review/usePaymentReview';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
@@ -15,12 +21,6 @@ import { sumAmounts } from '@/domain/payments/totals';
 import { useEventFormat } from '@/hooks/useEventFormat';
 import type { PaymentReview } from '@/schemas/commands';
 import type { EventRecord } from '@/schemas/event';
-import { ReceiptForm } from './ReceiptForm';
-import { RejectionForm } from './RejectionForm';
-import { REVIEW_BUTTONS } from './reviewButtons';
-import type { ReviewInputProps } from './ReviewForm';
-import { TransferForm } from './TransferForm';
-import { usePaymentReview } from './usePaymentReview';
 
 type ReviewActionsProps = PaymentGroup & {
   event: EventRecord;

@@ -1,5 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import {
+  ReviewForm,
+  type ReviewInputProps,
+} from '@/components/payments/review/ReviewForm';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -7,7 +11,6 @@ import { formatPaymentSubject } from '@/domain/payments/paymentPersons';
 import { listTransferTargets } from '@/domain/payments/reviewActions';
 import { sumAmounts } from '@/domain/payments/totals';
 import { useEventFormat } from '@/hooks/useEventFormat';
-import { ReviewForm, type ReviewInputProps } from './ReviewForm';
 
 /** Asks which of the party's owed payments the flagged `payments` go toward. */
 export function TransferForm({

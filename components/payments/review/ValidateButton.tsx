@@ -1,6 +1,10 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import {
+  FULL_VALIDATION,
+  usePaymentReview,
+} from '@/components/payments/review/usePaymentReview';
 import { IconButton } from '@/components/ui/IconButton';
 import { showToast } from '@/components/ui/showToast';
 import { sizes } from '@/constants/theme';
@@ -9,7 +13,6 @@ import { sumAmounts } from '@/domain/payments/totals';
 import type { EventFormat } from '@/hooks/useEventFormat';
 import { useTheme } from '@/hooks/useTheme';
 import type { EventRecord } from '@/schemas/event';
-import { FULL_VALIDATION, usePaymentReview } from './usePaymentReview';
 
 type ValidateButtonProps = PaymentGroup & {
   event: EventRecord;

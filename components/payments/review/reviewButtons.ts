@@ -1,8 +1,8 @@
+import { FULL_VALIDATION } from '@/components/payments/review/usePaymentReview';
 import type { ButtonVariant } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import type { ReviewActionKind } from '@/domain/payments/reviewActions';
 import type { PaymentReview } from '@/schemas/commands';
-import { FULL_VALIDATION } from './usePaymentReview';
 
 type ReviewButton = {
   icon: IconName;

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useSchemaErrors } from '@/components/forms/useSchemaErrors';
 import { METHOD_ICONS } from '@/components/payments/methodIcons';
 import { Card } from '@/components/ui/Card';
 import { CardHeader } from '@/components/ui/CardHeader';
@@ -9,7 +10,6 @@ import {
   paymentInstructionSchema,
   type PaymentInstruction,
 } from '@/schemas/paymentInstruction';
-import { useSchemaErrors } from './useSchemaErrors';
 
 type PaymentInstructionCardProps = {
   value: PaymentInstruction;

@@ -1,10 +1,10 @@
-import type { EventNameValues } from '@/schemas/nameForms';
-import type { Appearance, Profile, ProfileNames } from '@/schemas/profile';
 import {
   applyNameChoice,
   DEFAULT_APPEARANCE,
   getEventNameChoice,
-} from './appearance';
+} from '@/domain/names/appearance';
+import type { EventNameValues } from '@/schemas/nameForms';
+import type { Appearance, Profile, ProfileNames } from '@/schemas/profile';
 
 export type NameSettings = {
   names: ProfileNames;

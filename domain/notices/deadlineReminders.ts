@@ -2,14 +2,14 @@ import { TZDate } from '@date-fns/tz';
 import { subDays } from 'date-fns/subDays';
 import type { TFunction } from 'i18next';
 import type { Language } from '@/constants/languages';
+import { formatDeadline, fromWallClock, toWallClock } from '@/domain/dates';
+import { isEventOver } from '@/domain/event/questions';
+import { formatAmount } from '@/domain/money';
+import { listMissingQuestions } from '@/domain/party/progress';
+import { isOwed } from '@/domain/payments/status';
+import { sumAmounts } from '@/domain/payments/totals';
 import type { EventRecord } from '@/schemas/event';
 import type { Party } from '@/schemas/party';
-import { formatDeadline, fromWallClock, toWallClock } from './dates';
-import { formatAmount } from './money';
-import { listMissingQuestions } from './party/progress';
-import { isOwed } from './payments/status';
-import { sumAmounts } from './payments/totals';
-import { isEventOver } from './questions';
 
 export type DeadlineReminder = {
   eventId: string;

@@ -3,12 +3,12 @@ import {
   parseGuestList,
   type GuestList,
   type GuestListParty,
-} from '@/domain/guestList';
-import type { PartyNames } from '@/domain/guestListParty';
+} from '@/domain/guestImport/parseGuestList';
+import type { PartyNames } from '@/domain/guestImport/parsePartyText';
 import { memoizeByIdentity } from '@/domain/memoizeByIdentity';
-import { getNameKey } from '@/domain/names';
+import { getNameKey } from '@/domain/names/shownName';
+import { listActiveParties } from '@/domain/panel/attendees';
 import type { Party } from '@/schemas/party';
-import { listActiveParties } from './attendees';
 
 export type ImportRow = GuestListParty & {
   /** Fixed at preview time, so that a retried call adds nobody twice. */

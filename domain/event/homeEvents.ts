@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
+import { getDaysUntil } from '@/domain/dates';
+import { isEventOver } from '@/domain/event/questions';
+import { isAdministrator } from '@/domain/members/roles';
 import type { EventRecord, EventTime } from '@/schemas/event';
 import type { Member } from '@/schemas/member';
-import { getDaysUntil } from './dates';
-import { isEventOver } from './questions';
-import { isAdministrator } from './roles';
 
 type Entry = { event: EventRecord; member: Member };
 

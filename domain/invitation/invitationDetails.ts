@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import type { Language } from '@/constants/languages';
 import type { Tone } from '@/constants/theme';
+import { summarizeDressCode } from '@/domain/dressCode/summary';
+import { formatAmount } from '@/domain/money';
 import type { EventPreview } from '@/schemas/event';
-import { summarizeDressCode } from './dressCode/summary';
-import { formatAmount } from './money';
 
 export type InvitationDetail = {
   icon: 'map-pin' | 'star' | 'tag';

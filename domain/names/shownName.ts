@@ -1,5 +1,5 @@
 import { collectGraphemes } from 'unicode-segmenter/grapheme';
-import { normalizeForSearch } from '@/domain/search';
+import { normalizeForSearch } from '@/domain/text/search';
 import { cleanLine, countCharacters } from '@/schemas/text';
 
 const AVATAR_COLOR_COUNT = 8;

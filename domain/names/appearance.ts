@@ -1,6 +1,6 @@
+import { getShownName } from '@/domain/names/shownName';
 import type { Party } from '@/schemas/party';
 import type { Appearance, NameChoice, ProfileNames } from '@/schemas/profile';
-import { getShownName } from './names';
 
 export const EMPTY_NAMES: ProfileNames = {
   fullName: '',

@@ -1,8 +1,8 @@
+import { compareNames } from '@/domain/names/shownName';
+import { getPartyName } from '@/domain/party/persons';
+import { normalizeForSearch } from '@/domain/text/search';
 import type { Member } from '@/schemas/member';
 import type { Party } from '@/schemas/party';
-import { compareNames } from './names';
-import { getPartyName } from './party/persons';
-import { normalizeForSearch } from './search';
 
 export type PromotionCandidate = {
   party: Party;

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import type { Language } from '@/constants/languages';
+import { buildEventLink } from '@/domain/invitation/eventCode';
+import { describeNotice } from '@/domain/notices/describeNotice';
 import type { EventRecord } from '@/schemas/event';
 import type { NoticeContent } from '@/schemas/notice';
-import { describeNotice } from './describeNotice';
-import { buildEventLink } from './eventCode';
 
 type GroupChatOptions = {
   t: TFunction;

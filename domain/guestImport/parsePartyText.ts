@@ -1,5 +1,5 @@
 import { LIMITS } from '@/constants/limits';
-import { normalizeForSearch } from '@/domain/search';
+import { normalizeForSearch } from '@/domain/text/search';
 import { nameSchema, type ValidationKey } from '@/schemas/text';
 
 export type PartyNames = {

@@ -1,6 +1,6 @@
+import { findNextOrganizer } from '@/domain/members/roles';
+import { formatMarkedName } from '@/domain/names/shownName';
 import type { Member } from '@/schemas/member';
-import { formatMarkedName } from './names';
-import { findNextOrganizer } from './roles';
 
 export type DeletionOutcome =
   { kind: 'leave' | 'delete' } | { kind: 'handOver'; successorName: string };

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import { createEvent } from 'ics';
+import { summarizeDressCode } from '@/domain/dressCode/summary';
+import { buildEventLink } from '@/domain/invitation/eventCode';
+import { getPlaceUrl } from '@/domain/venue/maps';
 import type { EventRecord } from '@/schemas/event';
-import { summarizeDressCode } from './dressCode/summary';
-import { buildEventLink } from './eventCode';
-import { getPlaceUrl } from './maps';
 
 const DEFAULT_DURATION_MS = 3 * 60 * 60 * 1000;
 

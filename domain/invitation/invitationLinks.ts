@@ -1,4 +1,4 @@
-import { findEventCode } from './eventCode';
+import { findEventCode } from '@/domain/invitation/eventCode';
 
 export type InvitationKey =
   { kind: 'code'; code: string } | { kind: 'personalLink'; token: string };

@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
 import type { Currency } from '@/constants/currencies';
 import type { Language } from '@/constants/languages';
+import { formatEventTime } from '@/domain/dates';
+import { summarizeDressCodeChange } from '@/domain/dressCode/summary';
+import { formatAmount } from '@/domain/money';
 import type { Venue } from '@/schemas/event';
 import type { EventChange, MenuOutline, NoticeContent } from '@/schemas/notice';
-import { formatEventTime } from './dates';
-import { summarizeDressCodeChange } from './dressCode/summary';
-import { formatAmount } from './money';
 
 export type NoticeWordingOptions = {
   t: TFunction;

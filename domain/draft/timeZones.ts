@@ -2,7 +2,7 @@ import { TZDate } from '@date-fns/tz';
 import { rawTimeZones, type RawTimeZone } from '@vvo/tzdb';
 import { format } from 'date-fns/format';
 import { COMMON_TIME_ZONES, TIME_ZONE_ALIASES } from '@/constants/timeZones';
-import { createSearchMatcher, normalizeForSearch } from './search';
+import { createSearchMatcher, normalizeForSearch } from '@/domain/text/search';
 
 const MAX_RESULT_COUNT = 20;
 

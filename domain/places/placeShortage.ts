@@ -1,9 +1,9 @@
+import { findOption, getGoingEntry } from '@/domain/event/questions';
+import { getHeldOptionIds } from '@/domain/party/persons';
+import { countFreePlaces } from '@/domain/places/capacity';
 import type { EventContent } from '@/schemas/event';
 import type { Person } from '@/schemas/party';
 import type { Places } from '@/schemas/places';
-import { countFreePlaces } from '@/domain/capacity';
-import { findOption, getGoingEntry } from '@/domain/questions';
-import { getHeldOptionIds } from './persons';
 
 /**
  * If `persons` do not all fit in the event and in each of `optionIds`, returns

@@ -3,7 +3,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { moveItemUp, removeItem } from './listEdits';
+import { moveItemUp, removeItem } from '@/domain/listEdits';
 
 type ListItemHeaderProps<Item> = {
   label: string;

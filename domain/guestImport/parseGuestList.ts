@@ -5,9 +5,12 @@ import {
   parseRowWithHeader,
   parseRowWithoutHeader,
   type Column,
-} from '@/domain/guestListColumns';
-import type { PartyNames, PartyResult } from '@/domain/guestListParty';
-import { normalizeForSearch } from '@/domain/search';
+} from '@/domain/guestImport/parseColumns';
+import type {
+  PartyNames,
+  PartyResult,
+} from '@/domain/guestImport/parsePartyText';
+import { normalizeForSearch } from '@/domain/text/search';
 import { cleanLine, type ValidationKey } from '@/schemas/text';
 
 /** `lineNumber` is 1-based and counts empty lines. */

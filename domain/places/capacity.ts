@@ -1,7 +1,7 @@
 import { GOING_OPTION_ID } from '@/constants/attendance';
+import { RefusalError } from '@/domain/refusal';
 import type { Places } from '@/schemas/places';
 import type { Option } from '@/schemas/question';
-import { RefusalError } from './refusal';
 
 /** Returns `Infinity` for an option without a capacity. */
 export function countFreePlaces(option: Option, places: Places): number {

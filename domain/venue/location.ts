@@ -1,6 +1,6 @@
+import { normalizeForSearch } from '@/domain/text/search';
+import { buildMapsUrl, parseMapsLink } from '@/domain/venue/maps';
 import type { Venue } from '@/schemas/event';
-import { buildMapsUrl, parseMapsLink } from './maps';
-import { normalizeForSearch } from './search';
 
 export type VenueText = Pick<Venue, 'venueName' | 'address'>;
 export type VenueLocation = Pick<Venue, 'lat' | 'lng' | 'mapsUrl'>;

@@ -1,15 +1,19 @@
 import { GOING_OPTION_ID } from '@/constants/attendance';
-import type { EventRecord } from '@/schemas/event';
-import type { Party, Person } from '@/schemas/party';
-import type { Places } from '@/schemas/places';
-import { countFreePlaces } from './capacity';
+import {
+  findOption,
+  isQuestionClosed,
+  type OptionEntry,
+} from '@/domain/event/questions';
 import {
   getChosenOptionIds,
   mapPersons,
   replaceAnswers,
-} from './party/persons';
-import { reconcileParty } from './party/reconcileParty';
-import { findOption, isQuestionClosed, type OptionEntry } from './questions';
+} from '@/domain/party/persons';
+import { reconcileParty } from '@/domain/party/reconcileParty';
+import { countFreePlaces } from '@/domain/places/capacity';
+import type { EventRecord } from '@/schemas/event';
+import type { Party, Person } from '@/schemas/party';
+import type { Places } from '@/schemas/places';
 
 /** `grant` is the option that the ticket's holder gets, or `null` if the wait ends without one. */
 export type WaitingStep = { ticket: number; grant: OptionEntry | null };

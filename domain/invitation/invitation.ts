@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 import type { Language } from '@/constants/languages';
+import { formatEventTime } from '@/domain/dates';
+import { summarizeDressCode } from '@/domain/dressCode/summary';
+import { isEventOver } from '@/domain/event/questions';
+import { buildEventLink, formatEventCode } from '@/domain/invitation/eventCode';
 import type { EventPreview, EventRecord } from '@/schemas/event';
-import { formatEventTime } from './dates';
-import { summarizeDressCode } from './dressCode/summary';
-import { buildEventLink, formatEventCode } from './eventCode';
-import { isEventOver } from './questions';
 
 export type InvitationState =
   'open' | 'full' | 'repliesClosed' | 'over' | 'joiningClosed' | 'cancelled';

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PaymentInstructionCard } from '@/components/editor/PaymentInstructionCard';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { PAYMENT_METHODS, type PaymentMethod } from '@/constants/payments';
+import { patchItem } from '@/domain/listEdits';
 import type { PaymentInstruction } from '@/schemas/paymentInstruction';
-import { patchItem } from './listEdits';
-import { PaymentInstructionCard } from './PaymentInstructionCard';
 
 type PaymentInstructionsEditorProps = {
   value: PaymentInstruction[];

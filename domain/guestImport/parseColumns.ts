@@ -4,8 +4,8 @@ import {
   validateParty,
   type PartyNames,
   type PartyResult,
-} from '@/domain/guestListParty';
-import { normalizeForSearch } from '@/domain/search';
+} from '@/domain/guestImport/parsePartyText';
+import { normalizeForSearch } from '@/domain/text/search';
 
 export type Column =
   | 'name'

@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { ListItemHeader } from '@/components/forms/ListItemHeader';
+import { useSchemaErrors } from '@/components/forms/useSchemaErrors';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DateTimeField } from '@/components/ui/DateTimeField';
@@ -7,11 +9,9 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { LIMITS } from '@/constants/limits';
 import { fromWallClock, toWallClock } from '@/domain/dates';
+import { patchItem } from '@/domain/listEdits';
 import { createId } from '@/lib/createId';
 import { eventContentSchema, type ScheduleItem } from '@/schemas/event';
-import { patchItem } from './listEdits';
-import { ListItemHeader } from './ListItemHeader';
-import { useSchemaErrors } from './useSchemaErrors';
 
 type ScheduleEditorProps = {
   value: ScheduleItem[];

@@ -1,12 +1,12 @@
 import { LIMITS } from '@/constants/limits';
+import { findOption } from '@/domain/event/questions';
+import { getHeldOptionIds } from '@/domain/party/persons';
+import { isPaid } from '@/domain/payments/status';
+import { assertCapacity } from '@/domain/places/capacity';
+import { RefusalError } from '@/domain/refusal';
 import type { EventRecord } from '@/schemas/event';
 import type { Party } from '@/schemas/party';
 import type { Places } from '@/schemas/places';
-import { assertCapacity } from './capacity';
-import { getHeldOptionIds } from './party/persons';
-import { isPaid } from './payments/status';
-import { findOption } from './questions';
-import { RefusalError } from './refusal';
 
 export const EMPTY_PLACES: Places = {
   takenCounts: {},
