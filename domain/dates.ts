@@ -128,11 +128,16 @@ export function formatDateTime(time: number, options: DateOptions): string {
   return `${formatDay(time, options)}, ${formatTime(time, options)}`;
 }
 
+/** Example: "GMT+2". */
+export function formatUtcOffset(time: number, timeZone: string): string {
+  return format(new TZDate(time, timeZone), 'O');
+}
+
 /** Example: "New York time" for America/New_York. */
 export function formatTimeZone(timeZone: string, t: TFunction): string {
   // The sign of an Etc/GMT identifier is the inverse of its UTC offset.
   if (/^Etc\/GMT[+-]/.test(timeZone)) {
-    return format(new TZDate(0, timeZone), 'O');
+    return formatUtcOffset(0, timeZone);
   }
   const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
   const isAbbreviation = city === city.toUpperCase();
@@ -229,4 +234,14 @@ export function formatTimeAgo(
   return dayCount <= NEAR_DAY_COUNT
     ? t('dates.daysAgo', { count: dayCount })
     : formatDay(time, options);
+}
+
+/** Sort comparator: earliest first, `null` last. */
+export function compareDeadlines(
+  first: number | null,
+  second: number | null,
+): number {
+  return (
+    (first ?? Number.MAX_SAFE_INTEGER) - (second ?? Number.MAX_SAFE_INTEGER)
+  );
 }

@@ -18,3 +18,16 @@ export function moveItemUp<Item>(items: Item[], index: number): Item[] {
   reorderedItems.splice(index - 1, 0, ...reorderedItems.splice(index, 1));
   return reorderedItems;
 }
+
+export function replaceById<Item extends { id: string }>(
+  items: Item[],
+  replacement: Item,
+): Item[] {
+  return items.map((item) => (item.id === replacement.id ? replacement : item));
+}
+
+export function toggleItem<Item>(items: Item[], item: Item): Item[] {
+  return items.includes(item)
+    ? items.filter((other) => other !== item)
+    : [...items, item];
+}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isAdministrator } from '@/domain/members/roles';
-import { formatMarkedName } from '@/domain/names/shownName';
+import { getMemberName } from '@/domain/names/shownName';
 import { getPartyName } from '@/domain/party/persons';
 import { useLive } from '@/hooks/useLive';
 import { liveSources } from '@/lib/live/sources';
@@ -13,12 +13,12 @@ import type { Party } from '@/schemas/party';
  */
 export function useActorNames(
   member: Member,
-  party: Party,
+  party: Party | null,
   actorIds: (string | null)[],
 ) {
   const { t } = useTranslation();
   const otherIds = actorIds.filter(
-    (actorId) => actorId !== null && actorId !== party.id,
+    (actorId) => actorId !== null && actorId !== party?.id,
   );
   const administrators = useLive(
     otherIds.length > 0 ? liveSources.administrators(member.eventId) : null,
@@ -34,14 +34,14 @@ export function useActorNames(
       : null,
   ).data;
 
-  return function getActorName(actorId: string | null): string {
+  return function getActorName(
+    actorId: string | null,
+    fallbackName: string = t('payments.history.unknownActor'),
+  ): string {
     const administrator = findAdministrator(actorId);
-    if (administrator)
-      return formatMarkedName(administrator.shownName, administrator.nameMark);
+    if (administrator) return getMemberName(administrator);
     const actorParty =
-      actorId === party.id ? party : parties?.find(({ id }) => id === actorId);
-    return actorParty
-      ? getPartyName(actorParty)
-      : t('payments.history.unknownActor');
+      actorId === party?.id ? party : parties?.find(({ id }) => id === actorId);
+    return actorParty ? getPartyName(actorParty) : fallbackName;
   };
 }

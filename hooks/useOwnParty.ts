@@ -5,8 +5,6 @@ import { useUserData } from '@/hooks/useUserData';
 import type { LiveState } from '@/lib/live/liveResource';
 import { liveSources } from '@/lib/live/sources';
 
-export type { PartyView };
-
 /** The user's party in an event. Changes go to `useUserData().outbox.enqueueCommand`. */
 export function useOwnParty(memberEvent: MemberEvent): LiveState<PartyView> {
   const snapshot = useLive(liveSources.ownParty(memberEvent.member));

@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { isAdministrator } from '@/domain/members/roles';
-import { isPendingItem, replayCommands } from '@/domain/party/replayCommands';
+import { isPendingItem } from '@/domain/party/outboxItems';
+import { replayCommands } from '@/domain/party/replayCommands';
 import { isStampApplied } from '@/domain/party/stamps';
 import type { MemberEvent } from '@/hooks/useMemberships';
 import { useNow } from '@/hooks/useNow';

@@ -1,7 +1,12 @@
 import { createStore } from 'zustand/vanilla';
-import { isPendingItem } from '@/domain/party/replayCommands';
+import { isPendingItem } from '@/domain/party/outboxItems';
 import { isStampApplied } from '@/domain/party/stamps';
 import { toRefusal } from '@/domain/refusal';
+import {
+  connectionStore,
+  isInForegroundSince,
+  isOffline,
+} from '@/lib/connection';
 import type { DeviceStorage } from '@/lib/deviceStorage';
 import { outboxItemSchema, type OutboxItem } from '@/schemas/outbox';
 import type { Party } from '@/schemas/party';
@@ -19,6 +24,8 @@ type OutboxOptions = {
 
 const RECORD_PREFIX = 'outbox/';
 const RETRY_DELAY_MS = 5000;
+/** Longer than it takes a stalled listener to count as offline. */
+const SNAPSHOT_TIMEOUT_MS = 15_000;
 const TRANSIENT_CODES: RefusalCode[] = ['network', 'busy', 'signInRequired'];
 
 export function getItemId({ stamp }: OutboxItem): string {
@@ -45,6 +52,7 @@ export function createOutbox({ storage, deviceId, sendItem }: OutboxOptions) {
   const store = createStore<{ items: OutboxItem[] }>(() => ({ items: [] }));
   const getItems = () => store.getState().items;
   const knownIds = new Set<string>();
+  const partyIdsByEvent = new Map<string, string>();
   let lastSequence = 0;
   let activeFlush: Promise<void> | null = null;
   let isDisposed = false;
@@ -124,6 +132,43 @@ export function createOutbox({ storage, deviceId, sendItem }: OutboxOptions) {
     else discardItem(item);
   }
 
+  /**
+   * The party of another launch's item may since have been merged, or have
+   * evicted the stamp. The server has applied `item`, so a current snapshot
+   * includes it either way.
+   */
+  function scheduleExpiry(item: OutboxItem): void {
+    const startedAt = Date.now();
+    setTimeout(() => {
+      const isSnapshotCurrent =
+        isInForegroundSince(startedAt) &&
+        !isOffline(connectionStore.getState());
+      if (isSnapshotCurrent && getItems().includes(item)) discardItem(item);
+    }, SNAPSHOT_TIMEOUT_MS);
+  }
+
+  /** Drops the items that `party`, a server snapshot, already includes or never will. */
+  function acknowledgeSnapshot(eventId: string, party: Party): void {
+    const previousPartyId = partyIdsByEvent.get(eventId) ?? party.id;
+    partyIdsByEvent.set(eventId, party.id);
+    const items = getItems().filter(
+      (item) => item.eventId === eventId && isPendingItem(item),
+    );
+    const isApplied = ({ stamp }: OutboxItem) => isStampApplied(party, stamp);
+    const lastAppliedOrder = items.filter(isApplied).at(-1)?.order ?? 0;
+    // A party that replaces another, after a merge or a personal link, lacks its stamps.
+    const isSuperseded = ({ status, order }: OutboxItem) =>
+      status === 'sent' &&
+      (party.id !== previousPartyId || order < lastAppliedOrder);
+
+    for (const item of items) {
+      if (isApplied(item)) void acknowledgeItem(item);
+      else if (isSuperseded(item)) discardItem(item);
+      else if (item.status === 'sent' && item.stamp.deviceId !== deviceId)
+        scheduleExpiry(item);
+    }
+  }
+
   async function sendQueuedItems(): Promise<void> {
     clearTimeout(retryTimeout);
     (await readStoredItems()).filter(shouldAdopt).forEach(publishItem);
@@ -164,22 +209,7 @@ export function createOutbox({ storage, deviceId, sendItem }: OutboxOptions) {
       enqueueCommand(item);
       discardItem(item);
     },
-    /** Drops the items that `party`, a server snapshot, already includes. */
-    acknowledgeSnapshot(eventId: string, party: Party): void {
-      const items = getItems().filter(
-        (item) => item.eventId === eventId && isPendingItem(item),
-      );
-      const isApplied = ({ stamp }: OutboxItem) => isStampApplied(party, stamp);
-      // A merged party lacks older stamps, so an applied item also covers those sent before it.
-      const lastAppliedOrder = items.filter(isApplied).at(-1)?.order ?? 0;
-      items
-        .filter(
-          (item) =>
-            isApplied(item) ||
-            (item.status === 'sent' && item.order < lastAppliedOrder),
-        )
-        .forEach((item) => void acknowledgeItem(item));
-    },
+    acknowledgeSnapshot,
     dispose(): void {
       isDisposed = true;
       clearTimeout(retryTimeout);

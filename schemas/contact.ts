@@ -4,10 +4,6 @@ import {
 } from 'libphonenumber-js';
 import { cleanLine } from '@/schemas/text';
 
-// Defined separately so that the entry chunk can use them without loading the
-// phone metadata.
-export { emailSchema, passwordSchema } from '@/schemas/credentials';
-
 /**
  * Returns the E.164 form of `text`, or null if it is not a valid number.
  * `defaultCountry` (ISO 3166-1 alpha-2) applies when it has no calling code.

@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { emailSchema, parsePhone } from '@/schemas/contact';
+import { parsePhone } from '@/schemas/contact';
+import { emailSchema } from '@/schemas/credentials';
 import type { ContactKind } from '@/schemas/profile';
 
 /** `defaultCountry` applies to a phone typed without a calling code. */

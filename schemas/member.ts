@@ -1,11 +1,13 @@
 import * as z from 'zod';
 import { idSchema, timestampSchema } from '@/schemas/primitives';
 
+export const roleSchema = z.enum(['organizer', 'admin', 'guest']);
+
 export const memberSchema = z.object({
   userId: z.string(),
   eventId: idSchema,
   partyId: idSchema,
-  role: z.enum(['organizer', 'admin', 'guest']),
+  role: roleSchema,
   /** `true` after leaving or removal; the party's `status` tells which. */
   removed: z.boolean(),
   joinedAt: timestampSchema,

@@ -6,6 +6,7 @@ import {
   reminderTopicSchema,
   venueSchema,
 } from '@/schemas/event';
+import { roleSchema } from '@/schemas/member';
 import { idSchema, timestampSchema } from '@/schemas/primitives';
 
 const menuOutlineSchema = z.object({
@@ -69,7 +70,7 @@ const noticeContentSchema = z.discriminatedUnion('kind', [
   }),
   z.object({
     kind: z.literal('roleChanged'),
-    role: z.enum(['organizer', 'admin', 'guest']),
+    role: roleSchema,
   }),
   z.object({ kind: z.literal('accountDeleted'), amountCents: z.int() }),
 ]);

@@ -16,7 +16,7 @@ import { ActionTile } from '@/components/ui/ActionTile';
 import { Banner } from '@/components/ui/Banner';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { Row } from '@/components/ui/Row';
-import { measureEvent } from '@/domain/event/eventSize';
+import { computeEventSize } from '@/domain/event/eventSize';
 import { useNow } from '@/hooks/useNow';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import type { Notice } from '@/schemas/notice';
@@ -27,7 +27,7 @@ function SettingsContent({ event, member, parties }: PanelData) {
   const navigation = useRootNavigation();
   const [announcement, setAnnouncement] = useState<Announcement | null>(null);
   const [sentNotice, setSentNotice] = useState<Notice | null>(null);
-  const size = measureEvent(parties, member.partyId, useNow());
+  const size = computeEventSize(parties, member.partyId, useNow());
 
   return (
     <AppScreen title={t('settings.title')}>

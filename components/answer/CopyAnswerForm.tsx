@@ -7,6 +7,7 @@ import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { toggleItem } from '@/domain/listEdits';
 import { formatAnswer } from '@/domain/party/describeAnswers';
 import { getChosenOptionIds } from '@/domain/party/persons';
 import { findPlaceShortage } from '@/domain/places/placeShortage';
@@ -42,14 +43,6 @@ export function CopyAnswerForm({
   const shortage =
     places &&
     findPlaceShortage(targets, optionIds, editor.context.event, places);
-
-  function togglePerson(personId: string) {
-    setCheckedIds(
-      checkedIds.includes(personId)
-        ? checkedIds.filter((id) => id !== personId)
-        : [...checkedIds, personId],
-    );
-  }
 
   function describeCurrentAnswer(person: Person): string {
     if (person.attending !== 'yes') {
@@ -90,7 +83,7 @@ export function CopyAnswerForm({
             detail={describeCurrentAnswer(person)}
             leading={<PersonAvatar name={person.name} />}
             isSelected={checkedIds.includes(person.id)}
-            onPress={() => togglePerson(person.id)}
+            onPress={() => setCheckedIds(toggleItem(checkedIds, person.id))}
           />
         ))}
       </ListGroup>

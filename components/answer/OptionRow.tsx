@@ -8,8 +8,8 @@ import { Swatch } from '@/components/dressCode/Swatch';
 import { Badge } from '@/components/ui/Badge';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { spacing } from '@/constants/theme';
-import { joinDetails } from '@/domain/party/describeAnswers';
 import type { OptionState } from '@/domain/party/questionState';
+import { joinDetails } from '@/domain/text/joinDetails';
 import type { EventFormat } from '@/hooks/useEventFormat';
 import type { SubmitCommand } from '@/hooks/usePartyCommands';
 

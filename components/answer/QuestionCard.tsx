@@ -16,8 +16,8 @@ import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-import { joinDetails } from '@/domain/party/describeAnswers';
 import type { QuestionState } from '@/domain/party/questionState';
+import { joinDetails } from '@/domain/text/joinDetails';
 
 type QuestionCardProps = OptionListProps & {
   isMissing: boolean;

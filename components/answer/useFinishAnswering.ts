@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextDrafts } from '@/components/answer/useTextDrafts';
 import { findAnswerRestriction } from '@/domain/party/commandContext';
+import { isPendingItem } from '@/domain/party/outboxItems';
 import { isAnswered } from '@/domain/party/progress';
-import { isPendingItem } from '@/domain/party/replayCommands';
 import { useAction } from '@/hooks/useAction';
 import type { PartyEditor } from '@/hooks/usePartyCommands';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
@@ -21,7 +21,7 @@ type FinishOptions = {
 };
 
 /** Sends the queued items, and resolves to whether all of them succeeded. */
-async function deliverQueue(outbox: Outbox): Promise<boolean> {
+async function flushOutbox(outbox: Outbox): Promise<boolean> {
   const countFailures = () =>
     outbox.store.getState().items.filter((item) => !isPendingItem(item)).length;
   const failureCount = countFailures();
@@ -70,7 +70,7 @@ export function useFinishAnswering({
       setBlockedPersonId(person.id);
       onBlocked(blockingQuestion);
     } else if (
-      (isOwnParty || (await deliverQueue(outbox))) &&
+      (isOwnParty || (await flushOutbox(outbox))) &&
       navigation.isFocused()
     ) {
       navigation.goBack();

@@ -12,7 +12,7 @@ import { FORMALITY_LEVELS } from '@/constants/dressCode';
 import { LIMITS } from '@/constants/limits';
 import type { TemplateKey } from '@/constants/templateKeys';
 import {
-  concernsFormality,
+  isFormalityContradiction,
   findContradictions,
 } from '@/domain/dressCode/contradictions';
 import {
@@ -112,7 +112,7 @@ export function DressCodeEditor({
           onChange={(formality) => changeDetails({ formality })}
         >
           <ContradictionNotes
-            contradictions={contradictions.filter(concernsFormality)}
+            contradictions={contradictions.filter(isFormalityContradiction)}
           />
         </IllustratedChoices>
       </Section>
@@ -123,7 +123,7 @@ export function DressCodeEditor({
       />
       <ContradictionNotes
         contradictions={contradictions.filter(
-          (contradiction) => !concernsFormality(contradiction),
+          (contradiction) => !isFormalityContradiction(contradiction),
         )}
       />
       {canOfferTeams(value, templateKey) && (

@@ -7,8 +7,8 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { formatTimeZone } from '@/domain/dates';
-import { formatUtcOffset, searchTimeZones } from '@/domain/draft/timeZones';
+import { formatTimeZone, formatUtcOffset } from '@/domain/dates';
+import { searchTimeZones } from '@/domain/draft/timeZones';
 
 type TimeZoneFieldProps = {
   value: string;

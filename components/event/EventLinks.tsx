@@ -3,7 +3,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { showToast } from '@/components/ui/showToast';
 import { isAdministrator } from '@/domain/members/roles';
-import { formatMarkedName } from '@/domain/names/shownName';
+import { getMemberName } from '@/domain/names/shownName';
 import type { MemberEvent } from '@/hooks/useMemberships';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { shareCalendarFile } from '@/lib/shareCalendarFile';
@@ -52,7 +52,7 @@ export function EventLinks({
         icon={isFullNameRequested ? 'help-circle' : 'smile'}
         tone={isFullNameRequested ? 'warning' : 'primary'}
         title={t('event.appearAs', {
-          name: formatMarkedName(member.shownName, member.nameMark),
+          name: getMemberName(member),
         })}
         subtitle={describeAppearance()}
         onPress={() => navigation.navigate('EventName', { eventId })}

@@ -7,13 +7,10 @@ import { Section } from '@/components/ui/Section';
 import { ATTENDANCE_QUESTION_ID } from '@/constants/attendance';
 import { formatDeadline } from '@/domain/dates';
 import { getEventPhase } from '@/domain/event/questions';
-import { joinDetails } from '@/domain/party/describeAnswers';
-import {
-  findNextInstallment,
-  listAnswerTasks,
-  type AnswerTask,
-} from '@/domain/party/guestTasks';
+import { listAnswerTasks, type AnswerTask } from '@/domain/party/guestTasks';
+import { findNextInstallment } from '@/domain/payments/paymentSummary';
 import { computePaymentTotals } from '@/domain/payments/totals';
+import { joinDetails } from '@/domain/text/joinDetails';
 import type { PartyEditor } from '@/hooks/usePartyCommands';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 
@@ -33,7 +30,7 @@ function describeNextInstallment(
   { party, format }: PartyEditor,
   t: TFunction,
 ): string {
-  const installment = findNextInstallment(party);
+  const installment = findNextInstallment(party.payments);
   if (!installment) return t('event.tasks.markPaid');
   return t('event.tasks.dueAmount', {
     amount: format.formatCents(installment.amountCents),

@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { WaitingMark } from '@/components/offline/WaitingMark';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { joinDetails } from '@/domain/party/describeAnswers';
 import { computePaymentTotals } from '@/domain/payments/totals';
+import { getUnconfirmedPaymentIds } from '@/domain/payments/unconfirmedPayments';
+import { joinDetails } from '@/domain/text/joinDetails';
 import type { PartyEditor } from '@/hooks/usePartyCommands';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 
@@ -28,9 +29,7 @@ export function MyPaymentsRow({ editor }: MyPaymentsRowProps) {
         amount: format.formatCents(declaredCents),
       }),
   ]);
-  const isPending = pendingCommands.some(
-    ({ type }) => type === 'declarePayments' || type === 'withdrawPayments',
-  );
+  const isPending = getUnconfirmedPaymentIds(pendingCommands).size > 0;
 
   return (
     <ListGroup>

@@ -6,7 +6,7 @@ import { Section } from '@/components/ui/Section';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
-import { joinDetails } from '@/domain/party/describeAnswers';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { useTheme } from '@/hooks/useTheme';
 import type { ScheduleItem } from '@/schemas/event';
 

@@ -4,7 +4,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { getDayPeriod } from '@/domain/event/homeEvents';
+import { getGreetingPeriod } from '@/domain/event/homeEvents';
 import { getShownName } from '@/domain/names/shownName';
 import { useNow } from '@/hooks/useNow';
 import { useProfile } from '@/hooks/useProfile';
@@ -14,7 +14,7 @@ export function HomeHeader() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const profile = useProfile().data;
-  const dayPeriod = getDayPeriod(new Date(useNow()).getHours());
+  const dayPeriod = getGreetingPeriod(new Date(useNow()).getHours());
   const shownName = profile ? getShownName(profile) : '';
 
   return (

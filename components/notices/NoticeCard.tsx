@@ -8,29 +8,23 @@ import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { formatMarkedName } from '@/domain/names/shownName';
-import { useLive } from '@/hooks/useLive';
+import { useActorNames } from '@/hooks/useActorNames';
 import type { FeedEntry } from '@/hooks/useNoticeFeed';
 import type { NoticeEntry } from '@/hooks/useNoticeText';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { liveSources } from '@/lib/live/sources';
 
-/** Names the author by their current shown name, or neutrally once they are no longer an administrator. */
+/** Names the author by their current shown name, or neutrally if the reader cannot see it. */
 function useByline({
-  notice: { authorId, eventId },
+  notice: { authorId },
   member,
 }: NoticeEntry): string | undefined {
   const { t } = useTranslation();
   const isOwn = authorId === member.partyId;
-  const administrators = useLive(
-    authorId && !isOwn ? liveSources.administrators(eventId) : null,
-  ).data;
+  const getActorName = useActorNames(member, null, isOwn ? [] : [authorId]);
   if (authorId === null) return undefined;
   if (isOwn) return t('notices.author.self');
-  const author = administrators?.find(({ partyId }) => partyId === authorId);
-  if (!author) return t('notices.author.unknown');
   return t('notices.author.named', {
-    name: formatMarkedName(author.shownName, author.nameMark),
+    name: getActorName(authorId, t('notices.author.unknown')),
   });
 }
 

@@ -2,6 +2,7 @@ import { NoticeIcon } from '@/components/notices/NoticeIcon';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { useNoticeText, type NoticeEntry } from '@/hooks/useNoticeText';
 
 type NoticeSummaryProps = NoticeEntry & {
@@ -27,7 +28,7 @@ export function NoticeSummary({
           </Text>
         ))}
         <Text variant="caption" tone="secondary">
-          {byline ? `${timeAgo} · ${byline}` : timeAgo}
+          {joinDetails([timeAgo, byline])}
         </Text>
       </Stack>
     </Row>

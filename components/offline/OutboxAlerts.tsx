@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Stack } from '@/components/ui/Stack';
-import { joinDetails } from '@/domain/party/describeAnswers';
-import { isPendingItem } from '@/domain/party/replayCommands';
+import { isPendingItem } from '@/domain/party/outboxItems';
 import { describeRefusal } from '@/domain/refusal';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { useLive } from '@/hooks/useLive';
 import { useOutboxSelection } from '@/hooks/useOutboxSelection';
 import { useUserData } from '@/hooks/useUserData';

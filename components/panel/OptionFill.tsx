@@ -11,7 +11,7 @@ import {
   getOptionResponses,
   listGoingAttendees,
 } from '@/domain/panel/responses';
-import { countPlacesLeft } from '@/domain/panel/seating';
+import { countPlacesLeft } from '@/domain/places/capacity';
 import type { Party } from '@/schemas/party';
 import type { Option } from '@/schemas/question';
 

@@ -12,8 +12,9 @@ import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { joinDetails } from '@/domain/party/describeAnswers';
+import { findPartyRestriction } from '@/domain/party/commandContext';
 import { getAttendanceState } from '@/domain/party/questionState';
+import { joinDetails } from '@/domain/text/joinDetails';
 import type { PartyEditor } from '@/hooks/usePartyCommands';
 import type { Attending, Person } from '@/schemas/party';
 import type { Places } from '@/schemas/places';
@@ -35,7 +36,7 @@ export function AttendanceControl({
   const { t } = useTranslation();
   const { format, submitCommand } = editor;
   const state = getAttendanceState(person, { ...editor, places });
-  const { going, canGo, restriction } = state;
+  const { going, canGo } = state;
   const { priceCents } = going.option;
   const reply = going.isWaiting ? null : person.attending;
   const title =
@@ -94,7 +95,7 @@ export function AttendanceControl({
         }))}
         value={reply}
         onChange={changeReply}
-        isDisabled={restriction === 'eventCancelled'}
+        isDisabled={findPartyRestriction(editor.context) !== null}
       />
       <WaitingListControl
         state={going}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { findPartyRestriction } from '@/domain/party/commandContext';
 import { WaitingMark } from '@/components/offline/WaitingMark';
 import { AttendanceBadge } from '@/components/people/AttendanceBadge';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
@@ -16,7 +17,7 @@ import {
   describeAnswerStatus,
   describeAssignments,
 } from '@/domain/party/describeAnswers';
-import { getPartyName } from '@/domain/party/persons';
+import { getPersonName } from '@/domain/party/persons';
 import { getAttendanceState } from '@/domain/party/questionState';
 import type { PartyEditor } from '@/hooks/usePartyCommands';
 import type { Person } from '@/schemas/party';
@@ -39,13 +40,13 @@ export function PersonRow({
 }: PersonRowProps) {
   const { t } = useTranslation();
   const { party, context, isOwnParty } = editor;
-  const { going, restriction } = getAttendanceState(person, {
+  const { going } = getAttendanceState(person, {
     ...editor,
     places,
   });
   const isPending =
     listCommandsForPerson(editor.pendingCommands, person.id).length > 0;
-  const name = person.isSelf ? getPartyName(party) : person.name;
+  const name = getPersonName(party, person);
   const status =
     going.isWaiting && going.queuePosition !== null
       ? t('answer.waitingList.position', { position: going.queuePosition })
@@ -95,7 +96,7 @@ export function PersonRow({
           </Row>
         </Stack>
       </PressableScale>
-      {restriction !== 'eventCancelled' && (
+      {findPartyRestriction(editor.context) === null && (
         <IconButton
           icon="more-vertical"
           tone="neutral"

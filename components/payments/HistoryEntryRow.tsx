@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/theme';
 import { formatDateTime } from '@/domain/dates';
 import { sumAmounts } from '@/domain/payments/totals';
+import { joinDetails } from '@/domain/text/joinDetails';
 import type { EventFormat } from '@/hooks/useEventFormat';
 import type { HistoryEntry } from '@/schemas/history';
 
@@ -59,7 +60,7 @@ export function HistoryEntryRow({
           <Text variant="caption">{t('payments.quotedNote', { note })}</Text>
         )}
         <Text variant="caption" tone="secondary">
-          {method ? `${time} · ${t(`ledger.methods.${method}`)}` : time}
+          {joinDetails([time, method && t(`ledger.methods.${method}`)])}
         </Text>
       </Stack>
     </Row>

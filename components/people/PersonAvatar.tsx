@@ -1,12 +1,12 @@
 import { Avatar } from '@/components/ui/Avatar';
-import { getAvatarColorIndex, initialsOf } from '@/domain/names/shownName';
+import { getAvatarColorIndex, getInitials } from '@/domain/names/shownName';
 
 type PersonAvatarProps = { name: string; nameMark?: number; size?: number };
 
 export function PersonAvatar({ name, nameMark = 1, size }: PersonAvatarProps) {
   return (
     <Avatar
-      initials={initialsOf(name)}
+      initials={getInitials(name)}
       colorIndex={getAvatarColorIndex(name, nameMark)}
       size={size}
     />

@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { getEventNameChoice } from '@/domain/names/appearance';
 import type { NameSettings } from '@/domain/names/nameSettings';
-import { formatMarkedName } from '@/domain/names/shownName';
+import { getMemberName } from '@/domain/names/shownName';
 import { useMemberEvents } from '@/hooks/useMemberships';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import type { Member } from '@/schemas/member';
@@ -18,13 +18,9 @@ export function EventAppearancesSection({ names, appearances }: NameSettings) {
   );
   if (memberEvents.length === 0) return null;
 
-  function describeAppearance({
-    eventId,
-    shownName,
-    nameMark,
-  }: Member): string {
-    const appearance = appearances[eventId];
-    const name = formatMarkedName(shownName, nameMark);
+  function describeAppearance(member: Member): string {
+    const appearance = appearances[member.eventId];
+    const name = getMemberName(member);
     if (!getEventNameChoice(names, appearance).isNickname)
       return t('profile.events.asFullName', { name });
     const summary = t('profile.events.asNickname', { name });

@@ -1,5 +1,5 @@
-import { cleanName } from '@/domain/names/shownName';
 import type { ProfileNames } from '@/schemas/profile';
+import { cleanLine } from '@/schemas/text';
 
 /** Returns names as they would be stored, without rejecting any, for a preview while typing. */
 export function cleanTypedNames(
@@ -7,7 +7,7 @@ export function cleanTypedNames(
   nickname: string | null,
 ): Pick<ProfileNames, 'fullName' | 'nickname'> {
   return {
-    fullName: cleanName(fullName ?? ''),
-    nickname: cleanName(nickname ?? '') || null,
+    fullName: cleanLine(fullName ?? ''),
+    nickname: cleanLine(nickname ?? '') || null,
   };
 }

@@ -20,8 +20,8 @@ import {
   describeLimit,
   findOptionLimit,
   listUsedOptions,
-  replaceById,
 } from '@/domain/draft/questionDrafts';
+import { replaceById } from '@/domain/listEdits';
 import { useIncrementalCount } from '@/hooks/useIncrementalCount';
 import { createId } from '@/lib/createId';
 import type { OptionDraft, QuestionDraft } from '@/schemas/eventDraft';

@@ -15,6 +15,7 @@ import {
   describeLimit,
   type QuestionLimit,
 } from '@/domain/draft/questionDrafts';
+import { joinDetails } from '@/domain/text/joinDetails';
 
 type PasteOptionsFormProps = {
   existingLabels: string[];
@@ -69,7 +70,7 @@ function PasteOptionsForm({
             <Badge
               key={label}
               tone="primary"
-              label={price ? `${label} · ${price}` : label}
+              label={joinDetails([label, price])}
             />
           ))}
           {hiddenCount > 0 && (

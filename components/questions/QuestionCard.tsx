@@ -21,6 +21,7 @@ import {
   parseQuestionDraft,
   type DraftContext,
 } from '@/domain/draft/parseDraft';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { useEventFormat } from '@/hooks/useEventFormat';
 import type { QuestionDraft } from '@/schemas/eventDraft';
 import type { Option } from '@/schemas/question';
@@ -64,7 +65,7 @@ function OptionsPreview({
           <Row key={id} gap="xs">
             {swatch && <Swatch swatch={swatch} size={14} />}
             <Text variant="caption" tone="secondary" style={styles.optionText}>
-              {terms ? `${label} · ${terms}` : label}
+              {joinDetails([label, terms])}
             </Text>
           </Row>
         ))

@@ -19,7 +19,8 @@ import {
   parseQuestionDraft,
   type DraftContext,
 } from '@/domain/draft/parseDraft';
-import { isBlankQuestion, replaceById } from '@/domain/draft/questionDrafts';
+import { isBlankQuestion } from '@/domain/draft/questionDrafts';
+import { replaceById } from '@/domain/listEdits';
 import type { QuestionDraft } from '@/schemas/eventDraft';
 import { questionSchema } from '@/schemas/question';
 import type { DraftEditorProps } from '@/types/editor';

@@ -9,7 +9,7 @@ import {
   formatAnswers,
   getOptionResponses,
   listGoingAttendees,
-  listWithoutAnswer,
+  listUnansweredAttendees,
 } from '@/domain/panel/responses';
 import { isAnswered } from '@/domain/party/progress';
 import { formatOptionLabel } from '@/domain/payments/describePayment';
@@ -51,6 +51,13 @@ type TableOptions = Pick<SheetOptions, 'questions' | 't'> & {
   redactText: ReturnType<typeof createRedactor>;
 };
 
+function formatUnansweredLabel(
+  { isAdminOnly }: Question,
+  t: TFunction,
+): string {
+  return t(isAdminOnly ? 'exports.sheet.unassigned' : 'exports.sheet.noAnswer');
+}
+
 function buildCountRows(
   attendees: Attendee[],
   question: Question,
@@ -66,11 +73,7 @@ function buildCountRows(
   if (question.required || question.isAdminOnly) {
     groups.push({
       id: question.id,
-      label: t(
-        question.isAdminOnly
-          ? 'exports.sheet.unassigned'
-          : 'exports.sheet.noAnswer',
-      ),
+      label: formatUnansweredLabel(question, t),
       attendees: attendees.filter(
         ({ person }) => !isAnswered(person, question),
       ),
@@ -142,12 +145,8 @@ function buildGroupSections(
     })),
     {
       id: groupQuestion.id,
-      label: t(
-        groupQuestion.isAdminOnly
-          ? 'exports.sheet.unassigned'
-          : 'exports.sheet.noAnswer',
-      ),
-      attendees: listWithoutAnswer(parties, groupQuestion),
+      label: formatUnansweredLabel(groupQuestion, t),
+      attendees: listUnansweredAttendees(parties, groupQuestion),
     },
   ]
     .filter(({ attendees }) => attendees.length > 0)

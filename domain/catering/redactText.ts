@@ -7,6 +7,7 @@ const REDACTION = '[…]';
 const EMAIL = /[^\s,;:()<>]+@[^\s,;:()<>]+\.\p{L}+/gu;
 /** The capture group makes `split` return separators at even indexes and words at odd ones. */
 const WORD = /([\p{L}\p{M}\d]+)/u;
+const LOWERCASE_START = /^\p{Ll}/u;
 const MAX_NAME_WORD_COUNT = 8;
 /** A shorter first word is often an article or a negation: "La Rubia", "No Show". */
 const MIN_FIRST_NAME_LENGTH = 3;
@@ -26,7 +27,7 @@ function listNames(party: Party): string[][] {
 }
 
 /** Returns the word count of the longest name that starts at `startIndex`, or 0. */
-function measureName(
+function countNameWords(
   words: string[],
   startIndex: number,
   isName: (key: string) => boolean,
@@ -40,14 +41,20 @@ function measureName(
   return wordCount;
 }
 
-function redactNames(text: string, isName: (key: string) => boolean): string {
+function redactNames(
+  text: string,
+  isName: (key: string, isLowercase: boolean) => boolean,
+): string {
   const segments = text.split(WORD);
   const words = splitWords(text);
   const output = [segments[0]];
   let wordIndex = 0;
   while (wordIndex < words.length) {
-    const nameWordCount = measureName(words, wordIndex, isName);
-    output.push(nameWordCount > 0 ? REDACTION : segments[2 * wordIndex + 1]);
+    const word = segments[2 * wordIndex + 1] ?? '';
+    const nameWordCount = countNameWords(words, wordIndex, (key) =>
+      isName(key, LOWERCASE_START.test(word)),
+    );
+    output.push(nameWordCount > 0 ? REDACTION : word);
     wordIndex += Math.max(1, nameWordCount);
     output.push(segments[2 * wordIndex]);
   }
@@ -56,8 +63,8 @@ function redactNames(text: string, isName: (key: string) => boolean): string {
 
 /**
  * Returns a function that removes personal data from a free-text answer: phones,
- * emails, the names and first names in the author's party, and anybody's name of
- * several words. Other single words stay, as a surname can be an allergen ("Trigo").
+ * emails, the names and first names in the author's party, and anybody's whole name.
+ * A lone surname or lowercase word stays, as it can be an allergen ("Trigo", "kiwi").
  */
 export function createRedactor(
   parties: Party[],
@@ -65,7 +72,7 @@ export function createRedactor(
   const eventKeys = new Set(
     parties
       .flatMap(listNames)
-      .filter((words) => words.length > 1)
+
       .map((words) => words.join(' ')),
   );
   return (text, author) => {
@@ -77,7 +84,9 @@ export function createRedactor(
     ]);
     return redactNames(
       text.replace(EMAIL, REDACTION).replace(PHONE, REDACTION),
-      (key) => eventKeys.has(key) || partyKeys.includes(key),
+      (key, isLowercase) =>
+        partyKeys.includes(key) ||
+        (eventKeys.has(key) && (key.includes(' ') || !isLowercase)),
     );
   };
 }

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { DraftContext } from '@/domain/draft/parseDraft';
 import { formatAmount } from '@/domain/money';
-import { joinDetails } from '@/domain/party/describeAnswers';
+import { joinDetails } from '@/domain/text/joinDetails';
 import type { Option } from '@/schemas/question';
 
 /** Example: "€35.00 · 12 places · 4 taken". Empty for a free, unlimited option that nobody has chosen. */

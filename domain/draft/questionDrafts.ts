@@ -88,13 +88,6 @@ export function findQuestionLimit(
     : findOptionLimit(questions, question, 0);
 }
 
-export function replaceById<Item extends { id: string }>(
-  items: Item[],
-  replacement: Item,
-): Item[] {
-  return items.map((item) => (item.id === replacement.id ? replacement : item));
-}
-
 export function describeLimit(limit: QuestionLimit, t: TFunction): string {
   return t(`questions.limits.${limit}`, { limit: LIMITS[limit] });
 }

@@ -1,6 +1,4 @@
-import { TZDate } from '@date-fns/tz';
 import { rawTimeZones, type RawTimeZone } from '@vvo/tzdb';
-import { format } from 'date-fns/format';
 import { COMMON_TIME_ZONES, TIME_ZONE_ALIASES } from '@/constants/timeZones';
 import { createSearchMatcher, normalizeForSearch } from '@/domain/text/search';
 
@@ -39,9 +37,4 @@ export function searchTimeZones(
     .filter(({ searchText }) => matchesQuery(searchText))
     .slice(0, MAX_RESULT_COUNT)
     .map(({ zone }) => zone);
-}
-
-/** Example: "GMT+2". */
-export function formatUtcOffset(time: number, timeZone: string): string {
-  return format(new TZDate(time, timeZone), 'O');
 }

@@ -59,7 +59,7 @@ export function describeContradiction(
   return t(`dressCode.contradictions.${contradiction.kind}`);
 }
 
-export function concernsFormality({ kind }: Contradiction): boolean {
+export function isFormalityContradiction({ kind }: Contradiction): boolean {
   return (
     kind === 'morningDressAtNight' ||
     kind === 'whiteTieByDay' ||

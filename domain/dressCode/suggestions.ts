@@ -8,6 +8,7 @@ import {
   type EventStart,
 } from '@/domain/dressCode/startTime';
 import { formatColorRule, isSameDressCode } from '@/domain/dressCode/summary';
+import { joinDetails } from '@/domain/text/joinDetails';
 import type {
   ColorRule,
   DressCodeDetails,
@@ -130,10 +131,7 @@ export function describeSuggestion(
 ): string {
   const details = { ...EMPTY_DETAILS, ...suggestion };
   const names = listHeadlines(details, t).map(({ name }) => name);
-  const avoidedColors = formatColorRule('avoid', details.avoid, t);
-  return (avoidedColors === null ? names : [...names, avoidedColors]).join(
-    ' · ',
-  );
+  return joinDetails([...names, formatColorRule('avoid', details.avoid, t)]);
 }
 
 /** False when `suggestion` is a theme and the host has typed their own. */

@@ -5,6 +5,7 @@ import {
   EMPTY_DRESS_CODE,
   normalizeDressCode,
 } from '@/domain/dressCode/details';
+import { joinDetails } from '@/domain/text/joinDetails';
 import type {
   ColorRule,
   DressCodeDetails,
@@ -14,7 +15,7 @@ import type {
 } from '@/schemas/dressCode';
 
 function joinParts(parts: (string | null)[]): string | null {
-  return parts.filter((part) => part !== null).join(' · ') || null;
+  return joinDetails(parts) || null;
 }
 
 /** Lists color names for use inside a sentence: "white, ivory and gold". */

@@ -13,7 +13,7 @@ export type AffectedParty = {
   refundCents: number;
 };
 
-function describeParty(party: Party, content: EventContent): AffectedParty {
+function toAffectedParty(party: Party, content: EventContent): AffectedParty {
   const { lostAnswers, owedCents, refundableCents } = computePartyImpact(
     party,
     content,
@@ -35,7 +35,7 @@ export function listAffectedParties(
   content: EventContent,
 ): AffectedParty[] {
   return parties
-    .map((party) => describeParty(party, content))
+    .map((party) => toAffectedParty(party, content))
     .filter(
       ({ unansweredNames, owedCents, refundCents }) =>
         unansweredNames.length > 0 ||

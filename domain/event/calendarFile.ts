@@ -1,11 +1,13 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import type { TFunction } from 'i18next';
 import { createEvent } from 'ics';
 import { summarizeDressCode } from '@/domain/dressCode/summary';
 import { buildEventLink } from '@/domain/invitation/eventCode';
+import { formatVenue } from '@/domain/venue/formatVenue';
 import { getPlaceUrl } from '@/domain/venue/maps';
 import type { EventRecord } from '@/schemas/event';
 
-const DEFAULT_DURATION_MS = 3 * 60 * 60 * 1000;
+const DEFAULT_DURATION_MS = 3 * millisecondsInHour;
 
 function buildDescription(
   event: EventRecord,
@@ -38,7 +40,7 @@ export function buildCalendarFile(
     title: event.title,
     start: startsAt,
     end: endsAt ?? startsAt + DEFAULT_DURATION_MS,
-    location: [event.venueName, event.address].filter(Boolean).join(', '),
+    location: formatVenue(event) ?? '',
     ...(lat !== null && lng !== null && { geo: { lat, lon: lng } }),
     description: buildDescription(event, linkOrigin, t),
   });

@@ -1,3 +1,4 @@
+import { DEFAULT_CURRENCY } from '@/constants/currencies';
 import { LIMITS } from '@/constants/limits';
 import { TEMPLATE_EMOJI } from '@/constants/templateKeys';
 import type { EventContent } from '@/schemas/event';
@@ -59,7 +60,7 @@ export function createEventContent(
     dressCodeDetails: null,
     hostNote: null,
     schedule: [],
-    currency: 'EUR',
+    currency: DEFAULT_CURRENCY,
     attendance: EMPTY_ATTENDANCE,
     questions: [],
     paymentInstructions: [],

@@ -3,7 +3,7 @@ import { dequal } from 'dequal';
 import { formatEventTime } from '@/domain/dates';
 import { summarizeDressCode } from '@/domain/dressCode/summary';
 import type { ConflictField, EditConflict } from '@/domain/event/editConflicts';
-import { joinDetails } from '@/domain/party/describeAnswers';
+import { joinDetails } from '@/domain/text/joinDetails';
 import type { EventContent } from '@/schemas/event';
 
 /** Lists the prompts of the questions that were added, edited or removed. */

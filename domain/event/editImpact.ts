@@ -42,16 +42,18 @@ export function computePartyImpact(
   content: EventContent,
 ): PartyImpact {
   const reconciledParty = reconcileParty(party, content);
-  const sumBoth = (isIncluded: typeof isOwed) => ({
+  const sumBeforeAndAfter = (isIncluded: typeof isOwed) => ({
     before: sumAmounts(party.payments.filter(isIncluded)),
     after: sumAmounts(reconciledParty.payments.filter(isIncluded)),
   });
   return {
     reconciledParty,
     lostAnswers: listLostAnswers(party, reconciledParty),
-    priceCents: sumBoth(({ flag, isWaived }) => flag === null && !isWaived),
-    owedCents: sumBoth(isOwed),
-    refundableCents: sumBoth(
+    priceCents: sumBeforeAndAfter(
+      ({ flag, isWaived }) => flag === null && !isWaived,
+    ),
+    owedCents: sumBeforeAndAfter(isOwed),
+    refundableCents: sumBeforeAndAfter(
       (payment) => isPaid(payment) && needsReview(payment),
     ),
   };

@@ -9,7 +9,7 @@ import {
 import type { EventChange, MenuOutline } from '@/schemas/notice';
 import { isSameDressCode } from '@/domain/dressCode/summary';
 
-function outlineMenu({ menuType, dishes }: Menu): MenuOutline {
+function toMenuOutline({ menuType, dishes }: Menu): MenuOutline {
   return {
     menuType,
     dishNames: menuType === 'dishes' ? dishes.map(({ name }) => name) : [],
@@ -34,12 +34,14 @@ export function listEventChanges(
   before: EventContent,
   after: EventContent,
 ): EventChange[] {
-  const pickBoth = <Value>(pick: (content: EventContent) => Value) => ({
+  const pickBeforeAndAfter = <Value>(
+    pick: (content: EventContent) => Value,
+  ) => ({
     before: pick(before),
     after: pick(after),
   });
-  const time = pickBoth((content) => eventTimeSchema.parse(content));
-  const venue = pickBoth((content) => venueSchema.parse(content));
+  const time = pickBeforeAndAfter((content) => eventTimeSchema.parse(content));
+  const venue = pickBeforeAndAfter((content) => venueSchema.parse(content));
 
   const changes: EventChange[] = [];
   if (!dequal(time.before, time.after))
@@ -47,11 +49,11 @@ export function listEventChanges(
   if (!dequal(venue.before, venue.after))
     changes.push({ topic: 'venue', ...venue });
   if (!dequal(getVisibleMenu(before), getVisibleMenu(after)))
-    changes.push({ topic: 'menu', ...pickBoth(outlineMenu) });
+    changes.push({ topic: 'menu', ...pickBeforeAndAfter(toMenuOutline) });
   if (!isSameDressCode(before, after)) {
     changes.push({
       topic: 'dressCode',
-      ...pickBoth((content) => dressCodeFieldsSchema.parse(content)),
+      ...pickBeforeAndAfter((content) => dressCodeFieldsSchema.parse(content)),
     });
   }
   if (!dequal(before.paymentInstructions, after.paymentInstructions))

@@ -10,7 +10,7 @@ export type EventSize = {
   paidCents: number;
 };
 
-export function measureEvent(
+export function computeEventSize(
   parties: Party[],
   ownPartyId: string,
   now: number,

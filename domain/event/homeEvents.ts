@@ -34,7 +34,7 @@ export function formatCountdown(
 }
 
 /** `hour` is from 0 to 23. */
-export function getDayPeriod(
+export function getGreetingPeriod(
   hour: number,
 ): 'morning' | 'afternoon' | 'evening' {
   if (hour < 5 || hour >= 19) return 'evening';

@@ -4,6 +4,7 @@ import {
 } from '@/constants/attendance';
 import { LIMITS } from '@/constants/limits';
 import { PAYMENT_METHODS, type PaymentMethod } from '@/constants/payments';
+import { memoizeByIdentity } from '@/domain/memoizeByIdentity';
 import type { EventContent, EventRecord, EventTime } from '@/schemas/event';
 import type { Option, Question } from '@/schemas/question';
 
@@ -13,9 +14,6 @@ type QuestionIndex = {
   going: OptionEntry;
   optionsById: Map<string, OptionEntry>;
 };
-
-// Events are immutable values, so an index stays valid for the life of its event.
-const indexCache = new WeakMap<QuestionSource, QuestionIndex>();
 
 function buildQuestionIndex(event: QuestionSource): QuestionIndex {
   const { deadline, ...terms } = event.attendance;
@@ -45,14 +43,7 @@ function buildQuestionIndex(event: QuestionSource): QuestionIndex {
   };
 }
 
-function getQuestionIndex(event: QuestionSource): QuestionIndex {
-  let index = indexCache.get(event);
-  if (!index) {
-    index = buildQuestionIndex(event);
-    indexCache.set(event, index);
-  }
-  return index;
-}
+const getQuestionIndex = memoizeByIdentity(buildQuestionIndex);
 
 /** Returns going as a built-in question with one option. Both have empty labels. */
 export function getGoingEntry(event: QuestionSource): OptionEntry {

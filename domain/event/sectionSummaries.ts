@@ -1,14 +1,11 @@
 import type { TFunction } from 'i18next';
 import type { Language } from '@/constants/languages';
+import { joinDetails } from '@/domain/text/joinDetails';
 import type { EventContent, Menu } from '@/schemas/event';
 import { summarizeDressCode } from '@/domain/dressCode/summary';
 import { formatAmount } from '@/domain/money';
 
 type SummaryOptions = { t: TFunction; language: Language };
-
-function joinParts(parts: (string | false)[]): string | null {
-  return parts.filter(Boolean).join(' · ') || null;
-}
 
 function summarizeMenu(
   { menuType, dishes }: Menu,
@@ -32,22 +29,26 @@ export function summarizeSections(
     details: event.venueName ?? event.address ?? t('settings.sections.noVenue'),
     menu: summarizeMenu(event, t),
     dressCode: summarizeDressCode(event, t),
-    questions: joinParts([
+    questions: joinDetails([
       t('settings.sections.questionCount', { count: event.questions.length }),
       priceCents !== null &&
         t('settings.sections.pricePerPerson', {
           amount: formatAmount(priceCents, event.currency, language),
         }),
     ]),
-    howToPay: joinParts(
-      event.paymentInstructions.map(({ method }) =>
-        t(`ledger.methods.${method}`),
-      ),
-    ),
-    schedule: joinParts([
-      event.hostNote !== null && t('settings.sections.hostNote'),
-      event.schedule.length > 0 &&
-        t('settings.sections.scheduleCount', { count: event.schedule.length }),
-    ]),
+    howToPay:
+      joinDetails(
+        event.paymentInstructions.map(({ method }) =>
+          t(`ledger.methods.${method}`),
+        ),
+      ) || null,
+    schedule:
+      joinDetails([
+        event.hostNote !== null && t('settings.sections.hostNote'),
+        event.schedule.length > 0 &&
+          t('settings.sections.scheduleCount', {
+            count: event.schedule.length,
+          }),
+      ]) || null,
   };
 }

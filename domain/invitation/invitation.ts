@@ -4,6 +4,7 @@ import { formatEventTime } from '@/domain/dates';
 import { summarizeDressCode } from '@/domain/dressCode/summary';
 import { isEventOver } from '@/domain/event/questions';
 import { buildEventLink, formatEventCode } from '@/domain/invitation/eventCode';
+import { formatVenue } from '@/domain/venue/formatVenue';
 import type { EventPreview, EventRecord } from '@/schemas/event';
 
 export type InvitationState =
@@ -33,12 +34,11 @@ export function buildInvitationText(
   event: EventRecord,
   { linkOrigin, language, viewerTimeZone, t }: InvitationTextOptions,
 ): string {
-  const venue = [event.venueName, event.address].filter(Boolean).join(', ');
   const summary = summarizeDressCode(event, t);
   const details = [
     `${event.emoji} ${event.title}`,
     formatEventTime(event, { language, viewerTimeZone, t }),
-    venue,
+    formatVenue(event),
     summary && t('invitation.dressCode', { summary }),
   ];
   return [

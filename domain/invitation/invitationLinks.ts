@@ -19,3 +19,7 @@ export function findInvitationKey(text: string): InvitationKey | null {
 export function parseInvitationQr(text: string): InvitationKey | null {
   return INVITATION_URL.test(text.trim()) ? findInvitationKey(text) : null;
 }
+
+export function buildPersonalLink(origin: string, token: string): string {
+  return `${origin}/p/${token}`;
+}

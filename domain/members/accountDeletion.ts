@@ -1,5 +1,5 @@
 import { findNextOrganizer } from '@/domain/members/roles';
-import { formatMarkedName } from '@/domain/names/shownName';
+import { getMemberName } from '@/domain/names/shownName';
 import type { Member } from '@/schemas/member';
 
 export type DeletionOutcome =
@@ -15,6 +15,6 @@ export function getDeletionOutcome(
   if (!successor) return { kind: 'delete' };
   return {
     kind: 'handOver',
-    successorName: formatMarkedName(successor.shownName, successor.nameMark),
+    successorName: getMemberName(successor),
   };
 }

@@ -1,5 +1,5 @@
-import { compareNames } from '@/domain/names/shownName';
 import { getPartyName } from '@/domain/party/persons';
+import { sortPartiesByName } from '@/domain/party/sortParties';
 import { normalizeForSearch } from '@/domain/text/search';
 import type { Member } from '@/schemas/member';
 import type { Party } from '@/schemas/party';
@@ -18,7 +18,7 @@ export function listPromotionCandidates(
   const administratorIds = new Set(
     administrators.map(({ partyId }) => partyId),
   );
-  return parties
+  return sortPartiesByName(parties)
     .filter(
       ({ id, status, hasMember }) =>
         status === 'active' && hasMember && !administratorIds.has(id),
@@ -26,6 +26,5 @@ export function listPromotionCandidates(
     .map((party) => {
       const name = getPartyName(party);
       return { party, name, searchText: normalizeForSearch(name) };
-    })
-    .sort((first, second) => compareNames(first.name, second.name));
+    });
 }

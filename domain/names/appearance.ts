@@ -28,7 +28,7 @@ export function getEventNameChoice(
 }
 
 /** Fills an empty profile field, but only where that changes the name shown in no other event. */
-function adoptName(
+function fillEmptyName(
   names: ProfileNames,
   { name, isNickname }: NameChoice,
 ): ProfileNames {
@@ -45,7 +45,7 @@ export function applyNameChoice(
   currentNames: ProfileNames,
   choice: NameChoice,
 ): { names: ProfileNames; appearance: Appearance } {
-  const names = adoptName(currentNames, choice);
+  const names = fillEmptyName(currentNames, choice);
   if (getShownName(names) === choice.name)
     return { names, appearance: DEFAULT_APPEARANCE };
   if (choice.name === names.fullName)

@@ -1,28 +1,13 @@
 import { collectGraphemes } from 'unicode-segmenter/grapheme';
 import { normalizeForSearch } from '@/domain/text/search';
+import type { Member } from '@/schemas/member';
+import type { ProfileNames } from '@/schemas/profile';
 import { cleanLine, countCharacters } from '@/schemas/text';
 
 const AVATAR_COLOR_COUNT = 8;
 const HASH_MULTIPLIER = 31;
 const HASH_MODULUS = 65_521;
 const LETTER = /^\p{L}/u;
-
-const nameCollator = new Intl.Collator('es', {
-  sensitivity: 'base',
-  numeric: true,
-});
-
-type NameChoice = {
-  /** Empty for a guest who gave only a nickname. */
-  fullName: string;
-  nickname: string | null;
-  showNickname: boolean;
-};
-
-/** Returns the storable form of a name, or '' if nothing in it is visible. */
-export function cleanName(text: string): string {
-  return cleanLine(text);
-}
 
 function findInitial(word: string): string | undefined {
   const letter = collectGraphemes(word).find((character) =>
@@ -38,8 +23,8 @@ function findInitial(word: string): string | undefined {
  * Returns the first letters of the first and last words, or the first grapheme
  * cluster of a name without letters.
  */
-export function initialsOf(name: string): string {
-  const cleanedName = cleanName(name);
+export function getInitials(name: string): string {
+  const cleanedName = cleanLine(name);
   const [first, ...others] = cleanedName
     .split(' ')
     .flatMap((word) => findInitial(word) ?? []);
@@ -52,7 +37,7 @@ export function getShownName({
   fullName,
   nickname,
   showNickname,
-}: NameChoice): string {
+}: ProfileNames): string {
   return nickname && (showNickname || fullName === '') ? nickname : fullName;
 }
 
@@ -66,6 +51,10 @@ export function formatMarkedName(name: string, nameMark: number): string {
   return nameMark > 1 ? `${name} · ${nameMark}` : name;
 }
 
+export function getMemberName({ shownName, nameMark }: Member): string {
+  return formatMarkedName(shownName, nameMark);
+}
+
 /** Returns 0 to 7. Eight consecutive marks of one name get distinct indexes. */
 export function getAvatarColorIndex(name: string, nameMark: number): number {
   let hash = 0;
@@ -76,7 +65,10 @@ export function getAvatarColorIndex(name: string, nameMark: number): number {
   return (hash + nameMark) % AVATAR_COLOR_COUNT;
 }
 
-/** Sort comparator that ignores case and accents and places "ñ" after "n". */
-export function compareNames(first: string, second: string): number {
-  return nameCollator.compare(first, second);
+/**
+ * Returns a key whose code-unit order ignores case and accents and has "ñ" after
+ * "n". `Intl.Collator` is avoided: on Hermes each comparison is a native call.
+ */
+export function getNameSortKey(name: string): string {
+  return normalizeForSearch(name.replace(/ñ/gi, 'n~'));
 }

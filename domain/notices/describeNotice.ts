@@ -4,7 +4,7 @@ import type { Language } from '@/constants/languages';
 import { formatEventTime } from '@/domain/dates';
 import { summarizeDressCodeChange } from '@/domain/dressCode/summary';
 import { formatAmount } from '@/domain/money';
-import type { Venue } from '@/schemas/event';
+import { formatVenue } from '@/domain/venue/formatVenue';
 import type { EventChange, MenuOutline, NoticeContent } from '@/schemas/notice';
 
 export type NoticeWordingOptions = {
@@ -17,13 +17,6 @@ export type NoticeWordingOptions = {
 };
 
 export type NoticeText = { title: string; lines: string[] };
-
-export function formatVenue({
-  venueName,
-  address,
-}: Pick<Venue, 'venueName' | 'address'>): string | null {
-  return [venueName, address].filter(Boolean).join(', ') || null;
-}
 
 function describeTransition(
   topic: string,

@@ -23,22 +23,19 @@ export const ATTENDEE_FILTERS = [
 export type AttendeeFilter = (typeof ATTENDEE_FILTERS)[number];
 export type AttendeesByFilter = Record<AttendeeFilter, Attendee[]>;
 
+/** Matches a person who is undecided, or who is going and lacks a required answer. */
 const getUnansweredPredicate = memoizeByIdentity((event: EventRecord) =>
   memoizeByIdentity(
     ({ person }: Attendee) => listMissingQuestions(person, event).length > 0,
   ),
 );
 
-/** Whether the person is undecided, or is going with a required question left open. */
-export function isUnanswered(attendee: Attendee, event: EventRecord): boolean {
-  return getUnansweredPredicate(event)(attendee);
-}
-
 export function groupAttendeesByFilter(
   event: EventRecord,
   parties: Party[],
   duplicates: LikelyDuplicates,
 ): AttendeesByFilter {
+  const isUnanswered = getUnansweredPredicate(event);
   const groups: AttendeesByFilter = {
     all: listAttendees(parties),
     yes: [],
@@ -55,7 +52,7 @@ export function groupAttendeesByFilter(
   for (const attendee of groups.all) {
     const { party, person, status } = attendee;
     groups[status].push(attendee);
-    if (isUnanswered(attendee, event)) groups.unanswered.push(attendee);
+    if (isUnanswered(attendee)) groups.unanswered.push(attendee);
     if (person.isSelf && !party.hasMember) groups.notJoined.push(attendee);
     if (person.isSelf && duplicates.has(party.id))
       groups.duplicates.push(attendee);

@@ -5,6 +5,7 @@ import {
   getPartyName,
   type AttendanceStatus,
 } from '@/domain/party/persons';
+import { sortPartiesByName } from '@/domain/party/sortParties';
 import { createSearchMatcher, normalizeForSearch } from '@/domain/text/search';
 import type { Party, Person } from '@/schemas/party';
 
@@ -34,24 +35,10 @@ export const listPartyAttendees = memoizeByIdentity(
     }),
 );
 
-// Precomputed keys avoid `Intl.Collator`, which on Hermes crosses into native code for each comparison.
-const getSortEntry = memoizeByIdentity((party: Party) => ({
-  party,
-  sortKey: normalizeForSearch(party.persons[0].name),
-}));
-
 /** Returns the parties that have not left or been removed, sorted by shown name. */
 export const listActiveParties = memoizeByIdentity(
   (parties: Party[]): Party[] =>
-    parties
-      .filter(({ status }) => status === 'active')
-      .map(getSortEntry)
-      .sort((first, second) => {
-        if (first.sortKey === second.sortKey)
-          return first.party.nameMark - second.party.nameMark;
-        return first.sortKey < second.sortKey ? -1 : 1;
-      })
-      .map(({ party }) => party),
+    sortPartiesByName(parties).filter(({ status }) => status === 'active'),
 );
 
 /** Returns everybody in an active party, each guest followed by their companions. */

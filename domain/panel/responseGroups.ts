@@ -3,7 +3,7 @@ import { listAttendees, type Attendee } from '@/domain/panel/attendees';
 import {
   getOptionResponses,
   listGoingAttendees,
-  listWithoutAnswer,
+  listUnansweredAttendees,
 } from '@/domain/panel/responses';
 import { isAnswered } from '@/domain/party/progress';
 import type { Party } from '@/schemas/party';
@@ -49,7 +49,7 @@ function listOtherGroups(
     {
       id: `${id}/noAnswer`,
       kind: 'noAnswer',
-      attendees: listWithoutAnswer(parties, question),
+      attendees: listUnansweredAttendees(parties, question),
     },
   ];
 }

@@ -1,8 +1,9 @@
 import { memoizeByIdentity } from '@/domain/memoizeByIdentity';
 import { listAttendees, type Attendee } from '@/domain/panel/attendees';
-import { formatAnswer, joinDetails } from '@/domain/party/describeAnswers';
+import { formatAnswer } from '@/domain/party/describeAnswers';
 import { getHeldOptionIds } from '@/domain/party/persons';
 import { isAnswered } from '@/domain/party/progress';
+import { joinDetails } from '@/domain/text/joinDetails';
 import type { Party, Person } from '@/schemas/party';
 import type { Question } from '@/schemas/question';
 
@@ -49,7 +50,7 @@ export const listGoingAttendees = memoizeByIdentity((parties: Party[]) =>
 );
 
 /** Returns those who are going and have no answer to `question`. */
-export function listWithoutAnswer(
+export function listUnansweredAttendees(
   parties: Party[],
   question: Question,
 ): Attendee[] {

@@ -21,11 +21,3 @@ export function countPlacesNeeded(
     (person) => !getChosenOptionIds(person, question.id).includes(option.id),
   ).length;
 }
-
-/** Returns `Infinity` for an option without a capacity. */
-export function countPlacesLeft(
-  { capacity }: Option,
-  takenCount: number,
-): number {
-  return capacity === null ? Infinity : Math.max(0, capacity - takenCount);
-}

@@ -2,16 +2,10 @@ import type { TFunction } from 'i18next';
 import { isQuestionClosed } from '@/domain/event/questions';
 import { getChosenOptionIds } from '@/domain/party/persons';
 import { isAnswered, listMissingQuestions } from '@/domain/party/progress';
+import { normalizeForSearch } from '@/domain/text/search';
 import type { EventRecord } from '@/schemas/event';
 import type { Person } from '@/schemas/party';
 import type { Question } from '@/schemas/question';
-
-/** Joins the facts of one caption, skipping absent ones. */
-export function joinDetails(
-  details: (string | false | null | undefined)[],
-): string {
-  return details.filter(Boolean).join(' · ');
-}
 
 /** Returns the person's text or chosen labels, or an empty string if there is no answer. */
 export function formatAnswer(person: Person, question: Question): string {
@@ -59,7 +53,16 @@ export function describeAnswerStatus(
     : null;
 }
 
-/** Words what administrators have assigned. The prompt is left out where the answer repeats it: "Table 4". */
+/** Whether `answer` starts with `prompt` or with its last word, as "Table 4" does for "Your table". */
+function repeatsPrompt(answer: string, prompt: string): boolean {
+  const [firstWord] = normalizeForSearch(answer).split(' ');
+  return (
+    answer.startsWith(prompt) ||
+    firstWord === normalizeForSearch(prompt).split(' ').at(-1)
+  );
+}
+
+/** Formats the answers that administrators assigned, each after its prompt unless it repeats it. */
 export function describeAssignments(
   person: Person,
   event: EventRecord,
@@ -69,7 +72,7 @@ export function describeAssignments(
     .filter((question) => question.isAdminOnly && isAnswered(person, question))
     .map((question) => {
       const answer = formatAnswer(person, question);
-      return answer.startsWith(question.prompt)
+      return repeatsPrompt(answer, question.prompt)
         ? answer
         : t('event.party.assignment', { prompt: question.prompt, answer });
     });

@@ -1,8 +1,7 @@
+import { compareDeadlines } from '@/domain/dates';
 import { isQuestionClosed } from '@/domain/event/questions';
 import { listOpenQuestions } from '@/domain/party/describeAnswers';
 import { isAnswered, listMissingQuestions } from '@/domain/party/progress';
-import { isOwed } from '@/domain/payments/status';
-import { sumAmounts } from '@/domain/payments/totals';
 import type { EventRecord } from '@/schemas/event';
 import type { Party, Person } from '@/schemas/party';
 import type { Question } from '@/schemas/question';
@@ -31,13 +30,6 @@ function listOutstandingQuestions(
   return hasAnswered ? [] : listOpenQuestions(person, event, now);
 }
 
-function compareDeadlines(first: Question, second: Question): number {
-  return (
-    (first.deadline ?? Number.MAX_SAFE_INTEGER) -
-    (second.deadline ?? Number.MAX_SAFE_INTEGER)
-  );
-}
-
 export function listAnswerTasks(
   party: Party,
   event: EventRecord,
@@ -49,25 +41,11 @@ export function listAnswerTasks(
       person,
       event,
       now,
-    ).sort(compareDeadlines);
+    ).sort((first, second) =>
+      compareDeadlines(first.deadline, second.deadline),
+    );
     return question
       ? { person, question, otherQuestionCount: otherQuestions.length }
       : [];
   });
-}
-
-/** Returns the earliest deadline among the owed payments, with the amount due then. */
-export function findNextInstallment(
-  party: Party,
-): { dueAt: number; amountCents: number } | null {
-  const owedPayments = party.payments.filter(isOwed);
-  const deadlines = owedPayments.flatMap(({ dueAt }) => dueAt ?? []);
-  if (deadlines.length === 0) return null;
-  const dueAt = Math.min(...deadlines);
-  return {
-    dueAt,
-    amountCents: sumAmounts(
-      owedPayments.filter((payment) => payment.dueAt === dueAt),
-    ),
-  };
 }

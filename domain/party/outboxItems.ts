@@ -4,3 +4,8 @@ import type { OutboxItem } from '@/schemas/outbox';
 export function isUnsentItem({ status }: OutboxItem): boolean {
   return status === 'queued' || status === 'parked';
 }
+
+/** Whether the command is still replayed over the snapshot. */
+export function isPendingItem({ status }: OutboxItem): boolean {
+  return status === 'queued' || status === 'sent';
+}

@@ -27,6 +27,7 @@ type NewParty = Pick<Party, 'id' | 'reference' | 'createdAt'> & {
 export function createParty({ name, ...fields }: NewParty): Party {
   return {
     ...fields,
+    formerReferences: [],
     status: 'active',
     hasMember: false,
     nameKey: getNameKey(name),
@@ -43,6 +44,18 @@ export function createParty({ name, ...fields }: NewParty): Party {
 /** The guest's shown name, with its mark if another party has the same name. */
 export function getPartyName(party: Party): string {
   return formatMarkedName(party.persons[0].name, party.nameMark);
+}
+
+/** A companion's name, or the marked name of the guest. */
+export function getPersonName(party: Party, person: Person): string {
+  return person.isSelf ? getPartyName(party) : person.name;
+}
+
+export function listReferences({
+  reference,
+  formerReferences,
+}: Party): string[] {
+  return [reference, ...formerReferences];
 }
 
 /** The name of a companion who is known only as a count: "+1", "+2". */

@@ -3,15 +3,10 @@ import type { CommandContext } from '@/domain/party/commandContext';
 import { reconcileParty } from '@/domain/party/reconcileParty';
 import { RefusalError } from '@/domain/refusal';
 import type { PartyCommand } from '@/schemas/commands';
-import type { OutboxItem } from '@/schemas/outbox';
 import type { Party } from '@/schemas/party';
 
 /** Real tickets start at 1, so an unconfirmed wait has no queue position. */
 const UNCONFIRMED_TICKET = 0;
-
-export function isPendingItem({ status }: OutboxItem): boolean {
-  return status === 'queued' || status === 'sent';
-}
 
 /** Returns a server snapshot with `commands` applied over it, skipping any that the rule refuses. */
 export function replayCommands(

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
-import { joinDetails } from '@/domain/party/describeAnswers';
 import type { PaymentGroup } from '@/domain/payments/paymentList';
 import { formatItemTitle } from '@/domain/payments/paymentPersons';
+import { joinDetails } from '@/domain/text/joinDetails';
 import type { Party } from '@/schemas/party';
 import type { Payment } from '@/schemas/payment';
 

@@ -1,5 +1,5 @@
 import { memoizeByIdentity } from '@/domain/memoizeByIdentity';
-import { getPartyName } from '@/domain/party/persons';
+import { sortPartiesByName } from '@/domain/party/sortParties';
 import {
   buildPaymentSearchText,
   createPaymentMatcher,
@@ -11,7 +11,6 @@ import {
   isOwed,
   needsReview,
 } from '@/domain/payments/status';
-import { normalizeForSearch } from '@/domain/text/search';
 import type { Party } from '@/schemas/party';
 import type { Payment } from '@/schemas/payment';
 
@@ -26,7 +25,6 @@ export type PaymentFilter = (typeof PAYMENT_FILTERS)[number];
 
 export type PaymentIndexEntry = {
   party: Party;
-  sortKey: string;
   searchText: string;
   paymentsByFilter: Record<PaymentFilter, Payment[]>;
 };
@@ -48,7 +46,6 @@ const getIndexEntry = memoizeByIdentity((party: Party): PaymentIndexEntry => {
   const { payments } = party;
   return {
     party,
-    sortKey: normalizeForSearch(getPartyName(party)),
     searchText: buildPaymentSearchText(party),
     paymentsByFilter: {
       all: payments,
@@ -62,15 +59,6 @@ const getIndexEntry = memoizeByIdentity((party: Party): PaymentIndexEntry => {
   };
 });
 
-/** Compares precomputed keys, because the list is sorted again on every live change. */
-function compareSortKeys(
-  first: PaymentIndexEntry,
-  second: PaymentIndexEntry,
-): number {
-  if (first.sortKey === second.sortKey) return 0;
-  return first.sortKey < second.sortKey ? -1 : 1;
-}
-
 /** Returns `all` for a missing or unknown route parameter. */
 export function parsePaymentFilter(value: string | undefined): PaymentFilter {
   return PAYMENT_FILTERS.find((filter) => filter === value) ?? 'all';
@@ -81,10 +69,9 @@ export function buildPaymentIndex(
   parties: readonly Party[],
   now: number,
 ): PaymentIndexEntry[] {
-  const entries = parties
+  const entries = sortPartiesByName(parties)
     .filter(({ payments }) => payments.length > 0)
-    .map(getIndexEntry)
-    .sort(compareSortKeys);
+    .map(getIndexEntry);
   const hasOverduePayment = ({ paymentsByFilter }: PaymentIndexEntry) =>
     paymentsByFilter.unpaid.some((payment) => isOverdue(payment, now));
   return [

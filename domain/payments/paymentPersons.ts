@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { getPartyName } from '@/domain/party/persons';
+import { getPartyName, getPersonName } from '@/domain/party/persons';
 import { formatPaymentLabel } from '@/domain/payments/describePayment';
 import type { Party } from '@/schemas/party';
 import type { Payment } from '@/schemas/payment';
@@ -13,8 +13,8 @@ export type PersonPayments = {
 /** Returns the shown name of the person that `payment` is for, also after a companion's removal. */
 export function getPaymentPersonName(party: Party, payment: Payment): string {
   const person = party.persons.find(({ id }) => id === payment.personId);
-  if (person?.isSelf) return getPartyName(party);
-  return person?.name ?? payment.companionName ?? getPartyName(party);
+  if (person) return getPersonName(party, person);
+  return payment.companionName ?? getPartyName(party);
 }
 
 /** Names the person and the item: "Ana · Fish (deposit)". */

@@ -53,7 +53,7 @@ export function summarizePayments(
 }
 
 /** Returns the earliest deadline among the owed `payments`, with the amount due by it. */
-export function findNextDue(
+export function findNextInstallment(
   payments: readonly Payment[],
 ): { dueAt: number; amountCents: number } | null {
   const owedPayments = payments.filter(isOwed);

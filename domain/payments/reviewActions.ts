@@ -1,3 +1,4 @@
+import { compareDeadlines } from '@/domain/dates';
 import {
   getUndoStep,
   type UndoStep,
@@ -52,15 +53,8 @@ export function listTransferTargets(party: Party): Payment[] {
   return party.payments.filter((payment) => isOwed(payment) && !payment.flag);
 }
 
-function compareDeadlines(first: Payment, second: Payment): number {
-  return (
-    (first.dueAt ?? Number.MAX_SAFE_INTEGER) -
-    (second.dueAt ?? Number.MAX_SAFE_INTEGER)
-  );
-}
-
 /** Returns the payments of the most recent review that can be undone. */
-function listLastReviewed(payments: Payment[]): Payment[] {
+function listLastReviewedPayments(payments: Payment[]): Payment[] {
   const undoable = payments.filter((payment) => getUndoStep(payment) !== null);
   const lastReviewedAt = Math.max(
     ...undoable.map(({ reviewedAt }) => reviewedAt ?? 0),
@@ -78,12 +72,16 @@ export function listReviewActions(
   party: Party,
   payments: readonly Payment[],
 ): ReviewAction[] {
-  const sorted = [...payments].sort(compareDeadlines);
+  const sorted = [...payments].sort((first, second) =>
+    compareDeadlines(first.dueAt, second.dueAt),
+  );
   const declared = sorted.filter(isDeclared);
   const owed = sorted.filter(isOwed);
   const credits = sorted.filter(isPaid).filter(needsReview);
-  const listUndoable = (step: UndoStep) =>
-    listLastReviewed(sorted).filter((payment) => getUndoStep(payment) === step);
+  const listUndoablePayments = (step: UndoStep) =>
+    listLastReviewedPayments(sorted).filter(
+      (payment) => getUndoStep(payment) === step,
+    );
 
   const actions: ReviewAction[] = [
     {
@@ -98,9 +96,9 @@ export function listReviewActions(
     { kind: 'reject', payments: declared },
     { kind: 'record', payments: owed },
     { kind: 'waive', payments: owed },
-    { kind: 'undoValidation', payments: listUndoable('validation') },
-    { kind: 'undoWaiver', payments: listUndoable('waiver') },
-    { kind: 'undoResolution', payments: listUndoable('resolution') },
+    { kind: 'undoValidation', payments: listUndoablePayments('validation') },
+    { kind: 'undoWaiver', payments: listUndoablePayments('waiver') },
+    { kind: 'undoResolution', payments: listUndoablePayments('resolution') },
   ];
   return actions.filter((action) => action.payments.length > 0);
 }

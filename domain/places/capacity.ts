@@ -4,9 +4,15 @@ import type { Places } from '@/schemas/places';
 import type { Option } from '@/schemas/question';
 
 /** Returns `Infinity` for an option without a capacity. */
+export function countPlacesLeft(
+  { capacity }: Option,
+  takenCount: number,
+): number {
+  return capacity === null ? Infinity : Math.max(0, capacity - takenCount);
+}
+
 export function countFreePlaces(option: Option, places: Places): number {
-  if (option.capacity === null) return Infinity;
-  return Math.max(0, option.capacity - (places.takenCounts[option.id] ?? 0));
+  return countPlacesLeft(option, places.takenCounts[option.id] ?? 0);
 }
 
 /** The only capacity check. `updatePlaces` runs it for every claim. */

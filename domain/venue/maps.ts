@@ -1,9 +1,9 @@
 import { LIMITS } from '@/constants/limits';
+import { formatVenue } from '@/domain/venue/formatVenue';
+import type { Venue } from '@/schemas/event';
 import { cleanLine, parseHttpsUrl } from '@/schemas/text';
 
 type Coordinates = { lat: number | null; lng: number | null };
-type PlaceText = { venueName: string | null; address: string | null };
-type Place = PlaceText & Coordinates & { mapsUrl: string | null };
 
 export type MapsLink = Coordinates & { url: string };
 
@@ -62,12 +62,15 @@ function findCoordinates(url: string): Coordinates {
 }
 
 /** Returns a Google Maps search link, or null if both fields are blank. */
-export function buildMapsUrl({ venueName, address }: PlaceText): string | null {
-  const query = [venueName, address]
-    .map((text) => cleanLine(text ?? ''))
-    .filter((text) => text !== '')
-    .join(', ');
-  return query === '' ? null : buildSearchUrl(query);
+export function buildMapsUrl({
+  venueName,
+  address,
+}: Pick<Venue, 'venueName' | 'address'>): string | null {
+  const query = formatVenue({
+    venueName: cleanLine(venueName ?? ''),
+    address: cleanLine(address ?? ''),
+  });
+  return query === null ? null : buildSearchUrl(query);
 }
 
 /** Finds the first Google Maps link in `text`. Short links are not resolved. */
@@ -80,9 +83,9 @@ export function parseMapsLink(text: string): MapsLink | null {
 }
 
 /** Precedence: a pasted link, the coordinates, then the venue and address. */
-export function getPlaceUrl(place: Place): string | null {
-  const { lat, lng, mapsUrl } = place;
-  const addressUrl = buildMapsUrl(place);
+export function getPlaceUrl(venue: Venue): string | null {
+  const { lat, lng, mapsUrl } = venue;
+  const addressUrl = buildMapsUrl(venue);
   if (mapsUrl !== null && mapsUrl !== addressUrl) return mapsUrl;
   if (lat !== null && lng !== null) return buildSearchUrl(`${lat},${lng}`);
   return addressUrl;

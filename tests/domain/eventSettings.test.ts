@@ -1,4 +1,4 @@
-import { measureEvent } from '@/domain/event/eventSize';
+import { computeEventSize } from '@/domain/event/eventSize';
 import { listPromotionCandidates } from '@/domain/members/promotionCandidates';
 import { buildGroupChatText } from '@/domain/notices/groupChatText';
 import { createParty, createPerson } from '@/domain/party/persons';
@@ -26,11 +26,11 @@ const PARTIES = [
 ];
 
 test('the person count includes companions and excludes parties that left', () => {
-  expect(measureEvent(PARTIES, 'Olga', 0).personCount).toBe(5);
+  expect(computeEventSize(PARTIES, 'Olga', 0).personCount).toBe(5);
 });
 
 test('the recipient count excludes the sender and unclaimed parties', () => {
-  expect(measureEvent(PARTIES, 'Olga', 0).otherMemberCount).toBe(2);
+  expect(computeEventSize(PARTIES, 'Olga', 0).otherMemberCount).toBe(2);
 });
 
 test('only joined guests without a role can be promoted', () => {

@@ -1,11 +1,15 @@
-import { EMPTY_ATTENDANCE } from '@/domain/event/defaults';
-import { buildCommandSubject } from '@/domain/party/commandTargets';
-import { computeDropOutImpact } from '@/domain/party/dropOutImpact';
 import {
-  findNextInstallment,
-  listAnswerTasks,
-} from '@/domain/party/guestTasks';
+  createOption,
+  createQuestion,
+  EMPTY_ATTENDANCE,
+} from '@/domain/event/defaults';
+import { buildCommandSubject } from '@/domain/party/commandTargets';
+import { describeAssignments } from '@/domain/party/describeAnswers';
+import { computeDropOutImpact } from '@/domain/party/dropOutImpact';
+import { listAnswerTasks } from '@/domain/party/guestTasks';
+import { createPerson, replaceAnswers } from '@/domain/party/persons';
 import { getQuestionState } from '@/domain/party/questionState';
+import { findNextInstallment } from '@/domain/payments/paymentSummary';
 import { EMPTY_PLACES } from '@/domain/places/counters';
 import { findPlaceShortage } from '@/domain/places/placeShortage';
 import { createTranslator } from '@/locales';
@@ -152,7 +156,8 @@ describe('listAnswerTasks', () => {
 });
 
 test('the next installment is the deposit', () => {
-  expect(findNextInstallment(buildGuestParty(event, [CHOOSE_BEEF]))).toEqual({
+  const { payments } = buildGuestParty(event, [CHOOSE_BEEF]);
+  expect(findNextInstallment(payments)).toEqual({
     dueAt: 5000,
     amountCents: 1000,
   });
@@ -233,5 +238,36 @@ test.each([
         createTranslator('en'),
       ),
     ).toEqual(expectedSubject);
+  },
+);
+
+test.each([
+  ['Your table', 'Table 4', 'Table 4'],
+  ['Tu mesa', 'Mesa 4', 'Mesa 4'],
+  ['Bus stop', 'Bus stop B', 'Bus stop B'],
+  ['Your table', 'Lisbon', 'Your table: Lisbon'],
+])(
+  'the assignment to "%s" of "%s" is shown as "%s"',
+  (prompt, label, expectedText) => {
+    const question = createQuestion({
+      id: 'table',
+      prompt,
+      isAdminOnly: true,
+      options: [createOption({ id: 'assigned', label })],
+    });
+    const person = replaceAnswers(
+      createPerson('ana', 'Ana', 'yes'),
+      'table',
+      ['assigned'],
+      NOW,
+    );
+
+    expect(
+      describeAssignments(
+        person,
+        { ...event, questions: [question] },
+        createTranslator('en'),
+      ),
+    ).toEqual([expectedText]);
   },
 );

@@ -1,10 +1,9 @@
 import {
-  compareNames,
   formatMarkedName,
   getAvatarColorIndex,
   getNameKey,
   getShownName,
-  initialsOf,
+  getInitials,
 } from '@/domain/names/shownName';
 import { createSearchMatcher, normalizeForSearch } from '@/domain/text/search';
 
@@ -19,7 +18,7 @@ test.each([
   ['ß', 'ß'],
   [' ', ''],
 ])('the initials of %j are %j', (name, expected) => {
-  expect(initialsOf(name)).toBe(expected);
+  expect(getInitials(name)).toBe(expected);
 });
 
 test.each([
@@ -54,15 +53,6 @@ test('eight marks of one name use all eight avatar colors', () => {
     getAvatarColorIndex('Ana', mark),
   );
   expect(indexes.sort()).toEqual([0, 1, 2, 3, 4, 5, 6, 7]);
-});
-
-test('names sort without regard to case or accents', () => {
-  expect(['Zoe', 'Ñico', 'nuria', 'Álex'].sort(compareNames)).toEqual([
-    'Álex',
-    'nuria',
-    'Ñico',
-    'Zoe',
-  ]);
 });
 
 test.each([

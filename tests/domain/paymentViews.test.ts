@@ -5,7 +5,7 @@ import {
 } from '@/domain/payments/paymentMethods';
 import { groupPaymentsByPerson } from '@/domain/payments/paymentPersons';
 import {
-  findNextDue,
+  findNextInstallment,
   summarizePayments,
 } from '@/domain/payments/paymentSummary';
 import {
@@ -63,7 +63,10 @@ test('finds the amount owed by the earliest deadline', () => {
     { dueAt: 3 },
     {},
   ].map(buildPayment);
-  expect(findNextDue(payments)).toEqual({ dueAt: 2, amountCents: 7000 });
+  expect(findNextInstallment(payments)).toEqual({
+    dueAt: 2,
+    amountCents: 7000,
+  });
 });
 
 test('totals by method exclude rejected and returned payments', () => {

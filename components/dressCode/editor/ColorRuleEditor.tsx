@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PaletteIcon } from '@/components/dressCode/editor/PaletteIcon';
-import { toggleItem } from '@/components/dressCode/editor/toggleItem';
 import { Swatch } from '@/components/dressCode/Swatch';
 import { Banner } from '@/components/ui/Banner';
 import { Chip } from '@/components/ui/Chip';
@@ -18,6 +17,7 @@ import {
 } from '@/constants/dressCodeColors';
 import { LIMITS } from '@/constants/limits';
 import { radii, spacing } from '@/constants/theme';
+import { toggleItem } from '@/domain/listEdits';
 import { useTheme } from '@/hooks/useTheme';
 import type { ColorRule, SwatchKey } from '@/schemas/dressCode';
 

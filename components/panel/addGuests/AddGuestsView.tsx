@@ -18,7 +18,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import { getGoingEntry } from '@/domain/event/questions';
 import { listGoingAttendees } from '@/domain/panel/responses';
-import { countPlacesLeft } from '@/domain/panel/seating';
+import { countPlacesLeft } from '@/domain/places/capacity';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 
 const MODES = ['single', 'list'] as const;

@@ -19,7 +19,7 @@ import type {
   GuestListLine,
   GuestListProblem,
 } from '@/domain/guestImport/parseGuestList';
-import { joinDetails } from '@/domain/party/describeAnswers';
+import { joinDetails } from '@/domain/text/joinDetails';
 
 type ImportPreviewViewProps = {
   preview: ImportPreview;

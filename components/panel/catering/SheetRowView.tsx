@@ -8,8 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import type { SheetRow } from '@/domain/catering/buildSheet';
 import { groupByParty, type Attendee } from '@/domain/panel/attendees';
-import { joinDetails } from '@/domain/party/describeAnswers';
 import { getPartyName } from '@/domain/party/persons';
+import { joinDetails } from '@/domain/text/joinDetails';
 
 type SheetRowViewProps = {
   row: SheetRow;

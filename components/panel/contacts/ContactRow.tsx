@@ -8,8 +8,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { buildEmailLink, buildPhoneLink } from '@/domain/panel/contactLinks';
-import { joinDetails } from '@/domain/party/describeAnswers';
 import { getPartyName } from '@/domain/party/persons';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { formatPhone } from '@/schemas/contact';
 import type { Party } from '@/schemas/party';
 

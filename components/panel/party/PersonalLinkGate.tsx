@@ -5,6 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { LIMITS } from '@/constants/limits';
 import { formatDateTime } from '@/domain/dates';
+import { buildPersonalLink } from '@/domain/invitation/invitationLinks';
 import { useAction } from '@/hooks/useAction';
 import { useEventFormat } from '@/hooks/useEventFormat';
 import { callFunction } from '@/lib/firebase/callFunction';
@@ -33,7 +34,7 @@ export function PersonalLinkGate({
       partyId,
     });
     setLink({
-      url: `${getAppConfig().linkOrigin}/p/${token}`,
+      url: buildPersonalLink(getAppConfig().linkOrigin, token),
       expiryText: formatDateTime(expiresAt, dateOptions),
     });
   });

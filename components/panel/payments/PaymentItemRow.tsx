@@ -7,7 +7,6 @@ import { ValidateButton } from '@/components/payments/review/ValidateButton';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Text } from '@/components/ui/Text';
 import { sizes, spacing } from '@/constants/theme';
-import { joinDetails } from '@/domain/party/describeAnswers';
 import { describeFlag } from '@/domain/payments/describeFlag';
 import {
   formatItemTitle,
@@ -15,6 +14,7 @@ import {
 } from '@/domain/payments/paymentPersons';
 import { summarizePayments } from '@/domain/payments/paymentSummary';
 import { isDeclared } from '@/domain/payments/status';
+import { joinDetails } from '@/domain/text/joinDetails';
 import type { Payment } from '@/schemas/payment';
 
 type PaymentItemRowProps = PaymentListRowProps & { payment: Payment };

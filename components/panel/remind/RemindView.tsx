@@ -34,13 +34,16 @@ export function RemindView({
   const { t } = useTranslation();
   const { now, dateOptions, formatCents } = useEventFormat(event);
   const partiesByTopic = useMemo(() => {
-    const listToRemind = (topic: ReminderTopic) =>
+    const listPartiesToRemind = (topic: ReminderTopic) =>
       listActiveParties(parties).filter(
         (party) =>
           party.id !== member.partyId &&
           needsReminder(party, topic, event, now),
       );
-    return { answer: listToRemind('answer'), payment: listToRemind('payment') };
+    return {
+      answer: listPartiesToRemind('answer'),
+      payment: listPartiesToRemind('payment'),
+    };
   }, [parties, member.partyId, event, now]);
   const [topic, setTopic] = useState(
     initialTopic ??

@@ -21,7 +21,7 @@ import {
 import {
   getOptionResponses,
   listGoingAttendees,
-  listWithoutAnswer,
+  listUnansweredAttendees,
 } from '@/domain/panel/responses';
 import { getPartyName } from '@/domain/party/persons';
 import type { Party } from '@/schemas/party';
@@ -59,7 +59,7 @@ const SeatingRow = memo(function SeatingRow({
 
 export function SeatingView({ eventId, question, parties }: SeatingViewProps) {
   const { t } = useTranslation();
-  const unassigned = listWithoutAnswer(parties, question);
+  const unassigned = listUnansweredAttendees(parties, question);
   const [filter, setFilter] = useState<'unassigned' | 'assigned'>(
     unassigned.length > 0 ? 'unassigned' : 'assigned',
   );

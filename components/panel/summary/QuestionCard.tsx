@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import {
   listGoingAttendees,
-  listWithoutAnswer,
+  listUnansweredAttendees,
 } from '@/domain/panel/responses';
 import type { Party } from '@/schemas/party';
 import type { Question } from '@/schemas/question';
@@ -34,7 +34,7 @@ export function QuestionCard({
   const { t } = useTranslation();
   const { prompt, kind, options } = question;
   const goingCount = listGoingAttendees(parties).length;
-  const count = goingCount - listWithoutAnswer(parties, question).length;
+  const count = goingCount - listUnansweredAttendees(parties, question).length;
 
   return (
     <ListGroup>

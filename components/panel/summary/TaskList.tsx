@@ -10,7 +10,7 @@ import { Section } from '@/components/ui/Section';
 import type { Tone } from '@/constants/theme';
 import { isEventOver } from '@/domain/event/questions';
 import { listActiveParties } from '@/domain/panel/attendees';
-import { listWithoutAnswer } from '@/domain/panel/responses';
+import { listUnansweredAttendees } from '@/domain/panel/responses';
 import { listSeatingQuestions } from '@/domain/panel/seating';
 import { useEventFormat } from '@/hooks/useEventFormat';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
@@ -76,7 +76,7 @@ export function TaskList({
     },
     ...listSeatingQuestions(event).map((question): Task => ({
       kind: 'unseated',
-      count: listWithoutAnswer(parties, question).length,
+      count: listUnansweredAttendees(parties, question).length,
       subtitle: question.prompt,
       onPress: () =>
         navigation.navigate('Seating', { eventId, questionId: question.id }),

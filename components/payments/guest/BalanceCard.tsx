@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatDeadline } from '@/domain/dates';
-import { findNextDue } from '@/domain/payments/paymentSummary';
+import { findNextInstallment } from '@/domain/payments/paymentSummary';
 import {
   computePaymentTotals,
   type PaymentTotals,
@@ -35,7 +35,8 @@ export function BalanceCard({ event, payments, format }: BalanceCardProps) {
   const totals = computePaymentTotals(payments, now);
   const kind = getBalanceKind(event, totals);
   const isLate = kind === 'owed' && totals.overdueCents > 0;
-  const nextDue = kind === 'owed' && !isLate ? findNextDue(payments) : null;
+  const nextDue =
+    kind === 'owed' && !isLate ? findNextInstallment(payments) : null;
 
   return (
     <Card testID="payments-balance">

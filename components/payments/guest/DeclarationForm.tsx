@@ -10,6 +10,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { LIMITS } from '@/constants/limits';
+import { toggleItem } from '@/domain/listEdits';
 import {
   acceptsMethod,
   formatAcceptedMethods,
@@ -69,10 +70,7 @@ export function DeclarationForm({
   );
 
   function togglePayment(payment: Payment) {
-    const otherIds = excludedField.value.filter((id) => id !== payment.id);
-    excludedField.onChange(
-      isExcluded(payment) ? otherIds : [...otherIds, payment.id],
-    );
+    excludedField.onChange(toggleItem(excludedField.value, payment.id));
   }
 
   return (

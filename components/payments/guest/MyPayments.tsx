@@ -23,7 +23,7 @@ import { isDeclared, isOwed } from '@/domain/payments/status';
 import { getUnconfirmedPaymentIds } from '@/domain/payments/unconfirmedPayments';
 import { useEventFormat } from '@/hooks/useEventFormat';
 import type { MemberEvent } from '@/hooks/useMemberships';
-import type { PartyView } from '@/hooks/useOwnParty';
+import type { PartyView } from '@/hooks/usePartyView';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import type { Payment } from '@/schemas/payment';
 
