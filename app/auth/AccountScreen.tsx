@@ -6,18 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { AccountIntro } from '@/components/account/AccountIntro';
 import { announceSignIn } from '@/components/account/announceSignIn';
 import { GoogleButton } from '@/components/account/GoogleButton';
+import { LabeledDivider } from '@/components/account/LabeledDivider';
 import { BrandMark } from '@/components/brand/BrandMark';
 import { EMAIL_INPUT_PROPS } from '@/components/forms/inputProps';
 import { AppScreen } from '@/components/shell/AppScreen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Divider } from '@/components/ui/Divider';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Stack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useSession } from '@/hooks/useSession';
 import { getAppServices } from '@/lib/appServices';
@@ -40,17 +39,7 @@ function GoogleAlternative() {
   if (!getAppServices().requestGoogleIdToken) return null;
   return (
     <Stack gap="lg">
-      <Row gap="md">
-        <Stack flex={1}>
-          <Divider />
-        </Stack>
-        <Text variant="caption" tone="secondary">
-          {t('auth.or')}
-        </Text>
-        <Stack flex={1}>
-          <Divider />
-        </Stack>
-      </Row>
+      <LabeledDivider label={t('auth.or')} />
       <GoogleButton />
     </Stack>
   );

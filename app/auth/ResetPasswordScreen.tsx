@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AccountIntro } from '@/components/account/AccountIntro';
+import { ErrorBanner } from '@/components/forms/ErrorBanner';
 import { EMAIL_INPUT_PROPS } from '@/components/forms/inputProps';
 import { AppScreen } from '@/components/shell/AppScreen';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { IconChip } from '@/components/ui/IconChip';
@@ -77,9 +77,7 @@ export function ResetPasswordScreen({
         enterKeyHint="send"
         onSubmitEditing={submitForm}
       />
-      {request.errorMessage ? (
-        <Banner tone="danger" message={request.errorMessage} />
-      ) : null}
+      <ErrorBanner message={request.errorMessage} />
     </AppScreen>
   );
 }

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GoogleButton } from '@/components/account/GoogleButton';
+import { LabeledDivider } from '@/components/account/LabeledDivider';
 import { WelcomeIllustration } from '@/components/brand/WelcomeIllustration';
 import { Wordmark } from '@/components/brand/Wordmark';
 import { Button } from '@/components/ui/Button';
-import { Divider } from '@/components/ui/Divider';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
@@ -66,17 +66,10 @@ export function WelcomeScreen() {
           variant="secondary"
           onPress={() => navigation.navigate('Join')}
         />
-        <Row gap="md" style={styles.divider}>
-          <Stack flex={1}>
-            <Divider />
-          </Stack>
-          <Text variant="caption" tone="secondary">
-            {t('home.welcome.accountDivider')}
-          </Text>
-          <Stack flex={1}>
-            <Divider />
-          </Stack>
-        </Row>
+        <LabeledDivider
+          label={t('home.welcome.accountDivider')}
+          style={styles.divider}
+        />
         <GoogleButton />
         <Button
           label={t('home.welcome.continueWithEmail')}

@@ -9,12 +9,12 @@ import { EditorScreen } from '@/components/editor/EditorScreen';
 import { ImpactSheet } from '@/components/editor/ImpactSheet';
 import { isBackAction } from '@/components/editor/isBackAction';
 import { SectionEditor } from '@/components/editor/SectionEditor';
+import { confirmDiscard } from '@/components/forms/confirmDiscard';
+import { ErrorBanner } from '@/components/forms/ErrorBanner';
 import { QuestionEditor } from '@/components/questions/QuestionEditor';
 import { GroupChatSheet } from '@/components/settings/GroupChatSheet';
 import { EventGate } from '@/components/shell/EventGate';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { confirm } from '@/components/ui/confirm';
 import { showToast } from '@/components/ui/showToast';
 import { EDIT_SECTIONS, type EditSection } from '@/constants/editorSections';
 import { useEventEdit } from '@/hooks/useEventEdit';
@@ -50,13 +50,10 @@ function EventEditor({ event, section }: EventEditorProps) {
     if (isSaved && notice === null) navigation.goBack();
   }, [isSaved, notice, navigation]);
 
-  async function confirmDiscard(action: NavigationAction) {
-    const isConfirmed = await confirm({
+  async function confirmLeaving(action: NavigationAction) {
+    const isConfirmed = await confirmDiscard(t, {
       title: t('wizard.edit.discardTitle'),
       message: t('wizard.edit.discardMessage'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('wizard.edit.keepEditing'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     edit.discardUpload();
@@ -67,7 +64,7 @@ function EventEditor({ event, section }: EventEditorProps) {
     edit.isDirty || isUploadPending || selectedQuestion !== undefined,
     ({ data: { action } }) => {
       if (selectedQuestion && isBackAction(action)) closeQuestion();
-      else if (!edit.isSaving) void confirmDiscard(action);
+      else if (!edit.isSaving) void confirmLeaving(action);
     },
   );
 
@@ -96,9 +93,7 @@ function EventEditor({ event, section }: EventEditorProps) {
       invalidSubmitCount={invalidSubmitCount}
       footer={
         <>
-          {edit.errorMessage !== null && (
-            <Banner tone="danger" message={edit.errorMessage} />
-          )}
+          <ErrorBanner message={edit.errorMessage} />
           <Button
             label={t('wizard.edit.save')}
             isLoading={edit.isSaving || (edit.isLoadingAnswers && !isOffline)}

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from '@/components/forms/ErrorBanner';
 import { EventNameFields } from '@/components/profile/EventNameFields';
 import { NamePreview } from '@/components/profile/NamePreview';
 import { useEventNameForm } from '@/components/profile/useEventNameForm';
 import { AppScreen } from '@/components/shell/AppScreen';
 import { EventGate } from '@/components/shell/EventGate';
 import { PendingState } from '@/components/shell/PendingState';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { getEventNameChoice } from '@/domain/names/appearance';
@@ -32,9 +32,7 @@ function EventNameContent({
       testID="event-name-screen"
       footer={
         <>
-          {form.errorMessage ? (
-            <Banner tone="danger" message={form.errorMessage} />
-          ) : null}
+          <ErrorBanner message={form.errorMessage} />
           <Button
             label={t('common.save')}
             isLoading={form.isSaving}

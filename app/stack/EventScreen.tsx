@@ -48,7 +48,7 @@ const HostedEventHero = memo(function HostedEventHero({
   );
 });
 
-function EventContent(memberEvent: MemberEvent) {
+function EventOverview(memberEvent: MemberEvent) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const now = useNow();
@@ -105,7 +105,7 @@ export function EventScreen({ route }: RouteProps<'Event'>) {
   return (
     <EventGate eventId={route.params.eventId} title={t('event.title')}>
       {(memberEvent) => (
-        <EventContent key={memberEvent.event.id} {...memberEvent} />
+        <EventOverview key={memberEvent.event.id} {...memberEvent} />
       )}
     </EventGate>
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InviteTile } from '@/components/event/InviteTile';
 import { EventAccessSection } from '@/components/settings/EventAccessSection';
 import {
   AnnouncementSheets,
@@ -18,13 +19,11 @@ import { FadeIn } from '@/components/ui/FadeIn';
 import { Row } from '@/components/ui/Row';
 import { computeEventSize } from '@/domain/event/eventSize';
 import { useNow } from '@/hooks/useNow';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
 import type { Notice } from '@/schemas/notice';
 import type { RouteProps } from '@/types/routes';
 
 function SettingsContent({ event, member, parties }: PanelData) {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
   const [announcement, setAnnouncement] = useState<Announcement | null>(null);
   const [sentNotice, setSentNotice] = useState<Notice | null>(null);
   const size = computeEventSize(parties, member.partyId, useNow());
@@ -36,7 +35,7 @@ function SettingsContent({ event, member, parties }: PanelData) {
         <Banner
           tone="warning"
           icon="x-circle"
-          title={t('settings.cancel.bannerTitle')}
+          title={t('event.banners.cancelledTitle')}
           message={t('settings.cancel.bannerMessage')}
           action={{
             label: t('settings.reactivate.title'),
@@ -47,19 +46,13 @@ function SettingsContent({ event, member, parties }: PanelData) {
       <FadeIn>
         <Row gap="md" align="stretch" isWrapping>
           <ActionTile
-            icon="send"
-            tone="coral"
+            icon="message-circle"
+            tone="teal"
             title={t('settings.update.title')}
             subtitle={t('settings.update.detail')}
             onPress={() => setAnnouncement('update')}
           />
-          <ActionTile
-            icon="user-plus"
-            tone="teal"
-            title={t('settings.invite.title')}
-            subtitle={t('settings.invite.detail')}
-            onPress={() => navigation.navigate('Share', { eventId: event.id })}
-          />
+          <InviteTile eventId={event.id} />
         </Row>
       </FadeIn>
       <FadeIn index={1}>

@@ -25,7 +25,7 @@ function JoiningClosedBanner({ event, member }: MemberEvent) {
   if (event.status === 'active' && event.isJoiningOpen) return null;
 
   const settingsAction = {
-    label: t('share.openSettings'),
+    label: t('settings.title'),
     onPress: () => navigation.navigate('Settings', { eventId: event.id }),
   };
   return (

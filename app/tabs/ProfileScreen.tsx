@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from '@/components/forms/ErrorBanner';
 import { AccountSection } from '@/components/profile/AccountSection';
 import { ContactSetting } from '@/components/profile/ContactSetting';
 import { EventAppearancesSection } from '@/components/profile/EventAppearancesSection';
@@ -10,7 +11,6 @@ import {
 } from '@/components/profile/useProfileNamesForm';
 import { AppScreen } from '@/components/shell/AppScreen';
 import { PendingState } from '@/components/shell/PendingState';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { Row } from '@/components/ui/Row';
@@ -28,9 +28,7 @@ function SaveBar({ form }: { form: ProfileNamesForm }) {
   const { t } = useTranslation();
   return (
     <>
-      {form.errorMessage ? (
-        <Banner tone="danger" message={form.errorMessage} />
-      ) : null}
+      <ErrorBanner message={form.errorMessage} />
       <Row gap="md">
         <Button
           label={t('common.discard')}

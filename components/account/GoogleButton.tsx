@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Svg, { Path } from 'react-native-svg';
 import { announceSignIn } from '@/components/account/announceSignIn';
-import { Banner } from '@/components/ui/Banner';
+import { ErrorBanner } from '@/components/forms/ErrorBanner';
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Stack';
 import { GOOGLE_LOGO_PATHS } from '@/constants/googleLogo';
@@ -38,9 +38,7 @@ export function GoogleButton() {
         isLoading={signIn.isPending}
         onPress={() => void signIn.run()}
       />
-      {signIn.errorMessage ? (
-        <Banner tone="danger" message={signIn.errorMessage} />
-      ) : null}
+      <ErrorBanner message={signIn.errorMessage} />
     </Stack>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Banner } from '@/components/ui/Banner';
+import { ErrorBanner } from '@/components/forms/ErrorBanner';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
@@ -36,7 +36,7 @@ export function AnswerFooter({
 
   return (
     <>
-      {errorMessage && <Banner tone="danger" message={errorMessage} />}
+      <ErrorBanner message={errorMessage} />
       <Row gap="md" isWrapping>
         {partyCents > 0 && (
           <Stack

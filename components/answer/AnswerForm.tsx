@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+import { AnswerCard } from '@/components/answer/AnswerCard';
 import { AnswerFooter } from '@/components/answer/AnswerFooter';
 import { AnswerHeader } from '@/components/answer/AnswerHeader';
 import { CopyAnswerForm } from '@/components/answer/CopyAnswerForm';
-import { QuestionCard } from '@/components/answer/QuestionCard';
 import { useFinishAnswering } from '@/components/answer/useFinishAnswering';
 import { useScrollToItem } from '@/components/answer/useScrollToItem';
 import { useTextDrafts } from '@/components/answer/useTextDrafts';
@@ -115,7 +115,7 @@ export function AnswerForm({
           />
         }
         renderItem={({ item: question }) => (
-          <QuestionCard
+          <AnswerCard
             state={getQuestionState(question, person, stateSource)}
             personId={person.id}
             format={editor.format}

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { confirm } from '@/components/ui/confirm';
+import { confirmDiscard } from '@/components/forms/confirmDiscard';
 import type { PartyEditor } from '@/hooks/usePartyCommands';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { textAnswerSchema } from '@/schemas/commands';
@@ -64,12 +64,8 @@ export function useTextDrafts(
   }, [saveDrafts]);
 
   usePreventRemove(invalidDraft !== undefined, async ({ data }) => {
-    const isConfirmed = await confirm({
-      title: t('answer.discardTitle'),
+    const isConfirmed = await confirmDiscard(t, {
       message: t('answer.discardMessage'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('answer.keepEditing'),
-      isDestructive: true,
     });
     if (isConfirmed) navigation.dispatch(data.action);
   });

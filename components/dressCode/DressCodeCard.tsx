@@ -44,7 +44,7 @@ export function DressCodeCard({
     <Card
       onPress={onPress}
       aria-label={t(
-        isUpdated ? 'dressCode.card.updatedLabel' : 'dressCode.card.label',
+        isUpdated ? 'dressCode.card.updatedLabel' : 'invitation.dressCode',
         { summary },
       )}
       testID="dress-code-card"

@@ -8,6 +8,7 @@ import { TeamQuestionOffer } from '@/components/dressCode/editor/TeamQuestionOff
 import { Section } from '@/components/ui/Section';
 import { Stack } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
+import { useValidationMessage } from '@/components/ui/useValidationMessage';
 import { FORMALITY_LEVELS } from '@/constants/dressCode';
 import { LIMITS } from '@/constants/limits';
 import type { TemplateKey } from '@/constants/templateKeys';
@@ -55,6 +56,7 @@ export function DressCodeEditor({
   onAddTeamQuestion,
 }: DressCodeEditorProps) {
   const { t } = useTranslation();
+  const translateError = useValidationMessage();
   const details = value.dressCodeDetails ?? EMPTY_DETAILS;
   const start = { startsAt, timeZone };
   const colors = getOutfitColors(normalizeDressCode(value));
@@ -65,7 +67,7 @@ export function DressCodeEditor({
     const issue = issues.find((candidate) =>
       `${candidate.path.join('.')}.`.startsWith(`${path}.`),
     );
-    return issue && t(issue.message, { defaultValue: t('validation.invalid') });
+    return translateError(issue?.message);
   }
 
   function changeText(text: string) {

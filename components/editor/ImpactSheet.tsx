@@ -98,7 +98,7 @@ export function ImpactSheet({
         <Button label={t('wizard.impact.confirm')} onPress={onConfirm} />
         <Button
           variant="ghost"
-          label={t('wizard.edit.keepEditing')}
+          label={t('common.keepEditing')}
           onPress={onClose}
         />
       </Stack>

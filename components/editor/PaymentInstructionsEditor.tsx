@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AcceptedMethodsField } from '@/components/editor/AcceptedMethodsField';
 import { PaymentInstructionCard } from '@/components/editor/PaymentInstructionCard';
-import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Stack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
-import { PAYMENT_METHODS, type PaymentMethod } from '@/constants/payments';
+import { type PaymentMethod } from '@/constants/payments';
 import { patchItem } from '@/domain/listEdits';
 import type { PaymentInstruction } from '@/schemas/paymentInstruction';
 
@@ -45,21 +44,12 @@ export function PaymentInstructionsEditor({
 
   return (
     <Stack gap="lg">
-      <Stack gap="sm">
-        <ChipGroup
-          isMultiple
-          label={t('settings.howToPay.methods')}
-          options={PAYMENT_METHODS.map((method) => ({
-            value: method,
-            label: t(`ledger.methods.${method}`),
-          }))}
-          values={value.map(({ method }) => method)}
-          onChange={selectMethods}
-        />
-        <Text variant="caption" tone="secondary">
-          {t('settings.howToPay.explanation')}
-        </Text>
-      </Stack>
+      <AcceptedMethodsField
+        label={t('settings.howToPay.methods')}
+        hint={t('settings.howToPay.explanation')}
+        values={value.map(({ method }) => method)}
+        onChange={selectMethods}
+      />
       {value.map((instruction, index) => (
         <PaymentInstructionCard
           key={instruction.method}

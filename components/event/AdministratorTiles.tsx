@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { InviteTile } from '@/components/event/InviteTile';
 import { ActionTile } from '@/components/ui/ActionTile';
 import { Row } from '@/components/ui/Row';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
@@ -11,13 +12,7 @@ export function AdministratorTiles({ eventId }: AdministratorTilesProps) {
 
   return (
     <Row gap="md" align="stretch" isWrapping>
-      <ActionTile
-        icon="send"
-        tone="coral"
-        title={t('event.invite')}
-        subtitle={t('event.inviteDetail')}
-        onPress={() => navigation.navigate('Share', { eventId })}
-      />
+      <InviteTile eventId={eventId} />
       <ActionTile
         icon="settings"
         tone="teal"

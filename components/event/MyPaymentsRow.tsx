@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { WaitingMark } from '@/components/offline/WaitingMark';
+import { UnconfirmedBadge } from '@/components/offline/UnconfirmedBadge';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { computePaymentTotals } from '@/domain/payments/totals';
@@ -38,7 +38,7 @@ export function MyPaymentsRow({ editor }: MyPaymentsRowProps) {
         tone="teal"
         title={t('event.payments.title')}
         subtitle={outstanding || t('event.payments.settled')}
-        trailing={isPending && <WaitingMark />}
+        trailing={isPending && <UnconfirmedBadge />}
         onPress={() =>
           navigation.navigate('MyPayments', { eventId: context.event.id })
         }

@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm } from '@/components/ui/confirm';
+import { confirmDiscard } from '@/components/forms/confirmDiscard';
 import { Sheet } from '@/components/ui/Sheet';
 import type { SheetProps } from '@/components/ui/SheetPanel';
 
@@ -24,13 +24,7 @@ export function GuardedSheet({ onClose, ...sheetProps }: SheetProps) {
   const [hasUnsavedText, setHasUnsavedText] = useState(false);
 
   async function requestClose() {
-    const shouldClose =
-      !hasUnsavedText ||
-      (await confirm({
-        title: t('payments.discardTitle'),
-        confirmLabel: t('common.discard'),
-        isDestructive: true,
-      }));
+    const shouldClose = !hasUnsavedText || (await confirmDiscard(t));
     if (shouldClose) onClose();
   }
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { InviteTile } from '@/components/event/InviteTile';
 import { ActionTile } from '@/components/ui/ActionTile';
 import { Row } from '@/components/ui/Row';
 import { isAdministrator } from '@/domain/members/roles';
@@ -9,7 +10,7 @@ import type { MemberEvent } from '@/hooks/useMemberships';
 import { useOwnParty } from '@/hooks/useOwnParty';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 
-function AdministratorTiles({ eventId }: { eventId: string }) {
+function PanelTiles({ eventId }: { eventId: string }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
 
@@ -24,13 +25,7 @@ function AdministratorTiles({ eventId }: { eventId: string }) {
           navigation.navigate('Panel', { eventId, screen: 'Summary' })
         }
       />
-      <ActionTile
-        icon="send"
-        tone="coral"
-        title={t('home.tiles.invite')}
-        subtitle={t('home.tiles.inviteDetail')}
-        onPress={() => navigation.navigate('Share', { eventId })}
-      />
+      <InviteTile eventId={eventId} />
     </Row>
   );
 }
@@ -54,7 +49,7 @@ function GuestTiles({ event, member }: MemberEvent) {
     if (!party) return t('common.loading');
     const { owedCents } = computePaymentTotals(party.payments, now);
     return owedCents > 0
-      ? t('home.tiles.owed', { amount: formatCents(owedCents) })
+      ? t('event.tasks.owed', { amount: formatCents(owedCents) })
       : t('home.tiles.nothingOwed');
   }
 
@@ -81,7 +76,7 @@ function GuestTiles({ event, member }: MemberEvent) {
 /** Shortcuts to what the user does most in this event. */
 export function NextEventTiles({ event, member }: MemberEvent) {
   return isAdministrator(member) ? (
-    <AdministratorTiles eventId={event.id} />
+    <PanelTiles eventId={event.id} />
   ) : (
     <GuestTiles event={event} member={member} />
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from '@/components/forms/ErrorBanner';
 import { NameChoiceField } from '@/components/forms/NameChoiceField';
 import { InvitationPreview } from '@/components/join/InvitationPreview';
 import { InvitationStateBanner } from '@/components/join/InvitationStateBanner';
@@ -7,7 +8,6 @@ import { ReplyButtons, type Reply } from '@/components/join/ReplyButtons';
 import { SignInLink } from '@/components/join/SignInLink';
 import { useNameChoice } from '@/components/join/useNameChoice';
 import { AppScreen } from '@/components/shell/AppScreen';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { getInvitationState } from '@/domain/invitation/invitation';
 import { EMPTY_NAMES, getEventNameChoice } from '@/domain/names/appearance';
@@ -66,9 +66,7 @@ export function JoinForm({
   const canJoin = state !== 'cancelled' && state !== 'joiningClosed';
   const footer = canJoin ? (
     <>
-      {join.errorMessage ? (
-        <Banner tone="danger" message={join.errorMessage} />
-      ) : null}
+      <ErrorBanner message={join.errorMessage} />
       <ReplyButtons
         price={
           preview.goingPriceCents === null

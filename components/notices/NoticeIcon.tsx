@@ -11,7 +11,7 @@ const CHIP_PROPS: Record<Subject, { icon: IconName; tone: Tone }> = {
   time: { icon: 'calendar', tone: 'coral' },
   venue: { icon: 'map-pin', tone: 'teal' },
   menu: { icon: 'book-open', tone: 'yellow' },
-  dressCode: { icon: 'tag', tone: 'coral' },
+  dressCode: { icon: 'star', tone: 'coral' },
   paymentInstructions: { icon: 'credit-card', tone: 'warning' },
   fullNameRequest: { icon: 'user-check', tone: 'info' },
   cancelled: { icon: 'slash', tone: 'danger' },

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PersonAvatar } from '@/components/people/PersonAvatar';
+import { PartyAvatar } from '@/components/people/PartyAvatar';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatAttendeeName, type Attendee } from '@/domain/panel/attendees';
 
@@ -19,12 +19,7 @@ export function AttendeeRow({ attendee, ...rowProps }: AttendeeRowProps) {
       {...rowProps}
       testID="attendee-row"
       title={formatAttendeeName(attendee, t)}
-      leading={
-        <PersonAvatar
-          name={person.name}
-          nameMark={person.isSelf ? party.nameMark : undefined}
-        />
-      }
+      leading={<PartyAvatar party={party} person={person} />}
       hasChevron={!rowProps.trailing}
     />
   );

@@ -63,10 +63,10 @@ export function OptionFill({
       {capacity !== null && (
         <Row gap="xs" isWrapping>
           {freeCount === 0 ? (
-            <Badge icon="slash" tone="danger" label={t('panel.option.full')} />
+            <Badge icon="slash" tone="danger" label={t('answer.full')} />
           ) : (
             <Text variant="caption" tone="secondary">
-              {t('panel.option.placesLeft', { count: freeCount })}
+              {t('answer.placesLeft', { count: freeCount })}
             </Text>
           )}
           {queue.length > 0 && (

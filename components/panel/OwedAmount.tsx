@@ -26,7 +26,7 @@ export function OwedAmount({
           <Icon name="alert-circle" size={12} tone="danger" />
           <Text variant="small" tone="danger">
             {overdueCents === owedCents
-              ? t('panel.overdue')
+              ? t('payments.overdue')
               : t('panel.summary.overdueAmount', {
                   amount: formatCents(overdueCents),
                 })}

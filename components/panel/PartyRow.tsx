@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PersonAvatar } from '@/components/people/PersonAvatar';
+import { PartyAvatar } from '@/components/people/PartyAvatar';
 import { ListRow } from '@/components/ui/ListRow';
 import { getPartyName } from '@/domain/party/persons';
 import type { Party } from '@/schemas/party';
@@ -23,7 +23,7 @@ export function describeCompanions(names: string[], t: TFunction): string {
 
 export function PartyRow({ party, subtitle, ...rowProps }: PartyRowProps) {
   const { t } = useTranslation();
-  const [guest, ...companions] = party.persons;
+  const companions = party.persons.slice(1);
   return (
     <ListRow
       {...rowProps}
@@ -37,7 +37,7 @@ export function PartyRow({ party, subtitle, ...rowProps }: PartyRowProps) {
           t,
         )
       }
-      leading={<PersonAvatar name={guest.name} nameMark={party.nameMark} />}
+      leading={<PartyAvatar party={party} />}
     />
   );
 }

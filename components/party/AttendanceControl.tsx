@@ -5,7 +5,7 @@ import {
   describeEventPlaces,
 } from '@/components/answer/describeTerms';
 import { WaitingListControl } from '@/components/answer/WaitingListControl';
-import { WaitingMark } from '@/components/offline/WaitingMark';
+import { UnconfirmedBadge } from '@/components/offline/UnconfirmedBadge';
 import { describeDropOut } from '@/components/party/describeDropOut';
 import { confirm } from '@/components/ui/confirm';
 import { Row } from '@/components/ui/Row';
@@ -45,7 +45,7 @@ export function AttendanceControl({
       : t('answer.attendanceOther', { name: person.name });
   const terms = joinDetails([
     priceCents
-      ? t('answer.pricePerPerson', { amount: format.formatCents(priceCents) })
+      ? t('invitation.price', { amount: format.formatCents(priceCents) })
       : null,
     describeDeposit(going.option, format, t),
     !going.isSelected && describeEventPlaces(going.freeCount, t),
@@ -78,7 +78,7 @@ export function AttendanceControl({
       <Stack gap="xxs">
         <Row justify="space-between" gap="xs" isWrapping>
           <Text variant="heading">{title}</Text>
-          {state.isPending && <WaitingMark />}
+          {state.isPending && <UnconfirmedBadge />}
         </Row>
         {terms ? (
           <Text variant="caption" tone="secondary">

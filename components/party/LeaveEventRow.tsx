@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { ErrorBanner } from '@/components/forms/ErrorBanner';
 import { describeDropOut } from '@/components/party/describeDropOut';
-import { Banner } from '@/components/ui/Banner';
 import { confirm } from '@/components/ui/confirm';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -39,9 +39,7 @@ export function LeaveEventRow({ event, member }: MemberEvent) {
 
   return (
     <Stack gap="sm">
-      {leaving.errorMessage && (
-        <Banner tone="danger" message={leaving.errorMessage} />
-      )}
+      <ErrorBanner message={leaving.errorMessage} />
       <ListGroup>
         <ListRow
           icon="log-out"

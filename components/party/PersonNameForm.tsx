@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
+import { OTHER_NAME_INPUT_PROPS } from '@/components/forms/inputProps';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Stack } from '@/components/ui/Stack';
@@ -45,9 +46,7 @@ export function PersonNameForm({
         label={label}
         hint={t('event.party.nameHint')}
         autoFocus={isNew}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
+        {...OTHER_NAME_INPUT_PROPS}
         enterKeyHint="done"
         onSubmitEditing={submitName}
       />

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { findPartyRestriction } from '@/domain/party/commandContext';
-import { WaitingMark } from '@/components/offline/WaitingMark';
+import { UnconfirmedBadge } from '@/components/offline/UnconfirmedBadge';
 import { AttendanceBadge } from '@/components/people/AttendanceBadge';
-import { PersonAvatar } from '@/components/people/PersonAvatar';
+import { PartyAvatar } from '@/components/people/PartyAvatar';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { PressableScale } from '@/components/ui/PressableScale';
@@ -12,6 +11,7 @@ import { rowStyles } from '@/components/ui/RowContent';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { findPartyRestriction } from '@/domain/party/commandContext';
 import { listCommandsForPerson } from '@/domain/party/commandTargets';
 import {
   describeAnswerStatus,
@@ -60,11 +60,7 @@ export function PersonRow({
         pressedScale={1}
         style={[rowStyles.row, styles.button]}
       >
-        <PersonAvatar
-          name={person.name}
-          nameMark={person.isSelf ? party.nameMark : undefined}
-          size={40}
-        />
+        <PartyAvatar party={party} person={person} size={40} />
         <Stack flex={1} gap="xs">
           <Text weight="semibold">
             {isOwnParty && person.isSelf
@@ -87,7 +83,7 @@ export function PersonRow({
                 />
               ),
             )}
-            {isPending && <WaitingMark />}
+            {isPending && <UnconfirmedBadge />}
             {!isPending && status ? (
               <Text variant="caption" tone="secondary">
                 {status}

@@ -1,4 +1,4 @@
-import { WaitingMark } from '@/components/offline/WaitingMark';
+import { UnconfirmedBadge } from '@/components/offline/UnconfirmedBadge';
 import { PaymentStatusBadge } from '@/components/payments/PaymentStatusBadge';
 import { getPaymentStatus, needsReview } from '@/domain/payments/status';
 import type { Payment } from '@/schemas/payment';
@@ -16,7 +16,7 @@ export function PaymentBadges({
   return (
     <>
       <PaymentStatusBadge status={getPaymentStatus(payment)} />
-      {isUnconfirmed && <WaitingMark />}
+      {isUnconfirmed && <UnconfirmedBadge />}
       {needsReview(payment) && <PaymentStatusBadge status="flagged" />}
     </>
   );

@@ -2,7 +2,7 @@ import { openSettings } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { LinkAccountBanner } from '@/components/account/LinkAccountBanner';
-import { Banner } from '@/components/ui/Banner';
+import { ErrorBanner } from '@/components/forms/ErrorBanner';
 import { confirm } from '@/components/ui/confirm';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -75,9 +75,7 @@ export function AccountSection() {
           onPress={() => navigation.navigate('Help')}
         />
       </ListGroup>
-      {signOut.errorMessage ? (
-        <Banner tone="danger" message={signOut.errorMessage} />
-      ) : null}
+      <ErrorBanner message={signOut.errorMessage} />
       <ListGroup>
         <ListRow
           icon="log-out"

@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { getLocales } from 'expo-localization';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from '@/components/forms/ErrorBanner';
 import { EMAIL_INPUT_PROPS } from '@/components/forms/inputProps';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useAction } from '@/hooks/useAction';
@@ -58,9 +58,7 @@ export function ContactForm({ kind, shouldShare, onDone }: ContactFormProps) {
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
-      {saving.errorMessage ? (
-        <Banner tone="danger" message={saving.errorMessage} />
-      ) : null}
+      <ErrorBanner message={saving.errorMessage} />
       <Button
         label={t(shouldShare ? 'profile.contacts.saveAndShare' : 'common.save')}
         isLoading={saving.isPending}

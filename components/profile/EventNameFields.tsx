@@ -1,4 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import {
+  FULL_NAME_INPUT_PROPS,
+  NICKNAME_INPUT_PROPS,
+} from '@/components/forms/inputProps';
 import type { EventNameForm } from '@/components/profile/useEventNameForm';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -43,10 +47,7 @@ export function EventNameFields({
       name="fullName"
       label={t('profile.names.fullName')}
       hint={t('profile.eventName.fullNameHint')}
-      icon="user"
-      autoComplete="name"
-      autoCapitalize="words"
-      autoCorrect={false}
+      {...FULL_NAME_INPUT_PROPS}
     />
   );
 
@@ -104,9 +105,7 @@ export function EventNameFields({
             control={control}
             name="nickname"
             label={t('profile.eventName.nickname')}
-            icon="smile"
-            autoComplete="off"
-            autoCorrect={false}
+            {...NICKNAME_INPUT_PROPS}
           />
         )}
         {isFullNameMissing && source === 'fullName' && fullNameField}

@@ -1,5 +1,9 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import {
+  FULL_NAME_INPUT_PROPS,
+  NICKNAME_INPUT_PROPS,
+} from '@/components/forms/inputProps';
 import type { ProfileNamesForm } from '@/components/profile/useProfileNamesForm';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -36,18 +40,13 @@ export function NamesSection({ form, appearances }: NamesSectionProps) {
         control={control}
         name="fullName"
         label={t('profile.names.fullName')}
-        icon="user"
-        autoComplete="name"
-        autoCapitalize="words"
-        autoCorrect={false}
+        {...FULL_NAME_INPUT_PROPS}
       />
       <FormTextField
         control={control}
         name="nickname"
         label={t('profile.names.nickname')}
-        icon="smile"
-        autoComplete="off"
-        autoCorrect={false}
+        {...NICKNAME_INPUT_PROPS}
       />
       <ListGroup>
         <SwitchRow

@@ -3,9 +3,9 @@ import { usePreventRemove } from '@react-navigation/native';
 import { dequal } from 'dequal';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { confirmDiscard } from '@/components/forms/confirmDiscard';
 import { cleanTypedNames } from '@/components/profile/cleanTypedNames';
 import { useRevealConfirmation } from '@/components/profile/useRevealConfirmation';
-import { confirm } from '@/components/ui/confirm';
 import { showToast } from '@/components/ui/showToast';
 import {
   applyEventNameValues,
@@ -66,11 +66,9 @@ export function useEventNameForm(eventId: string, settings: NameSettings) {
   }
 
   usePreventRemove(isUnsaved && !saving.isPending, async ({ data }) => {
-    const shouldDiscard = await confirm({
+    const shouldDiscard = await confirmDiscard(t, {
       title: t('profile.eventName.discardTitle'),
       message: t('profile.eventName.discardMessage'),
-      confirmLabel: t('common.discard'),
-      isDestructive: true,
     });
     if (shouldDiscard) navigation.dispatch(data.action);
   });

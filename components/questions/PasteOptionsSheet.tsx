@@ -17,24 +17,24 @@ import {
 } from '@/domain/draft/questionDrafts';
 import { joinDetails } from '@/domain/text/joinDetails';
 
-type PasteOptionsFormProps = {
+type PasteOptionsSheetProps = {
   existingLabels: string[];
   findLimit: (addedCount: number) => QuestionLimit | null;
   onAdd: (options: ListedOption[]) => void;
-};
-
-type PasteOptionsSheetProps = PasteOptionsFormProps & {
   isOpen: boolean;
   onClose: () => void;
 };
 
 const MAX_PREVIEW_COUNT = 8;
 
-function PasteOptionsForm({
+/** The typed list survives closing the sheet, and is cleared once it is added. */
+export function PasteOptionsSheet({
   existingLabels,
   findLimit,
   onAdd,
-}: PasteOptionsFormProps) {
+  isOpen,
+  onClose,
+}: PasteOptionsSheetProps) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const entries = splitOptionList(text);
@@ -52,8 +52,13 @@ function PasteOptionsForm({
       : undefined;
   }
 
+  function addOptions() {
+    onAdd(options);
+    setText('');
+  }
+
   return (
-    <>
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('questions.paste.title')}>
       <TextField
         label={t('questions.paste.label')}
         placeholder={t('questions.paste.placeholder')}
@@ -83,22 +88,8 @@ function PasteOptionsForm({
       <Button
         label={t('questions.paste.add', { count: options.length })}
         isDisabled={options.length === 0}
-        onPress={() => onAdd(options)}
+        onPress={addOptions}
       />
-    </>
-  );
-}
-
-export function PasteOptionsSheet({
-  isOpen,
-  onClose,
-  ...formProps
-}: PasteOptionsSheetProps) {
-  const { t } = useTranslation();
-
-  return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('questions.paste.title')}>
-      <PasteOptionsForm {...formProps} />
     </Sheet>
   );
 }

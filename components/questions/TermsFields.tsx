@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { AcceptedMethodsField } from '@/components/editor/AcceptedMethodsField';
 import { AmountField } from '@/components/forms/AmountField';
 import { DeadlineField } from '@/components/questions/DeadlineField';
-import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Collapsible } from '@/components/ui/Collapsible';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useValidationMessage } from '@/components/ui/useValidationMessage';
-import { PAYMENT_METHODS } from '@/constants/payments';
 import { hasPrice } from '@/domain/draft/eventDraft';
 import {
   CAPACITY_BELOW_TAKEN_ERROR,
@@ -79,21 +77,12 @@ function PaymentFields({
         timeZone={context.timeZone}
         error={translateError(errors.payDeadline)}
       />
-      <Stack gap="sm">
-        <ChipGroup
-          isMultiple
-          label={t('questions.terms.methods')}
-          options={PAYMENT_METHODS.map((method) => ({
-            value: method,
-            label: t(`ledger.methods.${method}`),
-          }))}
-          values={value.methods}
-          onChange={(methods) => onChange({ methods })}
-        />
-        <Text variant="caption" tone="secondary">
-          {t('questions.terms.methodsHint')}
-        </Text>
-      </Stack>
+      <AcceptedMethodsField
+        label={t('questions.terms.methods')}
+        hint={t('questions.terms.methodsHint')}
+        values={value.methods}
+        onChange={(methods) => onChange({ methods })}
+      />
     </Collapsible>
   );
 }

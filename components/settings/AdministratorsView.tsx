@@ -2,10 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { PersonAvatar } from '@/components/people/PersonAvatar';
+import { ErrorBanner } from '@/components/forms/ErrorBanner';
+import { PartyAvatar } from '@/components/people/PartyAvatar';
 import { AdministratorList } from '@/components/settings/AdministratorList';
 import { useRoleChange } from '@/components/settings/useRoleChange';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -57,12 +57,7 @@ export function AdministratorsView({
       <ListRow
         isFlush
         title={name}
-        leading={
-          <PersonAvatar
-            name={party.persons[0].name}
-            nameMark={party.nameMark}
-          />
-        }
+        leading={<PartyAvatar party={party} />}
         action={
           <Button
             variant="ghost"
@@ -113,7 +108,7 @@ export function AdministratorsView({
     candidates.length > 0 ? (
       <EmptyState
         icon="search"
-        title={t('settings.administrators.noMatchTitle')}
+        title={t('panel.noMatchTitle')}
         message={t('settings.administrators.noMatchMessage')}
       />
     ) : (
@@ -122,7 +117,7 @@ export function AdministratorsView({
         title={t('settings.administrators.emptyTitle')}
         message={t('settings.administrators.emptyMessage')}
         action={{
-          label: t('settings.invite.title'),
+          label: t('home.tiles.invite'),
           icon: 'user-plus',
           onPress: () =>
             navigation.navigate('Share', { eventId: member.eventId }),
@@ -132,7 +127,7 @@ export function AdministratorsView({
 
   return (
     <>
-      {errorMessage && <Banner tone="danger" message={errorMessage} />}
+      <ErrorBanner message={errorMessage} />
       <FlashList
         data={candidates.filter(({ searchText }) => matchesQuery(searchText))}
         keyExtractor={({ party }) => party.id}

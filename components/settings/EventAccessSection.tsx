@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from '@/components/forms/ErrorBanner';
 import { Banner } from '@/components/ui/Banner';
 import { confirm } from '@/components/ui/confirm';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -61,9 +62,7 @@ export function EventAccessSection({ event, size }: EventAccessSectionProps) {
           onPress={() => void confirmReplacement()}
         />
       </ListGroup>
-      {replaceAction.errorMessage && (
-        <Banner tone="danger" message={replaceAction.errorMessage} />
-      )}
+      <ErrorBanner message={replaceAction.errorMessage} />
       {newCode === event.code && (
         <Banner
           tone="success"

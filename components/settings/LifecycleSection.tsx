@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from '@/components/forms/ErrorBanner';
 import { LeaveEventRow } from '@/components/party/LeaveEventRow';
 import type { Announcement } from '@/components/settings/AnnouncementSheets';
 import { useDeleteEvent } from '@/components/settings/useDeleteEvent';
-import { Banner } from '@/components/ui/Banner';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -26,9 +26,7 @@ export function LifecycleSection({
 
   return (
     <Section title={t('settings.lifecycleTitle')}>
-      {deletion.errorMessage && (
-        <Banner tone="danger" message={deletion.errorMessage} />
-      )}
+      <ErrorBanner message={deletion.errorMessage} />
       <ListGroup>
         {event.status === 'active' ? (
           <ListRow

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
-import { Banner } from '@/components/ui/Banner';
+import { ErrorBanner } from '@/components/forms/ErrorBanner';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import type { IconName } from '@/components/ui/Icon';
@@ -84,9 +84,7 @@ export function MessageSheet<Message extends string | null>({
         placeholder={placeholder}
         counterLimit={maxLength}
       />
-      {submitAction.errorMessage && (
-        <Banner tone="danger" message={submitAction.errorMessage} />
-      )}
+      <ErrorBanner message={submitAction.errorMessage} />
       <Button
         variant={isDestructive ? 'danger' : 'primary'}
         label={submitLabel}

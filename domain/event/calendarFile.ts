@@ -16,7 +16,7 @@ function buildDescription(
 ): string {
   const summary = summarizeDressCode(event, t);
   return [
-    summary && t('event.calendar.dressCode', { summary }),
+    summary && t('invitation.dressCode', { summary }),
     event.hostNote,
     getPlaceUrl(event),
     buildEventLink(linkOrigin, event.code),

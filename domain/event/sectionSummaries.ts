@@ -32,7 +32,7 @@ export function summarizeSections(
     questions: joinDetails([
       t('settings.sections.questionCount', { count: event.questions.length }),
       priceCents !== null &&
-        t('settings.sections.pricePerPerson', {
+        t('invitation.price', {
           amount: formatAmount(priceCents, event.currency, language),
         }),
     ]),

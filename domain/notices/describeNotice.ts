@@ -88,12 +88,7 @@ function describeChange(
         change.after,
         t,
       );
-      return describeTransition(
-        t('noticeText.topics.dressCode'),
-        before,
-        after,
-        t,
-      );
+      return describeTransition(t('dressCode.title'), before, after, t);
     }
     case 'paymentInstructions':
       return t('noticeText.paymentInstructions');

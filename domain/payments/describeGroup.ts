@@ -10,9 +10,7 @@ export function describeDeparture(
   { status }: Party,
   t: TFunction,
 ): string | null {
-  return status === 'active'
-    ? null
-    : t(`panelPayments.partyStatuses.${status}`);
+  return status === 'active' ? null : t(`panel.attendees.statuses.${status}`);
 }
 
 /** Words the party's reference and what the group's payments are for. */

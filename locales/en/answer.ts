@@ -27,7 +27,6 @@ export const answer = {
   placeHeld: 'Place held',
   placesLeft_one: '{{count}} place left',
   placesLeft_other: '{{count}} places left',
-  pricePerPerson: '{{amount}} a person',
   deposit: '{{amount}} deposit',
   showAll: 'Show all {{count}} options',
   clear: 'Clear',
@@ -37,9 +36,7 @@ export const answer = {
   missingError_other:
     'Answer {{count}} required questions to finish, starting with “{{prompt}}”.',
   tooLongError: 'Shorten the answer to “{{prompt}}” so that it can be saved.',
-  discardTitle: 'Discard what you typed?',
   discardMessage: 'An answer is too long to be saved. Shorten it to keep it.',
-  keepEditing: 'Keep editing',
   total: 'Total',
   personTotal: 'Total for {{name}}',
   partyTotal: 'Whole party: {{amount}}',

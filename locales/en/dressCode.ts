@@ -3,7 +3,6 @@ export const dressCode = {
   theme: 'Theme',
   posterCredit: 'Made with Brindalo',
   card: {
-    label: 'Dress code: {{summary}}',
     updatedLabel: 'Dress code, updated: {{summary}}',
     updated: 'Updated',
     open: 'See what to wear',
@@ -249,7 +248,6 @@ export const dressCode = {
     leaveAtHome: 'Leave at home',
     venue: 'About the place',
     inspiration: 'See inspiration',
-    linkFailed: 'The link could not be opened on this device.',
     illustration: 'Example outfits: {{name}}',
   },
   contradictions: {

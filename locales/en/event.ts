@@ -4,8 +4,6 @@ export const event = {
   share: 'Share the invitation',
   settings: 'Event settings',
   settingsDetail: 'Details, questions, updates',
-  invite: 'Invite guests',
-  inviteDetail: 'By link, code or QR',
   openPanel: 'Open the organizer panel',
   banners: {
     cancelledTitle: 'This event is cancelled',
@@ -95,7 +93,6 @@ export const event = {
   fullNameShared: 'Administrators also see your full name',
   calendar: {
     action: 'Add to calendar',
-    dressCode: 'Dress code: {{summary}}',
     failed: 'Could not create the calendar entry. Please try again.',
   },
   dressCode: {

@@ -42,7 +42,5 @@ export const guestList = {
   added_other: '{{count}} people added',
   remainingProblems:
     'These lines are still to add. Fix any that need it, then preview again.',
-  discardTitle: 'Discard what you typed?',
   discardMessage: 'Some guests haven’t been added yet.',
-  keepEditing: 'Keep editing',
 };

@@ -43,7 +43,6 @@ export const home = {
     answersDone: 'All up to date',
     answersMissing: 'Waiting for you',
     payments: 'My payments',
-    owed: 'You owe {{amount}}',
     nothingOwed: 'Nothing to pay',
   },
   organizing: 'Organizing',

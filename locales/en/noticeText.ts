@@ -19,7 +19,6 @@ export const noticeText = {
     time: 'When',
     venue: 'Where',
     menu: 'Menu',
-    dressCode: 'Dress code',
     total: 'Your party’s total',
   },
   transition: {

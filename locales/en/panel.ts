@@ -17,15 +17,10 @@ export const panel = {
   showAll: 'Show all {{count}}',
   joined: 'In the app',
   notJoined: 'Not in the app',
-  reference: 'Reference',
-  overdue: 'Overdue',
   shareText: 'Share text',
   copyText: 'Copy text',
   option: {
     taken: '{{count}} of {{capacity}}',
-    full: 'Full',
-    placesLeft_one: '{{count}} place left',
-    placesLeft_other: '{{count}} places left',
     waiting: '{{count}} waiting',
   },
   tasks: {
@@ -49,10 +44,6 @@ export const panel = {
     inviteMessage: 'Share the invitation, and their answers will appear here.',
   },
   summary: {
-    expected: 'Expected',
-    validated: 'Validated',
-    declared: 'Declared',
-    owed: 'Owed',
     overduePart: 'Of which overdue',
     overdueAmount: '{{amount}} overdue',
     whoOwes: 'Who owes',
@@ -68,7 +59,6 @@ export const panel = {
     contacts: 'Contacts',
     sheet: 'Catering sheet',
     seating: 'Seating',
-    settings: 'Event settings',
   },
   attendees: {
     filters: {
@@ -219,7 +209,6 @@ export const panel = {
         message: 'Guests appear here while they have something to pay.',
       },
     },
-    cancelledTitle: 'This event is cancelled',
     cancelledMessage:
       'Reactivate it in the event’s settings to send reminders.',
   },

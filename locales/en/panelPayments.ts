@@ -52,7 +52,6 @@ export const panelPayments = {
   itemCount_other: '{{count}} items',
   partyCount_one: '{{count}} party',
   partyCount_other: '{{count}} parties',
-  partyStatuses: { left: 'Left', removed: 'Removed' },
   partyReference: 'Reference {{reference}}',
   noPartyPayments: 'This party has nothing to pay.',
   openParty: 'Open this party',

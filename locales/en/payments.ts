@@ -4,14 +4,12 @@ export const payments = {
   emptyTitle: 'Nothing to pay',
   emptyMessage:
     'When you or a companion choose something with a price, it appears here.',
-  cancelledTitle: 'This event is cancelled',
   cancelledMessage:
     'Your payments stay on record and can’t be changed. Ask the host about anything you’ve already paid.',
   disclaimer:
     'Brindalo only records payments. It never collects or moves money.',
   reference: 'Reference',
   subject: 'Payment for {{items}}',
-  discardTitle: 'Discard what you typed?',
   anyMethod: 'Any method',
   overdue: 'Overdue',
   flagged: 'To review',

@@ -14,7 +14,6 @@ export const settings = {
     questionCount_zero: 'No questions',
     questionCount_one: '{{count}} question',
     questionCount_other: '{{count}} questions',
-    pricePerPerson: '{{amount}} per person',
     hostNote: 'A note from the host',
     scheduleCount_one: '{{count}} schedule item',
     scheduleCount_other: '{{count}} schedule items',
@@ -57,7 +56,6 @@ export const settings = {
     replacedMessage: 'Send it to anyone who hasn’t joined yet.',
     share: 'Share the new invitation',
   },
-  invite: { title: 'Invite guests', detail: 'Code, link or QR' },
   update: {
     title: 'Send an update',
     detail: 'A message to everyone',
@@ -78,7 +76,6 @@ export const settings = {
     paid: 'The {{amount}} already paid stays on record; Brindalo doesn’t return money.',
     message: 'Message to the guests (optional)',
     placeholder: 'E.g. We’re sorry. We’ll look for a new date.',
-    bannerTitle: 'This event is cancelled',
     bannerMessage: 'Guests can see it, but can’t answer.',
   },
   reactivate: {
@@ -131,7 +128,6 @@ export const settings = {
     demoted: '{{name}} is no longer an administrator',
     emptyTitle: 'Nobody to promote yet',
     emptyMessage: 'A guest can become an administrator once they have joined.',
-    noMatchTitle: 'Nobody by that name',
     noMatchMessage:
       'Check the spelling. Only guests who have joined appear here.',
   },

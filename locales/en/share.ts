@@ -10,7 +10,6 @@ export const share = {
   imageFileName: 'invitation-{{code}}.png',
   cancelled: 'This event is cancelled, so nobody can join.',
   joiningClosed: 'Joining is closed, so this invitation lets nobody new in.',
-  openSettings: 'Event settings',
   textLink: 'Say if you’re coming: {{link}}',
   textCode: 'Code: {{code}}',
   textCopied: 'Copied. Paste it into your chat.',

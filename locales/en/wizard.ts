@@ -56,7 +56,6 @@ export const wizard = {
     discardTitle: 'Discard your changes?',
     discardMessage:
       'You haven’t saved them, so guests still see the event as it was.',
-    keepEditing: 'Keep editing',
   },
   conflict: {
     title: 'Someone else edited this too',

@@ -29,7 +29,6 @@ export const answer: typeof english = {
   placeHeld: 'Plaza reservada',
   placesLeft_one: 'Queda {{count}} plaza',
   placesLeft_other: 'Quedan {{count}} plazas',
-  pricePerPerson: '{{amount}} por persona',
   deposit: 'Señal de {{amount}}',
   showAll: 'Ver las {{count}} opciones',
   clear: 'Borrar',
@@ -39,10 +38,8 @@ export const answer: typeof english = {
   missingError_other:
     'Responde {{count}} preguntas obligatorias para terminar, empezando por «{{prompt}}».',
   tooLongError: 'Acorta la respuesta a «{{prompt}}» para poder guardarla.',
-  discardTitle: '¿Descartar lo que has escrito?',
   discardMessage:
     'Una respuesta es demasiado larga para guardarla. Acórtala para no perderla.',
-  keepEditing: 'Seguir editando',
   total: 'Total',
   personTotal: 'Total de {{name}}',
   partyTotal: 'Todo el grupo: {{amount}}',

@@ -5,7 +5,6 @@ export const dressCode: typeof english = {
   theme: 'Temática',
   posterCredit: 'Hecho con Brindalo',
   card: {
-    label: 'Código de vestimenta: {{summary}}',
     updatedLabel: 'Código de vestimenta, actualizado: {{summary}}',
     updated: 'Actualizado',
     open: 'Mira qué ponerte',
@@ -257,7 +256,6 @@ export const dressCode: typeof english = {
     leaveAtHome: 'Déjalo en casa',
     venue: 'Sobre el lugar',
     inspiration: 'Ver inspiración',
-    linkFailed: 'No se ha podido abrir el enlace en este dispositivo.',
     illustration: 'Conjuntos de ejemplo: {{name}}',
   },
   contradictions: {

@@ -6,8 +6,6 @@ export const event: typeof english = {
   share: 'Compartir la invitación',
   settings: 'Ajustes del evento',
   settingsDetail: 'Datos, preguntas, avisos',
-  invite: 'Invitar',
-  inviteDetail: 'Con enlace, código o QR',
   openPanel: 'Abrir el panel',
   banners: {
     cancelledTitle: 'Este evento se ha cancelado',
@@ -97,7 +95,6 @@ export const event: typeof english = {
   fullNameShared: 'Los administradores ven también tu nombre completo',
   calendar: {
     action: 'Añadir al calendario',
-    dressCode: 'Código de vestimenta: {{summary}}',
     failed: 'No se ha podido crear la cita. Vuelve a intentarlo.',
   },
   dressCode: {

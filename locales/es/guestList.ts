@@ -45,7 +45,5 @@ export const guestList: typeof english = {
   added_other: '{{count}} personas añadidas',
   remainingProblems:
     'Quedan estas líneas por añadir. Corrige las que haga falta y revisa otra vez.',
-  discardTitle: '¿Descartar lo que has escrito?',
   discardMessage: 'Quedan invitados sin añadir.',
-  keepEditing: 'Seguir editando',
 };

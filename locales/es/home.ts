@@ -45,7 +45,6 @@ export const home: typeof english = {
     answersDone: 'Todo al día',
     answersMissing: 'Falta alguna',
     payments: 'Mis pagos',
-    owed: 'Debes {{amount}}',
     nothingOwed: 'Nada que pagar',
   },
   organizing: 'Organizo',

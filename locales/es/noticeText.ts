@@ -21,7 +21,6 @@ export const noticeText: typeof english = {
     time: 'Cuándo',
     venue: 'Dónde',
     menu: 'Menú',
-    dressCode: 'Vestimenta',
     total: 'Total de tu grupo',
   },
   transition: {

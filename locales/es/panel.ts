@@ -19,15 +19,10 @@ export const panel: typeof english = {
   showAll: 'Ver todos ({{count}})',
   joined: 'Con la app',
   notJoined: 'Sin la app',
-  reference: 'Referencia',
-  overdue: 'Vencido',
   shareText: 'Compartir texto',
   copyText: 'Copiar texto',
   option: {
     taken: '{{count}} de {{capacity}}',
-    full: 'Completo',
-    placesLeft_one: 'Queda {{count}} plaza',
-    placesLeft_other: 'Quedan {{count}} plazas',
     waiting: '{{count}} en espera',
   },
   tasks: {
@@ -51,10 +46,6 @@ export const panel: typeof english = {
     inviteMessage: 'Comparte la invitación y verás aquí sus respuestas.',
   },
   summary: {
-    expected: 'Previsto',
-    validated: 'Validado',
-    declared: 'Declarado',
-    owed: 'Sin pagar',
     overduePart: 'De ello, vencido',
     overdueAmount: 'Vencido: {{amount}}',
     whoOwes: 'Quién debe',
@@ -70,7 +61,6 @@ export const panel: typeof english = {
     contacts: 'Contactos',
     sheet: 'Hoja para el restaurante',
     seating: 'Asignar sitios',
-    settings: 'Ajustes del evento',
   },
   attendees: {
     filters: {
@@ -222,7 +212,6 @@ export const panel: typeof english = {
         message: 'Aquí aparece quien tenga algo por pagar.',
       },
     },
-    cancelledTitle: 'Este evento está cancelado',
     cancelledMessage:
       'Reactívalo en los ajustes del evento para enviar recordatorios.',
   },

@@ -55,7 +55,6 @@ export const panelPayments: typeof english = {
   itemCount_other: '{{count}} pagos',
   partyCount_one: '{{count}} grupo',
   partyCount_other: '{{count}} grupos',
-  partyStatuses: { left: 'Se fue', removed: 'De baja' },
   partyReference: 'Referencia {{reference}}',
   noPartyPayments: 'Este grupo no tiene nada que pagar.',
   openParty: 'Abrir este grupo',

@@ -6,13 +6,11 @@ export const payments: typeof english = {
   emptyTitle: 'Nada que pagar',
   emptyMessage:
     'Cuando tú o un acompañante elijáis algo con precio, aparecerá aquí.',
-  cancelledTitle: 'Este evento está cancelado',
   cancelledMessage:
     'Tus pagos siguen anotados y no se pueden cambiar. Pregunta a quien organiza por lo que ya hayas pagado.',
   disclaimer: 'Brindalo solo anota los pagos. Nunca cobra ni mueve dinero.',
   reference: 'Referencia',
   subject: 'Pago de {{items}}',
-  discardTitle: '¿Descartar lo que has escrito?',
   anyMethod: 'Cualquier forma de pago',
   overdue: 'Vencido',
   flagged: 'Por revisar',

@@ -16,7 +16,6 @@ export const settings: typeof english = {
     questionCount_zero: 'Sin preguntas',
     questionCount_one: '{{count}} pregunta',
     questionCount_other: '{{count}} preguntas',
-    pricePerPerson: '{{amount}} por persona',
     hostNote: 'Una nota para los invitados',
     scheduleCount_one: '{{count}} momento en el programa',
     scheduleCount_other: '{{count}} momentos en el programa',
@@ -59,7 +58,6 @@ export const settings: typeof english = {
     replacedMessage: 'Envíaselo a quien aún no se haya unido.',
     share: 'Compartir la nueva invitación',
   },
-  invite: { title: 'Invitar', detail: 'Código, enlace o QR' },
   update: {
     title: 'Enviar un aviso',
     detail: 'Un mensaje para todos',
@@ -80,7 +78,6 @@ export const settings: typeof english = {
     paid: 'Lo ya pagado ({{amount}}) sigue registrado; Brindalo no devuelve dinero.',
     message: 'Mensaje para los invitados (opcional)',
     placeholder: 'Ej.: Lo sentimos. Buscaremos otra fecha.',
-    bannerTitle: 'Este evento está cancelado',
     bannerMessage: 'Los invitados pueden verlo, pero no responder.',
   },
   reactivate: {
@@ -133,7 +130,6 @@ export const settings: typeof english = {
     demoted: '{{name}} ya no administra el evento',
     emptyTitle: 'Aún no hay a quién nombrar',
     emptyMessage: 'Un invitado puede administrar en cuanto se haya unido.',
-    noMatchTitle: 'Nadie con ese nombre',
     noMatchMessage:
       'Revisa cómo lo has escrito. Aquí solo sale quien ya se ha unido.',
   },

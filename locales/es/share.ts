@@ -13,7 +13,6 @@ export const share: typeof english = {
   cancelled: 'Este evento está cancelado, así que nadie puede unirse.',
   joiningClosed:
     'El evento no admite más invitados, así que nadie podrá unirse con esta invitación.',
-  openSettings: 'Ajustes del evento',
   textLink: 'Confirma si vienes: {{link}}',
   textCode: 'Código: {{code}}',
   textCopied: 'Copiado. Pégalo en tu chat.',

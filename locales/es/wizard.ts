@@ -59,7 +59,6 @@ export const wizard: typeof english = {
     discardTitle: '¿Descartar los cambios?',
     discardMessage:
       'No los has guardado, así que los invitados siguen viendo el evento como estaba.',
-    keepEditing: 'Seguir editando',
   },
   conflict: {
     title: 'Alguien más lo ha editado',

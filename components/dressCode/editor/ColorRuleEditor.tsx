@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PaletteIcon } from '@/components/dressCode/editor/PaletteIcon';
 import { Swatch } from '@/components/dressCode/Swatch';
-import { Banner } from '@/components/ui/Banner';
+import { ErrorBanner } from '@/components/forms/ErrorBanner';
 import { Chip } from '@/components/ui/Chip';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Row } from '@/components/ui/Row';
@@ -132,9 +132,7 @@ export function ColorRuleEditor({
           );
         })}
       </Row>
-      {swatchesError !== undefined && (
-        <Banner tone="danger" message={swatchesError} />
-      )}
+      <ErrorBanner message={swatchesError} />
       <SwitchRow
         label={t(`dressCode.editor.strictness.${kind}`)}
         detail={t('dressCode.editor.strictnessHint')}

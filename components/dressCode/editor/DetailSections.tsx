@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ColorRuleEditor } from '@/components/dressCode/editor/ColorRuleEditor';
-import { EditorSection } from '@/components/dressCode/editor/EditorSection';
+import { ExpandableSection } from '@/components/dressCode/editor/ExpandableSection';
 import { ThemePicker } from '@/components/dressCode/editor/ThemePicker';
 import { Pictogram } from '@/components/dressCode/Pictogram';
 import { Chip } from '@/components/ui/Chip';
@@ -34,7 +34,7 @@ export function DetailSections({
 
   return (
     <ListGroup>
-      <EditorSection
+      <ExpandableSection
         icon="star"
         tone="yellow"
         title={t('dressCode.theme')}
@@ -47,9 +47,9 @@ export function DetailSections({
           error={getError('theme')}
           onChange={(nextTheme) => onChange({ theme: nextTheme })}
         />
-      </EditorSection>
+      </ExpandableSection>
       {COLOR_RULE_KINDS.map((kind) => (
-        <EditorSection
+        <ExpandableSection
           key={kind}
           icon={kind === 'wear' ? 'droplet' : 'slash'}
           tone={kind === 'wear' ? 'primary' : 'coral'}
@@ -64,9 +64,9 @@ export function DetailSections({
             reasonError={getError(`${kind}.reason`)}
             onChange={(rule) => onChange({ [kind]: rule })}
           />
-        </EditorSection>
+        </ExpandableSection>
       ))}
-      <EditorSection
+      <ExpandableSection
         icon="map-pin"
         tone="teal"
         title={t('dressCode.guide.venue')}
@@ -89,8 +89,8 @@ export function DetailSections({
             />
           ))}
         </Row>
-      </EditorSection>
-      <EditorSection
+      </ExpandableSection>
+      <ExpandableSection
         icon="link"
         tone="info"
         title={t('dressCode.editor.inspiration')}
@@ -107,7 +107,7 @@ export function DetailSections({
           autoCapitalize="none"
           autoCorrect={false}
         />
-      </EditorSection>
+      </ExpandableSection>
     </ListGroup>
   );
 }

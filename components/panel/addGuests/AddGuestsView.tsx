@@ -1,6 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { confirmDiscard } from '@/components/forms/confirmDiscard';
+import { ErrorBanner } from '@/components/forms/ErrorBanner';
 import {
   AttendingField,
   type AddedAttending,
@@ -13,7 +15,6 @@ import { AppScreen } from '@/components/shell/AppScreen';
 import type { PanelData } from '@/components/shell/PartiesGate';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { confirm } from '@/components/ui/confirm';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import { getGoingEntry } from '@/domain/event/questions';
@@ -39,12 +40,8 @@ export function AddGuestsView({ event, parties }: PanelData) {
     // The system's back gesture leaves the preview first, like the header's button.
     if (guestImport.preview && !guestImport.isPending)
       return guestImport.closePreview();
-    const shouldDiscard = await confirm({
-      title: t('guestList.discardTitle'),
+    const shouldDiscard = await confirmDiscard(t, {
       message: t('guestList.discardMessage'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('guestList.keepEditing'),
-      isDestructive: true,
     });
     if (shouldDiscard) navigation.dispatch(data.action);
   });
@@ -76,9 +73,7 @@ export function AddGuestsView({ event, parties }: PanelData) {
       footer={
         mode === 'single' ? (
           <>
-            {form.errorMessage && (
-              <Banner tone="danger" message={form.errorMessage} />
-            )}
+            <ErrorBanner message={form.errorMessage} />
             <Button
               icon="user-plus"
               label={t('guestList.addOne')}

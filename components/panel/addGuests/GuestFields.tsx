@@ -1,5 +1,6 @@
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { OTHER_NAME_INPUT_PROPS } from '@/components/forms/inputProps';
 import type { GuestForm } from '@/components/panel/addGuests/useGuestForm';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -10,12 +11,6 @@ import { isNameInEvent } from '@/domain/guestImport/importPreview';
 import type { Party } from '@/schemas/party';
 
 type GuestFieldsProps = { form: GuestForm; parties: Party[] };
-
-const NAME_INPUT_PROPS = {
-  autoCapitalize: 'words',
-  autoComplete: 'off',
-  autoCorrect: false,
-} as const;
 
 export function GuestFields({
   form: { control, typedName, isPending },
@@ -35,7 +30,7 @@ export function GuestFields({
   return (
     <Stack gap="lg">
       <FormTextField
-        {...NAME_INPUT_PROPS}
+        {...OTHER_NAME_INPUT_PROPS}
         control={control}
         name="name"
         label={t('guestList.name')}
@@ -56,7 +51,7 @@ export function GuestFields({
       {fields.map(({ id }, index) => (
         <FormTextField
           key={id}
-          {...NAME_INPUT_PROPS}
+          {...OTHER_NAME_INPUT_PROPS}
           control={control}
           name={`companions.${index}.name`}
           label={t('guestList.companionName', { number: index + 1 })}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from '@/components/forms/ErrorBanner';
 import type { GuestImport } from '@/components/panel/addGuests/useGuestImport';
 import { GroupedList, type RowGroup } from '@/components/panel/GroupedList';
 import { GroupHeader } from '@/components/panel/GroupHeader';
 import { describeCompanions } from '@/components/panel/PartyRow';
 import { AppScreen } from '@/components/shell/AppScreen';
 import { Badge } from '@/components/ui/Badge';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { IconButton } from '@/components/ui/IconButton';
@@ -121,7 +121,7 @@ export function ImportPreviewView({
       }
       footer={
         <>
-          {errorMessage && <Banner tone="danger" message={errorMessage} />}
+          <ErrorBanner message={errorMessage} />
           <Button
             icon="user-plus"
             label={t('guestList.add', { count: personCount })}

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PersonAvatar } from '@/components/people/PersonAvatar';
+import { PartyAvatar } from '@/components/people/PartyAvatar';
 import { useOpenLink } from '@/components/shell/useOpenLink';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
@@ -28,12 +28,7 @@ export const ContactRow = memo(function ContactRow({
     <View testID="contact-row">
       <ListRow
         title={name}
-        leading={
-          <PersonAvatar
-            name={party.persons[0].name}
-            nameMark={party.nameMark}
-          />
-        }
+        leading={<PartyAvatar party={party} />}
         action={
           <>
             {email ? (

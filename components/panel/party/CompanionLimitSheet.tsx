@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/ui/Banner';
+import { ErrorBanner } from '@/components/forms/ErrorBanner';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/showToast';
@@ -50,7 +50,7 @@ function CompanionLimitForm({
         max={LIMITS.companionsPerParty}
         onChange={setLimit}
       />
-      {errorMessage && <Banner tone="danger" message={errorMessage} />}
+      <ErrorBanner message={errorMessage} />
       <Stack gap="sm">
         <Button
           label={t('common.save')}

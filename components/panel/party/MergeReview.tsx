@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from '@/components/forms/ErrorBanner';
 import { MergeOutcome } from '@/components/panel/party/MergeOutcome';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -75,7 +75,7 @@ export function MergeReview({
         </Stack>
       )}
       <MergeOutcome event={event} target={target} source={source} />
-      {errorMessage && <Banner tone="danger" message={errorMessage} />}
+      <ErrorBanner message={errorMessage} />
       <Stack gap="sm">
         <Button
           icon="git-merge"

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from '@/components/forms/ErrorBanner';
 import { CompanionLimitSheet } from '@/components/panel/party/CompanionLimitSheet';
 import { PersonalLinkSheet } from '@/components/panel/party/PersonalLinkSheet';
 import { usePartyRemoval } from '@/components/panel/party/usePartyRemoval';
 import { PartyReminderSheet } from '@/components/panel/remind/PartyReminderSheet';
 import { useRoleChange } from '@/components/settings/useRoleChange';
-import { Banner } from '@/components/ui/Banner';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -109,7 +109,7 @@ export function PartyActions({
           />
         )}
       </ListGroup>
-      {errorMessage && <Banner tone="danger" message={errorMessage} />}
+      <ErrorBanner message={errorMessage} />
       {partyRole !== 'organizer' && party.id !== member.partyId && (
         <ListGroup>
           <ListRow

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { PersonAvatar } from '@/components/people/PersonAvatar';
+import { PartyAvatar } from '@/components/people/PartyAvatar';
 import { RoleBadge } from '@/components/people/RoleBadge';
 import { Badge } from '@/components/ui/Badge';
 import { CopyRow } from '@/components/ui/CopyRow';
@@ -36,7 +36,7 @@ export function PartyHeader({ party, partyRole }: PartyHeaderProps) {
   return (
     <ListGroup>
       <Row gap="md" style={styles.identity}>
-        <PersonAvatar name={name} nameMark={party.nameMark} size={56} />
+        <PartyAvatar party={party} size={56} />
         <Stack gap="xs" flex={1}>
           <Text variant="title" headingLevel={2}>
             {getPartyName(party)}
@@ -52,7 +52,7 @@ export function PartyHeader({ party, partyRole }: PartyHeaderProps) {
           </Row>
         </Stack>
       </Row>
-      <CopyRow label={t('panel.reference')} value={party.reference} />
+      <CopyRow label={t('payments.reference')} value={party.reference} />
     </ListGroup>
   );
 }

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from '@/components/forms/ErrorBanner';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { LIMITS } from '@/constants/limits';
@@ -58,7 +59,7 @@ export function PersonalLinkGate({
           count: LIMITS.personalLinkLifetimeMs / millisecondsInDay,
         })}
       />
-      {errorMessage && <Banner tone="danger" message={errorMessage} />}
+      <ErrorBanner message={errorMessage} />
       <Button
         icon="link"
         label={t('panel.link.create')}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { PersonalLinkGate } from '@/components/panel/party/PersonalLinkGate';
-import { ReadyText } from '@/components/panel/ReadyText';
+import { ShareableText } from '@/components/panel/ShareableText';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { getPartyName } from '@/domain/party/persons';
@@ -30,7 +30,7 @@ export function PersonalLinkSheet({
       </Text>
       <PersonalLinkGate event={event} partyId={party.id}>
         {({ url, expiryText }) => (
-          <ReadyText
+          <ShareableText
             testID="personal-link-text"
             isPrimary
             text={t('exports.personalLink', {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from '@/components/forms/ErrorBanner';
 import {
   FULL_VALIDATION,
   usePaymentReview,
 } from '@/components/payments/review/usePaymentReview';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import type { PaymentGroup } from '@/domain/payments/paymentList';
 import { sumAmounts } from '@/domain/payments/totals';
@@ -33,7 +33,7 @@ export function BulkValidation({
 
   return (
     <>
-      {errorMessage !== null && <Banner tone="danger" message={errorMessage} />}
+      <ErrorBanner message={errorMessage} />
       <Button
         label={t('panelPayments.selection.validate', {
           count: payments.length,

@@ -5,7 +5,7 @@ import type { PaymentListRowProps } from '@/components/panel/payments/rowProps';
 import { AmountRow } from '@/components/payments/AmountRow';
 import { PaymentStatusBadge } from '@/components/payments/PaymentStatusBadge';
 import { ValidateButton } from '@/components/payments/review/ValidateButton';
-import { PersonAvatar } from '@/components/people/PersonAvatar';
+import { PartyAvatar } from '@/components/people/PartyAvatar';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -55,14 +55,7 @@ export const PartyPaymentsRow = memo(function PartyPaymentsRow({
       status={isUniform ? status : undefined}
       isDense
       testID="party-payments-row"
-      leading={
-        !isSelectable && (
-          <PersonAvatar
-            name={party.persons[0].name}
-            nameMark={party.nameMark}
-          />
-        )
-      }
+      leading={!isSelectable && <PartyAvatar party={party} />}
       leadingAction={
         isSelectable && (
           <Checkbox

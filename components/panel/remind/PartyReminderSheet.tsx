@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { PersonalLinkGate } from '@/components/panel/party/PersonalLinkGate';
-import { ReadyText } from '@/components/panel/ReadyText';
+import { ShareableText } from '@/components/panel/ShareableText';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { buildEventLink } from '@/domain/invitation/eventCode';
@@ -22,7 +22,7 @@ function PartyReminder({ event, party }: { event: EventRecord; party: Party }) {
   const { t } = useTranslation();
   const { dateOptions } = useEventFormat(event);
   const renderText = (link: string) => (
-    <ReadyText
+    <ShareableText
       testID="party-reminder-text"
       isPrimary
       text={buildPartyReminder(party, { ...dateOptions, event, link })}

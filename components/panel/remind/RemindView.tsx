@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { GroupedList } from '@/components/panel/GroupedList';
 import { OwedAmount } from '@/components/panel/OwedAmount';
 import { PartyRow } from '@/components/panel/PartyRow';
-import { ReadyText } from '@/components/panel/ReadyText';
-import { NoticeCard } from '@/components/panel/remind/NoticeCard';
 import { PartyReminderSheet } from '@/components/panel/remind/PartyReminderSheet';
+import { SendReminderCard } from '@/components/panel/remind/SendReminderCard';
+import { ShareableText } from '@/components/panel/ShareableText';
 import { AppScreen } from '@/components/shell/AppScreen';
 import type { PanelData } from '@/components/shell/PartiesGate';
 import { Card } from '@/components/ui/Card';
@@ -65,7 +65,7 @@ export function RemindView({
       <AppScreen {...screenProps}>
         <EmptyState
           icon="x-circle"
-          title={t('panel.remind.cancelledTitle')}
+          title={t('event.banners.cancelledTitle')}
           message={t('panel.remind.cancelledMessage')}
         />
       </AppScreen>
@@ -100,7 +100,7 @@ export function RemindView({
           scrollResetKey={topic}
           header={
             <Stack>
-              <NoticeCard
+              <SendReminderCard
                 key={topic}
                 event={event}
                 topic={topic}
@@ -113,7 +113,7 @@ export function RemindView({
                   title={t('panel.remind.groupTitle')}
                   subtitle={t('panel.remind.groupDetail')}
                 />
-                <ReadyText
+                <ShareableText
                   testID="group-reminder-text"
                   text={buildGroupReminder(rows, topic, {
                     ...dateOptions,

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { ErrorBanner } from '@/components/forms/ErrorBanner';
 import { Badge } from '@/components/ui/Badge';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -65,11 +65,9 @@ export function SeatPicker({
         />
       );
     if (freeCount === 0)
-      return (
-        <Badge icon="slash" tone="danger" label={t('panel.option.full')} />
-      );
+      return <Badge icon="slash" tone="danger" label={t('answer.full')} />;
     return Number.isFinite(freeCount)
-      ? t('panel.option.placesLeft', { count: freeCount })
+      ? t('answer.placesLeft', { count: freeCount })
       : null;
   }
 
@@ -78,7 +76,7 @@ export function SeatPicker({
       <Text tone="secondary">
         {t('panel.seating.wholeParty', { count: persons.length })}
       </Text>
-      {errorMessage && <Banner tone="danger" message={errorMessage} />}
+      <ErrorBanner message={errorMessage} />
       <ListGroup role="radiogroup" aria-label={question.prompt}>
         {question.options.map((option) => {
           const freeCount = countPlacesLeft(

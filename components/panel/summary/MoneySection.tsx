@@ -33,7 +33,7 @@ export function MoneySection({ event, money, onOpenPayments }: SummaryProps) {
       <StatWidget
         testID="money-widget"
         icon="credit-card"
-        label={t('panel.summary.expected')}
+        label={t('payments.totals.expected')}
         figure={formatCents(expectedCents)}
         progress={{
           max: expectedCents,
@@ -47,7 +47,7 @@ export function MoneySection({ event, money, onOpenPayments }: SummaryProps) {
         <Stack gap="none">
           <LegendRow
             testID="money-validated"
-            label={t('panel.summary.validated')}
+            label={t('payments.totals.validated')}
             tone="success"
             onPress={() => onOpenPayments('validated')}
           >
@@ -55,7 +55,7 @@ export function MoneySection({ event, money, onOpenPayments }: SummaryProps) {
           </LegendRow>
           <LegendRow
             testID="money-declared"
-            label={t('panel.summary.declared')}
+            label={t('payments.totals.declared')}
             tone="info"
             onPress={() => onOpenPayments('declared')}
           >
@@ -63,7 +63,7 @@ export function MoneySection({ event, money, onOpenPayments }: SummaryProps) {
           </LegendRow>
           <LegendRow
             testID="money-owed"
-            label={t('panel.summary.owed')}
+            label={t('payments.totals.owed')}
             tone="neutral"
             onPress={() => onOpenPayments('unpaid')}
           >

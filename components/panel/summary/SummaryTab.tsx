@@ -3,7 +3,7 @@ import { PanelTabScreen } from '@/components/panel/PanelTabScreen';
 import { AttendanceWidget } from '@/components/panel/summary/AttendanceWidget';
 import { EventStrip } from '@/components/panel/summary/EventStrip';
 import { MoneySection } from '@/components/panel/summary/MoneySection';
-import { QuestionCard } from '@/components/panel/summary/QuestionCard';
+import { QuestionSummaryCard } from '@/components/panel/summary/QuestionSummaryCard';
 import type { SummaryProps } from '@/components/panel/summary/summaryProps';
 import { TaskList } from '@/components/panel/summary/TaskList';
 import { ToolGrid } from '@/components/panel/summary/ToolGrid';
@@ -45,7 +45,7 @@ export function SummaryTab(props: SummaryProps) {
       {event.questions.length > 0 && (
         <Section title={t('panel.tabs.responses')}>
           {event.questions.map((question) => (
-            <QuestionCard
+            <QuestionSummaryCard
               key={question.id}
               question={question}
               parties={parties}
@@ -65,7 +65,7 @@ export function SummaryTab(props: SummaryProps) {
       actions={
         <IconButton
           icon="settings"
-          label={t('panel.tools.settings')}
+          label={t('settings.title')}
           isTinted
           onPress={() => navigation.navigate('Settings', { eventId: event.id })}
         />

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSheetGuard } from '@/components/forms/GuardedSheet';
-import type { Declaration } from '@/components/payments/guest/usePaymentMarks';
+import type { Declaration } from '@/components/payments/guest/usePaymentDeclarations';
 import { MethodPicker } from '@/components/payments/MethodPicker';
 import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';

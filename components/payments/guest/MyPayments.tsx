@@ -9,9 +9,9 @@ import { HowToPay } from '@/components/payments/guest/HowToPay';
 import { OwnPaymentSheet } from '@/components/payments/guest/OwnPaymentSheet';
 import { PersonPaymentList } from '@/components/payments/guest/PersonPaymentList';
 import {
-  usePaymentMarks,
+  usePaymentDeclarations,
   type Declaration,
-} from '@/components/payments/guest/usePaymentMarks';
+} from '@/components/payments/guest/usePaymentDeclarations';
 import { useOpenPayment } from '@/components/payments/useOpenPayment';
 import { AppScreen } from '@/components/shell/AppScreen';
 import { Banner } from '@/components/ui/Banner';
@@ -39,7 +39,7 @@ export function MyPayments({
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const format = useEventFormat(event);
-  const { declarePayments, withdrawPayments } = usePaymentMarks(
+  const { declarePayments, withdrawPayments } = usePaymentDeclarations(
     event.id,
     party,
   );
@@ -93,7 +93,7 @@ export function MyPayments({
         <Banner
           tone="warning"
           icon="slash"
-          title={t('payments.cancelledTitle')}
+          title={t('event.banners.cancelledTitle')}
           message={t('payments.cancelledMessage')}
         />
       )}

@@ -1,13 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { GuardedSheet } from '@/components/forms/GuardedSheet';
 import { DeclarationForm } from '@/components/payments/guest/DeclarationForm';
-import type { Declaration } from '@/components/payments/guest/usePaymentMarks';
-import { PaymentDetails } from '@/components/payments/PaymentDetails';
-import { PaymentHistory } from '@/components/payments/PaymentHistory';
+import type { Declaration } from '@/components/payments/guest/usePaymentDeclarations';
+import { PaymentSheet } from '@/components/payments/PaymentSheet';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
-import { formatPaymentSubject } from '@/domain/payments/paymentPersons';
 import { isDeclared, isOwed, needsReview } from '@/domain/payments/status';
 import type { MemberEvent } from '@/hooks/useMemberships';
 import type { Party } from '@/schemas/party';
@@ -37,20 +34,16 @@ export function OwnPaymentSheet({
   const isEditable = event.status === 'active';
 
   return (
-    <GuardedSheet
-      isOpen={payment !== undefined}
-      title={payment ? formatPaymentSubject(party, payment, t) : ''}
+    <PaymentSheet
+      event={event}
+      member={member}
+      party={party}
+      payment={payment}
+      isUnconfirmed={payment && unconfirmedIds.has(payment.id)}
       onClose={onClose}
     >
       {payment && (
         <>
-          <PaymentDetails
-            event={event}
-            member={member}
-            party={party}
-            payment={payment}
-            isUnconfirmed={unconfirmedIds.has(payment.id)}
-          />
           {needsReview(payment) && (
             <Banner
               message={t(
@@ -79,15 +72,8 @@ export function OwnPaymentSheet({
               onPress={() => onWithdraw([payment])}
             />
           )}
-          <Divider />
-          <PaymentHistory
-            event={event}
-            member={member}
-            party={party}
-            payment={payment}
-          />
         </>
       )}
-    </GuardedSheet>
+    </PaymentSheet>
   );
 }

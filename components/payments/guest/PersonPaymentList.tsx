@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PaymentRow } from '@/components/payments/PaymentRow';
+import { PartyAvatar } from '@/components/people/PartyAvatar';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Row } from '@/components/ui/Row';
@@ -33,11 +34,7 @@ export function PersonPaymentList({
     <Stack key={personId} gap="sm">
       <Row>
         {personId === party.id ? (
-          <PersonAvatar
-            name={party.persons[0].name}
-            nameMark={party.nameMark}
-            size={28}
-          />
+          <PartyAvatar party={party} size={28} />
         ) : (
           <PersonAvatar name={name} size={28} />
         )}

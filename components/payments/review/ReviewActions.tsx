@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ErrorBanner } from '@/components/forms/ErrorBanner';
 import { ReceiptForm } from '@/components/payments/review/ReceiptForm';
 import { RejectionForm } from '@/components/payments/review/RejectionForm';
 import { REVIEW_BUTTONS } from '@/components/payments/review/reviewButtons';
 import type { ReviewInputProps } from '@/components/payments/review/ReviewForm';
 import { TransferForm } from '@/components/payments/review/TransferForm';
 import { usePaymentReview } from '@/components/payments/review/usePaymentReview';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
@@ -102,7 +102,7 @@ export function ReviewActions({
 
   return (
     <Stack>
-      {errorMessage !== null && <Banner tone="danger" message={errorMessage} />}
+      <ErrorBanner message={errorMessage} />
       {formAction ? (
         <ActionForm
           {...formAction}

@@ -17,7 +17,7 @@ function joinUnique(values: string[]): string {
 }
 
 /** Queues the user's payment marks in the outbox. Neither function waits for the network. */
-export function usePaymentMarks(eventId: string, party: Party) {
+export function usePaymentDeclarations(eventId: string, party: Party) {
   const { t } = useTranslation();
   const outbox = useUserData()?.outbox;
 

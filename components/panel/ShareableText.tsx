@@ -9,10 +9,14 @@ import { Text } from '@/components/ui/Text';
 import { useCopyText } from '@/components/ui/useCopyText';
 import { useShareText } from '@/hooks/useShareText';
 
-type ReadyTextProps = { text: string; isPrimary?: boolean; testID: string };
+type ShareableTextProps = { text: string; isPrimary?: boolean; testID: string };
 
 /** A message for a chat app, with buttons that share and copy it. */
-export function ReadyText({ text, isPrimary = false, testID }: ReadyTextProps) {
+export function ShareableText({
+  text,
+  isPrimary = false,
+  testID,
+}: ShareableTextProps) {
   const { t } = useTranslation();
   const shareText = useShareText();
   const copyText = useCopyText();

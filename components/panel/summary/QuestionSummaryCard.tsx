@@ -13,7 +13,7 @@ import {
 import type { Party } from '@/schemas/party';
 import type { Question } from '@/schemas/question';
 
-type QuestionCardProps = {
+type QuestionSummaryCardProps = {
   question: Question;
   parties: Party[];
   onPress: () => void;
@@ -26,11 +26,11 @@ const KIND_ICONS = {
   text: 'message-square',
 } as const;
 
-export function QuestionCard({
+export function QuestionSummaryCard({
   question,
   parties,
   onPress,
-}: QuestionCardProps) {
+}: QuestionSummaryCardProps) {
   const { t } = useTranslation();
   const { prompt, kind, options } = question;
   const goingCount = listGoingAttendees(parties).length;

@@ -13,13 +13,17 @@ import { callFunction } from '@/lib/firebase/callFunction';
 import type { EventRecord, ReminderTopic } from '@/schemas/event';
 import type { Party } from '@/schemas/party';
 
-type NoticeCardProps = {
+type SendReminderCardProps = {
   event: EventRecord;
   topic: ReminderTopic;
   parties: Party[];
 };
 
-export function NoticeCard({ event, topic, parties }: NoticeCardProps) {
+export function SendReminderCard({
+  event,
+  topic,
+  parties,
+}: SendReminderCardProps) {
   const { t } = useTranslation();
   const { now, dateOptions } = useEventFormat(event);
   const { run, isPending, errorMessage } = useAction(() =>

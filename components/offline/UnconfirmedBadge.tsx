@@ -3,7 +3,7 @@ import { Badge } from '@/components/ui/Badge';
 import { useIsOffline } from '@/hooks/useIsOffline';
 
 /** Marks a change that the server has not confirmed. */
-export function WaitingMark() {
+export function UnconfirmedBadge() {
   const { t } = useTranslation();
   return useIsOffline() ? (
     <Badge tone="warning" icon="clock" label={t('offline.waiting')} />

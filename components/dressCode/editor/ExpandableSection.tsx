@@ -7,7 +7,7 @@ import { RowContent, rowStyles } from '@/components/ui/RowContent';
 import { Stack } from '@/components/ui/Stack';
 import { spacing, type Tone } from '@/constants/theme';
 
-type EditorSectionProps = {
+type ExpandableSectionProps = {
   icon: IconName;
   tone: Tone;
   title: string;
@@ -18,14 +18,14 @@ type EditorSectionProps = {
   children: ReactNode;
 };
 
-export function EditorSection({
+export function ExpandableSection({
   icon,
   tone,
   title,
   summary,
   hasError = false,
   children,
-}: EditorSectionProps) {
+}: ExpandableSectionProps) {
   const [isOpen, setIsOpen] = useState(false);
   if (hasError && !isOpen) setIsOpen(true);
 

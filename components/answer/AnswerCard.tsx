@@ -8,7 +8,7 @@ import {
   type OptionListProps,
 } from '@/components/answer/OptionList';
 import { TextAnswer } from '@/components/answer/TextAnswer';
-import { WaitingMark } from '@/components/offline/WaitingMark';
+import { UnconfirmedBadge } from '@/components/offline/UnconfirmedBadge';
 import { Badge } from '@/components/ui/Badge';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -19,7 +19,7 @@ import { spacing } from '@/constants/theme';
 import type { QuestionState } from '@/domain/party/questionState';
 import { joinDetails } from '@/domain/text/joinDetails';
 
-type QuestionCardProps = OptionListProps & {
+type AnswerCardProps = OptionListProps & {
   isMissing: boolean;
   draft: string | undefined;
   onChangeDraft: (questionId: string, text: string) => void;
@@ -33,7 +33,7 @@ function QuestionBadge({
   isAnswered,
 }: QuestionState) {
   const { t } = useTranslation();
-  if (isPending) return <WaitingMark />;
+  if (isPending) return <UnconfirmedBadge />;
   if (question.isAdminOnly)
     return <Badge icon="shield" label={t('answer.adminOnly')} />;
   if (restriction) return <Badge icon="lock" label={t('answer.closed')} />;
@@ -45,13 +45,13 @@ function QuestionBadge({
 }
 
 /** Renders again only when its own state changes, whatever happens to the rest of the party. */
-export const QuestionCard = memo(function QuestionCard({
+export const AnswerCard = memo(function AnswerCard({
   isMissing,
   draft,
   onChangeDraft,
   onSaveDrafts,
   ...listProps
-}: QuestionCardProps) {
+}: AnswerCardProps) {
   const { t } = useTranslation();
   const { state, format } = listProps;
   const { question, restriction } = state;
