@@ -37,6 +37,8 @@ export const partySchema = z.object({
   id: idSchema,
   /** Short text for a bank transfer's concept; unique in the event. */
   reference: z.string(),
+  /** References of the parties merged into this one, which a transfer may still quote. */
+  formerReferences: z.array(z.string()),
   /** A party that left or was removed stays for the sake of its payments. */
   status: z.enum(['active', 'left', 'removed']),
   /** `false` for a party that an administrator added and nobody has claimed. */

@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { LoadingScreen } from '@/components/shell/LoadingScreen';
 import { Wizard } from '@/components/wizard/Wizard';
 import { createWizardDraft } from '@/domain/draft/wizardDraft';
+import { useMemberships } from '@/hooks/useMemberships';
 import { createId } from '@/lib/createId';
 import { getDeviceTimeZone } from '@/lib/deviceTimeZone';
 import { readWizardDraft, removeWizardDraft } from '@/lib/wizardDraftStorage';
@@ -14,11 +15,21 @@ function createEmptyDraft(): WizardDraft {
 export function CreateEventScreen() {
   const [initialDraft, setInitialDraft] = useState<WizardDraft | null>(null);
 
+  const memberships = useMemberships().data;
+
+  const openDraft = useEffectEvent((draft?: WizardDraft) => {
+    // A draft outlives its publication when the reply is lost.
+    const isPublished = memberships?.some(
+      ({ eventId }) => eventId === draft?.eventId,
+    );
+    setInitialDraft(draft && !isPublished ? draft : createEmptyDraft());
+  });
+
   useEffect(() => {
     // Unreadable storage still allows a new event; the wizard reports a failed write.
     readWizardDraft().then(
-      (storedDraft) => setInitialDraft(storedDraft ?? createEmptyDraft()),
-      () => setInitialDraft(createEmptyDraft()),
+      (draft) => openDraft(draft),
+      () => openDraft(),
     );
   }, []);
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from '@/components/forms/ErrorBanner';
 import { NameChoiceField } from '@/components/forms/NameChoiceField';
 import { InvitationPreview } from '@/components/join/InvitationPreview';
 import { InvitationStateBanner } from '@/components/join/InvitationStateBanner';
@@ -45,9 +46,7 @@ export function ClaimForm({ token, invitation }: ClaimFormProps) {
       title={t('invitation.title')}
       footer={
         <>
-          {claim.errorMessage ? (
-            <Banner tone="danger" message={claim.errorMessage} />
-          ) : null}
+          <ErrorBanner message={claim.errorMessage} />
           <Button
             label={t('join.claim.submit')}
             icon="check"
@@ -73,13 +72,17 @@ export function ClaimForm({ token, invitation }: ClaimFormProps) {
         )}
       />
       <InvitationPreview preview={preview} />
-      <NameChoiceField
-        {...fieldProps}
-        names={callerNames}
-        hint={t(
-          preview.isGuestListHidden ? 'join.seenByHosts' : 'join.seenByGuests',
-        )}
-      />
+      {joinedEventId === null && (
+        <NameChoiceField
+          {...fieldProps}
+          names={callerNames}
+          hint={t(
+            preview.isGuestListHidden
+              ? 'join.seenByHosts'
+              : 'join.seenByGuests',
+          )}
+        />
+      )}
       <SignInLink />
     </AppScreen>
   );

@@ -1,4 +1,5 @@
 import { memoizeByIdentity } from '@/domain/memoizeByIdentity';
+import { getNameKey } from '@/domain/names/shownName';
 import { listActiveParties } from '@/domain/panel/attendees';
 import { normalizeForSearch } from '@/domain/text/search';
 import type { Party } from '@/schemas/party';
@@ -55,7 +56,8 @@ export function getPairKey(first: Party, second: Party): string {
 /**
  * Pairs parties with the same name, ignoring case, accents and word order. A
  * shortened name ("Ana G.") counts only between a party that an administrator
- * added and one that joined, and only if it fits few parties.
+ * added and one that joined, and only if it fits few parties. So does a listed
+ * companion with the name of a guest who joined.
  */
 export function findLikelyDuplicates(
   parties: Party[],
@@ -93,6 +95,16 @@ export function findLikelyDuplicates(
         if (match.hasMember !== party.hasMember) addPair(match, party);
     }
   }
+
+  for (const party of listActiveParties(parties).filter(
+    ({ hasMember }) => !hasMember,
+  )) {
+    for (const companion of party.persons.slice(1)) {
+      const matches = partiesByFullKey.get(getNameKey(companion.name)) ?? [];
+      for (const match of matches.slice(-MAX_MATCH_COUNT))
+        if (match.hasMember) addPair(match, party);
+    }
+  }
   return duplicates;
 }
 
@@ -102,7 +114,10 @@ function hasSameMatchFields(party: Party, other: Party | undefined): boolean {
     party.status === other.status &&
     party.hasMember === other.hasMember &&
     party.sharedFullName === other.sharedFullName &&
-    party.persons[0].name === other.persons[0].name
+    party.persons.length === other.persons.length &&
+    party.persons.every(
+      ({ name }, index) => name === other.persons[index]?.name,
+    )
   );
 }
 

@@ -6,7 +6,10 @@ import {
   renamePerson,
   setAttendance,
 } from '@/domain/party/attendance';
-import type { CommandContext } from '@/domain/party/commandContext';
+import {
+  findPartyRestriction,
+  type CommandContext,
+} from '@/domain/party/commandContext';
 import { reconcileParty } from '@/domain/party/reconcileParty';
 import {
   declarePayments,
@@ -67,8 +70,10 @@ export function applyPartyCommand(
   command: PartyCommand,
   context: DispatchContext,
 ): Party {
-  if (context.event.status === 'cancelled' && !context.isAdministrator)
-    throw new RefusalError('eventCancelled');
+  const restriction = findPartyRestriction(context);
+  // Payments can still be marked once the event is over.
+  const isExempt = restriction === 'deadlinePassed' && 'items' in command;
+  if (restriction && !isExempt) throw new RefusalError(restriction);
   if (party.status !== 'active') throw new RefusalError('partyNotFound');
 
   const currentParty = reconcileParty(party, context.event);

@@ -3,6 +3,7 @@ import { LIMITS } from '@/constants/limits';
 import {
   findOption,
   getGoingEntry,
+  isEventOver,
   isQuestionClosed,
 } from '@/domain/event/questions';
 import {
@@ -31,7 +32,9 @@ function flagLateDropOut(
     event.status === 'active' &&
     isQuestionClosed(question, event, now);
   if (!isLate || payment.flag || payment.isWaived) return payment;
-  return { ...payment, flag: { reason: 'lateDropOut', outcome: null } };
+  // After the event the place was used, so there is nothing to review.
+  const outcome = isEventOver(event, now) ? 'kept' : null;
+  return { ...payment, flag: { reason: 'lateDropOut', outcome } };
 }
 
 /** Anything but `yes` frees the persons' places and ends their waits. */

@@ -1,4 +1,4 @@
-import { isQuestionClosed } from '@/domain/event/questions';
+import { isEventOver, isQuestionClosed } from '@/domain/event/questions';
 import { RefusalError } from '@/domain/refusal';
 import type { EventRecord } from '@/schemas/event';
 import type { Question } from '@/schemas/question';
@@ -9,6 +9,17 @@ export type CommandContext = {
   isAdministrator: boolean;
   now: number;
 };
+
+/** Returns why the actor can change nothing about a party's people, or `null` if they can. */
+export function findPartyRestriction({
+  event,
+  isAdministrator,
+  now,
+}: CommandContext) {
+  if (isAdministrator) return null;
+  if (event.status === 'cancelled') return 'eventCancelled';
+  return isEventOver(event, now) ? 'deadlinePassed' : null;
+}
 
 /** Returns why the actor cannot answer `question`, or `null` if they can. */
 export function findAnswerRestriction(

@@ -2,19 +2,37 @@ import { getNameKey } from '@/domain/names/shownName';
 import {
   getHeldOptionIds,
   isPlaceholderName,
+  listReferences,
   mapPersons,
 } from '@/domain/party/persons';
 import { reconcileParty } from '@/domain/party/reconcileParty';
 import { createPaymentIdGenerator } from '@/domain/payments/paymentRecords';
+import { normalizeForSearch } from '@/domain/text/search';
 import type { EventContent } from '@/schemas/event';
 import type { Party, Person } from '@/schemas/party';
 
 type PersonMatcher = (source: Person, target: Person) => boolean;
 
-/** In order of confidence. The last lets a listed "+1" stand for a companion named later. */
+const areBothGuests: PersonMatcher = (source, target) =>
+  source.isSelf && target.isSelf;
+
+/** True for "Pepe" and "Pepe García". */
+const startsWithSameWords: PersonMatcher = (source, target) => {
+  const sourceName = `${normalizeForSearch(source.name)} `;
+  const targetName = `${normalizeForSearch(target.name)} `;
+  return sourceName.startsWith(targetName) || targetName.startsWith(sourceName);
+};
+
+/**
+ * In order of confidence. Names come before roles, since one party's guest may
+ * be the other's companion. The last lets a listed "+1" stand for anyone left.
+ */
 const PERSON_MATCHERS: PersonMatcher[] = [
-  (source, target) => source.isSelf && target.isSelf,
+  (source, target) =>
+    areBothGuests(source, target) && startsWithSameWords(source, target),
   (source, target) => getNameKey(source.name) === getNameKey(target.name),
+  startsWithSameWords,
+  areBothGuests,
   (source, target) =>
     isPlaceholderName(source.name) || isPlaceholderName(target.name),
 ];
@@ -100,7 +118,7 @@ export function mergeParties(
         ? createId()
         : person.id;
       personIds.set(person.id, id);
-      return { ...person, id };
+      return { ...person, id, isSelf: false };
     });
 
   const generateId = createPaymentIdGenerator([
@@ -124,6 +142,7 @@ export function mergeParties(
   return reconcileParty(
     {
       ...merged,
+      formerReferences: [...target.formerReferences, ...listReferences(source)],
       companionLimit: target.companionLimit ?? source.companionLimit,
       persons: [...merged.persons, ...addedPersons],
       payments: [...target.payments, ...movedPayments],

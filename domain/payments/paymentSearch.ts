@@ -1,4 +1,4 @@
-import { getPartyName } from '@/domain/party/persons';
+import { getPartyName, listReferences } from '@/domain/party/persons';
 import { createSearchMatcher, normalizeForSearch } from '@/domain/text/search';
 import type { Party } from '@/schemas/party';
 
@@ -9,7 +9,7 @@ const REFERENCE_PATTERN = /([a-z]{2})[ ._#/-]{0,3}(o{0,2}\d+)/g;
 export function buildPaymentSearchText(party: Party): string {
   const terms = [
     getPartyName(party),
-    party.reference,
+    ...listReferences(party),
     party.sharedFullName,
     ...party.persons.map(({ name }) => name),
     ...party.payments.flatMap(({ companionName, note }) => [
@@ -36,5 +36,6 @@ export function createPaymentMatcher(query: string) {
   const matchesWords = createSearchMatcher(query);
   const references = findReferences(query);
   return ({ party, searchText }: { party: Party; searchText: string }) =>
-    references.includes(party.reference) || matchesWords(searchText);
+    listReferences(party).some((reference) => references.includes(reference)) ||
+    matchesWords(searchText);
 }

@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import type { Language } from '@/constants/languages';
 import { toWallClock } from '@/domain/dates';
 import { formatAmountForInput } from '@/domain/money';
+import { listReferences } from '@/domain/party/persons';
 import { formatPaymentLabel } from '@/domain/payments/describePayment';
 import { getPaymentStatus, needsReview } from '@/domain/payments/status';
 import { computePaymentTotals } from '@/domain/payments/totals';
@@ -102,9 +103,11 @@ export function buildPaymentsCsv(
   const columns = listColumns(options);
   const rows = [...parties]
     .sort((first, second) => (first.reference < second.reference ? -1 : 1))
-    .flatMap(({ payments, reference }) =>
-      payments.map((payment) =>
-        columns.map(({ getValue }) => getValue(payment, reference)),
+    .flatMap((party) =>
+      party.payments.map((payment) =>
+        columns.map(({ getValue }) =>
+          getValue(payment, listReferences(party).join(' ')),
+        ),
       ),
     );
   const csv = Papa.unparse([columns.map(({ header }) => header), ...rows], {

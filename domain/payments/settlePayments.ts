@@ -8,6 +8,7 @@ import {
   type PaymentSubject,
 } from '@/domain/payments/paymentRecords';
 import { getPaymentStatus, isOwed, isPaid } from '@/domain/payments/status';
+import { sumAmounts } from '@/domain/payments/totals';
 import type { EventContent } from '@/schemas/event';
 import type { Party } from '@/schemas/party';
 import type { Payment } from '@/schemas/payment';
@@ -17,6 +18,7 @@ import type { Option } from '@/schemas/question';
 type Charge = {
   subject: PaymentSubject;
   option: Option;
+  isSingleAnswer: boolean;
   unpaidCents: number;
   paidPayments: Payment[];
 };
@@ -39,6 +41,7 @@ function listCharges(party: Party, event: EventContent): Charge[] {
       return {
         subject,
         option,
+        isSingleAnswer: question.kind === 'single',
         unpaidCents: option.priceCents ?? 0,
         paidPayments: [],
       };
@@ -58,6 +61,13 @@ function isSameQuestion(payment: Payment, { subject }: Charge): boolean {
     payment.personId === subject.personId &&
     payment.questionId === subject.questionId
   );
+}
+
+/** In a single-answer question, a waiver or a debt is for the answer, whichever option it is. */
+function isSameAnswer(payment: Payment, charge: Charge): boolean {
+  return charge.isSingleAnswer
+    ? isSameQuestion(payment, charge)
+    : isSameOption(payment, charge);
 }
 
 /** Assigns `payment` to the unpaid part of `charges`, mutating them, and returns what is left of it. */
@@ -111,9 +121,19 @@ function allocatePaidPayments(
   });
 }
 
-function listInstallments({ option, unpaidCents }: Charge): Installment[] {
-  const paidCents = (option.priceCents ?? 0) - unpaidCents;
-  const depositCents = Math.max(0, (option.depositCents ?? 0) - paidCents);
+/** Money paid as the balance covers the deposit only once the balance is complete. */
+function listInstallments({
+  option,
+  unpaidCents,
+  paidPayments,
+}: Charge): Installment[] {
+  const paidDepositCents = sumAmounts(
+    paidPayments.filter(({ part }) => part !== 'balance'),
+  );
+  const depositCents = Math.min(
+    unpaidCents,
+    Math.max(0, (option.depositCents ?? 0) - paidDepositCents),
+  );
   const finalCents = unpaidCents - depositCents;
   const installments: Installment[] = [
     {
@@ -142,7 +162,7 @@ function buildUnpaidPayments(
 ): Payment[] {
   const existing = unpaidPayments.filter(
     (payment) =>
-      isSameOption(payment, charge) &&
+      (payment.isWaived ? isSameAnswer : isSameOption)(payment, charge) &&
       (payment.part === 'deposit') === (installment.part === 'deposit'),
   );
   const owed =
@@ -196,7 +216,7 @@ export function settlePayments(party: Party, event: EventContent): Payment[] {
   const lateDebts = unpaidPayments.filter(
     (payment) =>
       payment.flag?.reason === 'lateDropOut' &&
-      !charges.some((charge) => isSameOption(payment, charge)),
+      !charges.some((charge) => isSameAnswer(payment, charge)),
   );
   const returned = party.payments.filter(
     (payment) => getPaymentStatus(payment) === 'returned',

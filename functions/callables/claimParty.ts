@@ -12,6 +12,7 @@ import {
   detachMember,
   loadPartyToRejoin,
 } from '@/functions/shared/members';
+import { saveParty } from '@/functions/shared/parties';
 import { absorbParty } from '@/functions/shared/partyRecords';
 import {
   isLinkUsable,
@@ -67,7 +68,15 @@ export const claimParty: UseCase<'claimParty'> = async (
             member.partyId,
           )
         : linkedParty;
-      await attachMember(scope, { profile, party, role: 'guest', nameChoice });
+      // An active member keeps the name that they already show in this event.
+      if (member && !member.removed) await saveParty(scope, party);
+      else
+        await attachMember(scope, {
+          profile,
+          party,
+          role: 'guest',
+          nameChoice,
+        });
       unit.set(serverPaths.personalLink(linkId), {
         ...link,
         partyId: party.id,

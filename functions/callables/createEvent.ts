@@ -6,6 +6,7 @@ import { RefusalError } from '@/domain/refusal';
 import type { UseCase } from '@/functions/backend';
 import { requireExistingCaller } from '@/functions/shared/access';
 import { reserveCode } from '@/functions/shared/codes';
+import { requirePlaces } from '@/functions/shared/documents';
 import {
   assertOwnsMenuPdf,
   getPurgeJobPath,
@@ -39,7 +40,10 @@ export const createEvent: UseCase<'createEvent'> = async (
         );
         if (member?.role !== 'organizer')
           throw new RefusalError('notOrganizer');
-        await saveEventContent(scope, content, member.partyId);
+        // Once it has guests, only updateEvent, with its conflict check, may change it.
+        const { personCount } = await requirePlaces(scope);
+        if (personCount === 1)
+          await saveEventContent(scope, content, member.partyId);
         return { eventId, code: publishedEvent.code };
       }
       // A deleted event's id stays reserved until its documents are gone.

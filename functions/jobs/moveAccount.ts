@@ -1,8 +1,8 @@
 import { getEventNameChoice } from '@/domain/names/appearance';
 import { documentPaths } from '@/domain/documentPaths';
-import { reactivateParty } from '@/domain/party/attendance';
+import { deactivateParty, reactivateParty } from '@/domain/party/attendance';
 import type { Backend, EventScope } from '@/functions/backend';
-import { requireParty } from '@/functions/shared/documents';
+import { requireEvent, requireParty } from '@/functions/shared/documents';
 import { assignRole, attachMember } from '@/functions/shared/members';
 import { saveParty } from '@/functions/shared/parties';
 import { absorbParty } from '@/functions/shared/partyRecords';
@@ -12,7 +12,7 @@ import type { Member } from '@/schemas/member';
 import type { Party } from '@/schemas/party';
 import { closeAccountStep } from './closeAccount';
 
-/** Returns the party that the account ends up with, unsaved. It is active if either identity's was. */
+/** Returns the party that the account ends up with, unsaved. A merge undoes leaving, but not a removal. */
 async function combineParties(
   scope: EventScope,
   source: Member,
@@ -21,12 +21,20 @@ async function combineParties(
   const sourceParty = await requireParty(scope, source.partyId);
   if (!target) return sourceParty;
   const targetParty = await requireParty(scope, target.partyId);
-  return absorbParty(
+  const party = await absorbParty(
     scope,
     source.removed ? targetParty : reactivateParty(targetParty),
     sourceParty,
     target.partyId,
   );
+  const staysRemoved =
+    targetParty.status === 'removed' && source.role === 'guest';
+  if (!staysRemoved) return party;
+  return deactivateParty(party, 'removed', {
+    event: await requireEvent(scope),
+    isAdministrator: true,
+    now: scope.now,
+  });
 }
 
 export function moveAccount(

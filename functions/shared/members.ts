@@ -1,4 +1,8 @@
-import { applyAppearance, applyNameChoice } from '@/domain/names/appearance';
+import {
+  applyAppearance,
+  applyNameChoice,
+  getEventNameChoice,
+} from '@/domain/names/appearance';
 import { documentPaths } from '@/domain/documentPaths';
 import { deactivateParty, reactivateParty } from '@/domain/party/attendance';
 import { RefusalError } from '@/domain/refusal';
@@ -97,11 +101,16 @@ export async function endMembership(
   await setContactAccess(unit, member.userId, eventId, false);
   const profile = await unit.get(documentPaths.profile(member.userId));
   const appearance = profile?.appearances[eventId];
-  if (profile && appearance)
-    saveAppearance(unit, profile, eventId, {
-      ...appearance,
-      shareFullName: false,
-    });
+  if (!profile || !appearance) return;
+  // A former member cannot change their appearance, so a nickname must stop following the profile's toggle.
+  const { name, isNickname } = getEventNameChoice(profile, appearance);
+  const nameFields = isNickname
+    ? { showNickname: true, nickname: name }
+    : appearance;
+  saveAppearance(unit, profile, eventId, {
+    ...nameFields,
+    shareFullName: false,
+  });
 }
 
 /** Returns the member's party as an active one, unsaved. A removed guest cannot come back. */

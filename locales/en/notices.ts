@@ -8,7 +8,7 @@ export const notices = {
   author: {
     self: 'from you',
     named: 'from {{name}}',
-    unknown: 'from an administrator',
+    unknown: 'an administrator',
   },
   emptyTitle: 'You’re all caught up',
   emptyMessage:

@@ -10,7 +10,7 @@ export const notices: typeof english = {
   author: {
     self: 'enviado por ti',
     named: 'de {{name}}',
-    unknown: 'de un administrador',
+    unknown: 'un administrador',
   },
   emptyTitle: 'Estás al día',
   emptyMessage:

@@ -23,6 +23,14 @@ const buildJoinedParty = (name, fields = {}) =>
   buildListedParty(name, { hasMember: true, ...fields });
 
 describe('findLikelyDuplicates', () => {
+  test('pairs a listed companion with a guest who joined under that name', () => {
+    const listed = buildParty(event, ['Ana', 'Pepe'], { id: randomUUID() });
+    const joined = buildJoinedParty('pepe');
+    expect(findLikelyDuplicates([listed, joined]).get(joined.id)).toEqual([
+      listed.id,
+    ]);
+  });
+
   test.each([
     ['Ana García', 'ana garcia'],
     ['García, Ana', 'Ana García'],

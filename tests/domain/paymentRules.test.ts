@@ -87,6 +87,21 @@ describe('a pending payment', () => {
     expect(fixture.describePayments()).toEqual(['meat full 4000 waived']);
   });
 
+  test('stays waived through a change of dish', () => {
+    fixture.reviewPayments({ type: 'waive' });
+    fixture.chooseOptions('main', ['lobster']);
+    expect(fixture.describePayments()).toEqual(['lobster full 5000 waived']);
+  });
+
+  test('is replaced when a late drop-out comes back with another dish', () => {
+    fixture.submit(DROP_OUT, AFTER_DEADLINE);
+    fixture.chooseOptions('main', ['fish'], {
+      ...AFTER_DEADLINE,
+      isAdministrator: true,
+    });
+    expect(fixture.describePayments()).toEqual(['fish full 3500 pending']);
+  });
+
   test('is overdue only after its deadline', () => {
     changeMeat({ payDeadline: NOW });
     const getOverdueCents = (now) =>
@@ -264,11 +279,63 @@ describe('a price with a deposit', () => {
     ]);
   });
 
+  test('keeps a waived deposit when the rest is paid', () => {
+    fixture.reviewPayments({ type: 'waive' }, ({ part }) => part === 'deposit');
+    fixture.declarePayments();
+    expect(fixture.describePayments()).toEqual([
+      'going balance 3000 declared',
+      'going deposit 1500 waived',
+    ]);
+  });
+
+  test('keeps a rejected deposit beside the declared rest', () => {
+    fixture.declarePayments();
+    fixture.reviewPayments(
+      { type: 'reject', reason: null },
+      ({ part }) => part === 'deposit',
+    );
+    expect(fixture.describePayments()).toEqual([
+      'going balance 3000 declared',
+      'going deposit 1500 rejected',
+    ]);
+  });
+
   test('flags the paid deposit and drops the rest when the guest drops out', () => {
     fixture.declarePayments(({ part }) => part === 'deposit');
     fixture.submit(DROP_OUT);
     expect(fixture.describePayments()).toEqual([
       'going deposit 1500 declared answerRemoved',
     ]);
+  });
+});
+
+describe('after the event', () => {
+  const AFTER_EVENT = { now: NOW + 40 * DAY_MS };
+
+  test('a guest can no longer drop out', () => {
+    expect(() => fixture.submit(DROP_OUT, AFTER_EVENT)).toThrow(
+      'deadlinePassed',
+    );
+  });
+
+  test('a guest can still declare a payment', () => {
+    fixture.submit(
+      {
+        type: 'declarePayments',
+        items: fixture.listItems(isOwed),
+        method: 'card',
+        note: null,
+      },
+      AFTER_EVENT,
+    );
+    expect(fixture.describePayments()).toEqual(['meat full 3500 declared']);
+  });
+
+  test('the money of someone who is taken off the list needs no review', () => {
+    fixture.declarePayments();
+    fixture.submit(DROP_OUT, { ...AFTER_EVENT, isAdministrator: true });
+    expect(
+      computePaymentTotals(fixture.getParty().payments, NOW),
+    ).toMatchObject({ declaredCents: 3500, flaggedCents: 0 });
   });
 });

@@ -98,6 +98,21 @@ describe('mergeAccounts', () => {
     });
   });
 
+  test('does not bring a removed account back into the event', async () => {
+    const event = await publishDinner();
+    const account = await host.joinGuest(event, 'José', {
+      user: await host.createUser('linked'),
+    });
+    await event.organizer.call('removeParty', {
+      eventId: event.eventId,
+      partyId: account.partyId,
+    });
+
+    await mergeInto(await host.joinGuest(event, 'Pepe'), account);
+
+    expect((await readMember(event, account)).removed).toBe(true);
+  });
+
   test('holds no place twice and loses no payment when both were in one event', async () => {
     const event = await publishDinner();
     const guest = await joinAndPay(event, 'Pepe');

@@ -30,17 +30,25 @@ beforeEach(async () => {
 
 afterAll(host.stop);
 
-test('publishing a draft again keeps its code and takes its edits', async () => {
-  const input = {
-    content: { ...event.content, title: 'Edited' },
-    nameChoice: { name: 'Olga Ortiz', isNickname: false },
-  };
-  expect(await callAsOrganizer('createEvent', input)).toEqual({
-    eventId: event.eventId,
-    code: event.code,
-  });
-  expect((await readEvent()).title).toBe('Edited');
-});
+test.each([
+  ['takes its edits while the event has no guests', true, 'Edited'],
+  ['changes nothing once the event has guests', false, 'Team dinner'],
+])(
+  'publishing a draft again keeps its code and %s',
+  async (_, hasGuestLeft, expectedTitle) => {
+    if (hasGuestLeft)
+      await guest.call('leaveEvent', { eventId: event.eventId });
+    const input = {
+      content: { ...event.content, title: 'Edited' },
+      nameChoice: { name: 'Olga Ortiz', isNickname: false },
+    };
+    expect(await callAsOrganizer('createEvent', input)).toEqual({
+      eventId: event.eventId,
+      code: event.code,
+    });
+    expect((await readEvent()).title).toBe(expectedTitle);
+  },
+);
 
 describe('two edits from the same starting point', () => {
   const saveEdit = (fields) =>

@@ -200,6 +200,57 @@ test('merging a listed party with the guest who joined frees the double places a
   });
 });
 
+test('a nickname stays in an event that its guest left, whatever the profile shows later', async () => {
+  const guest = await host.joinGuest(event, 'Mina', { isNickname: true });
+  await guest.call('leaveEvent', { eventId: event.eventId });
+  await guest.call('updateProfile', {
+    fullName: 'Guillermina Sanz',
+    nickname: null,
+    showNickname: false,
+  });
+  expect((await readMember(guest)).shownName).toBe('Mina');
+});
+
+describe('merging a listed party with its companion, who joined', () => {
+  let listedReference;
+  let mergedParty;
+
+  beforeEach(async () => {
+    const partyId = randomUUID();
+    await callAsOrganizer('addParties', {
+      attending: 'yes',
+      parties: [
+        {
+          partyId,
+          name: 'Ana',
+          companionNames: ['Pepe'],
+          unnamedCompanionCount: 0,
+        },
+      ],
+    });
+    listedReference = (
+      await host.readDocument(documentPaths.party(event.eventId, partyId))
+    ).reference;
+    const guest = await host.joinGuest(event, 'Pepe García');
+    await callAsOrganizer('mergeParties', {
+      partyId,
+      duplicatePartyId: guest.partyId,
+    });
+    mergedParty = await guest.readParty();
+  });
+
+  test('keeps each person once', () => {
+    expect(mergedParty.persons).toMatchObject([
+      { name: 'Pepe García', isSelf: true },
+      { name: 'Ana', isSelf: false },
+    ]);
+  });
+
+  test('keeps the reference that a transfer may quote', () => {
+    expect(mergedParty.formerReferences).toEqual([listedReference]);
+  });
+});
+
 describe('a personal link', () => {
   const createLink = async (partyId) =>
     (await callAsOrganizer('createPersonalLink', { partyId })).token;
@@ -241,6 +292,12 @@ describe('a personal link', () => {
       '',
       [event.eventId],
     ]);
+  });
+
+  test('leaves the name of a guest who had already joined', async () => {
+    const guest = await host.joinGuest(event, 'Mina', { isNickname: true });
+    await claimAs(guest, await createLink(await addListedParty('Eva Marín')));
+    expect((await guest.readParty()).persons).toMatchObject([{ name: 'Mina' }]);
   });
 
   test('works once', async () => {
