@@ -30,16 +30,18 @@ function useProfileSync(): void {
   }, [user, profile, language, isOffline]);
 }
 
-/** Runs the signed-in user's connection monitor, outbox and access checks. */
+/** Runs the connection monitor, and the signed-in user's outbox and access checks. */
 export function useBackgroundSync(): void {
   const userData = useUserData();
+  const userId = userData?.userId ?? null;
   useProfileSync();
+
+  useEffect(() => monitorConnection(userId), [userId]);
 
   useEffect(() => {
     if (!userData) return;
     const flushOutbox = () => void userData.outbox.flushQueue();
     const stopFunctions = [
-      monitorConnection(userData.userId),
       subscribeToReconnect(flushOutbox),
       watchAccess(userData),
     ];
