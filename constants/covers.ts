@@ -22,7 +22,7 @@ export type GarlandLayer = {
   opacity?: number;
 };
 
-export type Cover = {
+type Cover = {
   /** From top left to bottom right. White text keeps 4.5:1 on every stop. */
   gradient: readonly [string, string, string];
   pattern: CoverMotif;

@@ -76,7 +76,7 @@ export const PALETTES = {
   darks: ['gray', 'black', 'navy'],
 } satisfies Record<string, SwatchKey[]>;
 
-export type PaletteKey = keyof typeof PALETTES;
+type PaletteKey = keyof typeof PALETTES;
 
 export const COLOR_RULE_KINDS = ['wear', 'avoid'] as const;
 

@@ -1,4 +1,4 @@
-/** Id of the JSON `<script>` element through which the invitation page hands its preview to the app. */
+/** Id of the JSON `<script>` element through which the invitation page passes its preview to the app. */
 export const EMBEDDED_INVITATION_ID = 'embedded-invitation';
 
 /** Directory of the web build that holds the Open Graph images. */

@@ -12,9 +12,9 @@ import type { TFunction } from 'i18next';
 import type { Language } from '@/constants/languages';
 
 /** A local date ('yyyy-MM-dd') and time ('HH:mm') without a time zone. */
-export type WallClock = { date: string; time: string };
+type WallClock = { date: string; time: string };
 
-export type DateOptions = {
+type DateOptions = {
   timeZone: string;
   language: Language;
   /** When given, the year is omitted for dates in the same year as `now`. */

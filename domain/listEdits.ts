@@ -12,10 +12,13 @@ export function removeItem<Item>(items: Item[], index: number): Item[] {
   return items.filter((_item, itemIndex) => itemIndex !== index);
 }
 
-/** `index` must be greater than 0. */
-export function moveItemUp<Item>(items: Item[], index: number): Item[] {
+export function moveItem<Item>(
+  items: Item[],
+  fromIndex: number,
+  toIndex: number,
+): Item[] {
   const reorderedItems = [...items];
-  reorderedItems.splice(index - 1, 0, ...reorderedItems.splice(index, 1));
+  reorderedItems.splice(toIndex, 0, ...reorderedItems.splice(fromIndex, 1));
   return reorderedItems;
 }
 

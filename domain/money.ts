@@ -6,7 +6,7 @@ import {
 import { LIMITS } from '@/constants/limits';
 import { cleanLine, type ValidationKey } from '@/schemas/text';
 
-export type AmountResult =
+type AmountResult =
   { ok: true; cents: number } | { ok: false; error: ValidationKey };
 
 const MAX_TYPED_DECIMALS = 2;

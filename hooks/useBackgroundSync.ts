@@ -9,7 +9,7 @@ import { monitorConnection } from '@/lib/monitorConnection';
 import { saveProfileSettings } from '@/lib/profileSettings';
 import { watchAccess } from '@/lib/watchAccess';
 
-/** Keeps the profile's language, in which pushes are worded, and its `isAnonymous` up to date. */
+/** Keeps the profile's language, which pushes use, and its `isAnonymous` up to date. */
 function useProfileSync(): void {
   const { user } = useSession();
   const profile = useProfile().data;

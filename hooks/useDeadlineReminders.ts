@@ -12,7 +12,7 @@ import { getDeviceTimeZone } from '@/lib/deviceTimeZone';
 import { liveSources } from '@/lib/live/sources';
 import { replaceScheduledReminders } from '@/lib/notifications/systemNotifications';
 
-/** Keeps the device's reminders in step with what is left to do. Reads no party unless `isEnabled`. */
+/** Synchronizes the device's reminders with the missing answers and owed payments. Reads no party unless `isEnabled`. */
 export function useDeadlineReminders(isEnabled: boolean): void {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -30,7 +30,7 @@ export function useDeadlineReminders(isEnabled: boolean): void {
     const eventParties = memberEvents.flatMap(({ event, member }, index) => {
       const confirmedParty = partyStates[index]?.data;
       if (!confirmedParty) return [];
-      // What was done offline needs no reminder either.
+      // Pending commands count as done.
       const commands = pendingItems
         .filter(({ eventId }) => eventId === event.id)
         .map(({ command }) => command);

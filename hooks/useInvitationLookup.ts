@@ -5,7 +5,7 @@ import type { Refusal } from '@/schemas/refusal';
 
 /**
  * Loads the invitation for a code or a link token, and again when the user
- * signs in to an account. `data` outlives a failed reload, so that a form stays
+ * signs in to an account. `data` is retained after a failed reload, so that a form stays
  * on screen. `fetchInvitation` must be stable.
  */
 export function useInvitationLookup<Data>(

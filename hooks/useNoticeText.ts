@@ -11,7 +11,7 @@ import type { Notice } from '@/schemas/notice';
 
 export type NoticeEntry = MemberEvent & { notice: Notice };
 
-/** Words a Notice for its reader, with the current name of any companion that it is about. */
+/** Formats a Notice for its reader, with the current name of any companion that it is about. */
 export function useNoticeText({
   notice,
   event,

@@ -16,7 +16,7 @@ import type { PartyCommand } from '@/schemas/commands';
 import type { Member } from '@/schemas/member';
 import type { Party } from '@/schemas/party';
 
-/** Shows the change at once and sends it in the background. Its identity is stable. */
+/** Applies `command` optimistically and sends it in the background. Its identity is stable. */
 export type SubmitCommand = (command: PartyCommand) => void;
 
 export type PartyEditor = PartyView & {

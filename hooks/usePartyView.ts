@@ -19,7 +19,7 @@ export type PartyView = {
   pendingCommands: PartyCommand[];
 };
 
-/** Lays the pending commands of `outbox` over a party's snapshot, and drops those that it includes. */
+/** Replays the pending commands of `outbox` over a party's snapshot, and drops those that it includes. */
 export function usePartyView(
   { event, member }: MemberEvent,
   { status, data: confirmedParty }: LiveState<Party | null>,

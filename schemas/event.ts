@@ -44,7 +44,7 @@ export const venueSchema = z.object({
 });
 export type Venue = z.infer<typeof venueSchema>;
 
-export const dishSchema = z.object({
+const dishSchema = z.object({
   id: idSchema,
   name: createLineSchema(LIMITS.labelLength),
   description: createOptionalLineSchema(LIMITS.noteLength),
@@ -65,7 +65,7 @@ export const menuSchema = z.object({
 });
 export type Menu = z.infer<typeof menuSchema>;
 
-export const scheduleItemSchema = z.object({
+const scheduleItemSchema = z.object({
   id: idSchema,
   /** Wall-clock `HH:mm` in the event's time zone, so it follows a change of date. */
   time: z.iso.time({ precision: -1, error: 'validation.required' }),

@@ -76,7 +76,7 @@ const noticeContentSchema = z.discriminatedUnion('kind', [
 ]);
 export type NoticeContent = z.infer<typeof noticeContentSchema>;
 
-/** A Notice is data that holds no person's name; `describeNotice` words it. */
+/** A Notice is data that holds no person's name; `describeNotice` formats it. */
 export const noticeSchema = z
   .object({
     id: idSchema,

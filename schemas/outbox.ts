@@ -10,11 +10,11 @@ export const outboxItemSchema = z.object({
   order: z.number(),
   eventId: idSchema,
   command: partyCommandSchema,
-  /** Words a refusal even after the person or the question is gone. */
+  /** Identifies a refused command even after its person or question is deleted. */
   subject: z.object({ personName: z.string(), prompt: z.string() }),
   /**
    * `sent` items wait for a snapshot that shows their stamp. `refused` ones are
-   * rolled back. `parked` ones met a server fault and wait for Retry or Discard.
+   * rolled back. `parked` ones failed with a server fault and wait for Retry or Discard.
    */
   status: z.enum(['queued', 'sent', 'refused', 'parked']),
   refusal: refusalSchema.nullable(),

@@ -9,11 +9,11 @@ export const paymentSchema = z.object({
   /** The payment that this one was split from; its history applies to both. */
   originId: paymentIdSchema.nullable(),
   personId: idSchema,
-  /** Outlives a removed companion. `null` for the party's own guest. */
+  /** Retained after the companion is removed. `null` for the party's own guest. */
   companionName: z.string().nullable(),
   questionId: idSchema,
   optionId: idSchema,
-  /** Outlives a removed option. Empty for the built-in going option. */
+  /** Retained after the option is removed. Empty for the built-in going option. */
   label: z.string(),
   part: z.enum(['full', 'deposit', 'balance']),
   amountCents: centsSchema,

@@ -25,7 +25,7 @@ type CopyAnswerFormProps = {
   onDone: () => void;
 };
 
-/** "Same for everyone". It sends one command, so the ticked people all get the answer or none does. */
+/** "Same for everyone". It sends one command, so the selected persons all get the answer or none does. */
 export function CopyAnswerForm({
   editor,
   source,

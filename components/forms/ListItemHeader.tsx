@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
+import { ItemCountContext, MoveButtons } from '@/components/ui/MoveButtons';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { moveItemUp, removeItem } from '@/domain/listEdits';
+import { moveItem, removeItem } from '@/domain/listEdits';
 
 type ListItemHeaderProps<Item> = {
   label: string;
@@ -26,20 +27,15 @@ export function ListItemHeader<Item>({
       <Stack flex={1}>
         <Text weight="semibold">{label}</Text>
       </Stack>
-      <IconButton
-        icon="arrow-up"
-        tone="neutral"
-        label={t('common.moveUp', { label })}
-        isDisabled={index === 0}
-        onPress={() => onChange(moveItemUp(items, index))}
-      />
-      <IconButton
-        icon="arrow-down"
-        tone="neutral"
-        label={t('common.moveDown', { label })}
-        isDisabled={index === items.length - 1}
-        onPress={() => onChange(moveItemUp(items, index + 1))}
-      />
+      <ItemCountContext value={items.length}>
+        <MoveButtons
+          label={label}
+          index={index}
+          onMove={(fromIndex, toIndex) =>
+            onChange(moveItem(items, fromIndex, toIndex))
+          }
+        />
+      </ItemCountContext>
       <IconButton
         icon="trash-2"
         tone="neutral"

@@ -15,7 +15,7 @@ type NameChoiceFieldProps = {
   onChange: (value: NameChoice) => void;
   /** Translated. */
   error?: string;
-  /** Says who will see the name. */
+  /** States who will see the name. */
   hint?: string;
   inputRef?: Ref<TextInput>;
 };

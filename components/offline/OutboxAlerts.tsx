@@ -70,7 +70,7 @@ function OutboxAlert({ item, outbox, showsEventTitle }: OutboxAlertProps) {
   );
 }
 
-/** Shows each refused or parked command until the user deals with it. */
+/** Shows each refused or parked command until the user dismisses, retries or discards it. */
 export function OutboxAlerts({
   eventId,
   outbox: partyOutbox,

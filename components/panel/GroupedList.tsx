@@ -5,7 +5,7 @@ import { useTabBarInset } from '@/components/ui/useTabBarInset';
 import { radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-/** One card of the list. `title` stands above the card; `header` and `footer` are its first and last cells. */
+/** One card of the list. `title` is rendered above the card; `header` and `footer` are its first and last cells. */
 export type RowGroup<Row> = {
   id: string;
   rows: Row[];

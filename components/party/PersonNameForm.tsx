@@ -33,7 +33,7 @@ export function PersonNameForm({
   const isNew = currentName === undefined;
 
   function submitName() {
-    // The form stays on screen while its sheet slides away.
+    // The form stays mounted during its sheet's exit animation.
     if (isSubmitting || isSubmitSuccessful) return;
     void handleSubmit(({ name }) => onSubmit(name))();
   }

@@ -5,7 +5,7 @@ import {
 } from '@/domain/party/dropOutImpact';
 import type { PartyEditor } from '@/hooks/usePartyCommands';
 
-/** Says what the persons of the edited party lose if they stop going; empty if nothing. */
+/** Describes what the persons of the edited party lose if they stop going; empty if nothing. */
 export function describeDropOut(
   { party, context, format }: PartyEditor,
   personIds: string[],

@@ -30,7 +30,7 @@ export function EventNameFields({
   const { control, source } = form;
   const { shareFullName } = form.draft.appearance;
   const reason = event.fullNameRequest;
-  // Consent outlives the request, so its switch stays until it is taken back.
+  // Consent persists after the request is withdrawn, so its switch shows until it is revoked.
   const showsConsent =
     reason !== null || appearances[event.id]?.shareFullName === true;
   const isFullNameMissing = names.fullName === '';

@@ -38,7 +38,7 @@ export function PasteOptionsSheet({
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const entries = splitOptionList(text);
-  // Counted before parsing, so that an oversized list is refused at once.
+  // Counted before parsing, so that an oversized list is refused immediately.
   const exceededLimit = findLimit(entries.length);
   const options = exceededLimit
     ? []

@@ -35,7 +35,7 @@ type QuestionEditorProps = DraftEditorProps & {
 
 const QUESTION_KINDS = questionSchema.shape.kind.options;
 
-/** A whole screen. Every change goes into the draft at once, so leaving it loses nothing. */
+/** A whole screen. Every change updates `draft` immediately, so leaving it loses nothing. */
 export function QuestionEditor({
   draft,
   onChange,

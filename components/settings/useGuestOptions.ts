@@ -30,7 +30,7 @@ export function saveEventFields(
   });
 }
 
-/** Shows each change at once and saves the changes in order. A failed save restores the stored values. */
+/** Applies each change optimistically and saves the changes in order. A failed save restores the stored values. */
 export function useGuestOptions(event: EventRecord) {
   const [saveMutex] = useState(() => new Mutex());
   const [pendingOptions, setPendingOptions] =

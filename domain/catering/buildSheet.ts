@@ -40,7 +40,7 @@ export type CateringSheet = {
   sections: SheetSection[];
 };
 
-export type SheetOptions = {
+type SheetOptions = {
   questions: Question[];
   groupQuestion: Question | null;
   hasPrices: boolean;

@@ -4,7 +4,7 @@ import { LIMITS } from '@/constants/limits';
 import { createQuestion } from '@/domain/event/defaults';
 import type { OptionDraft, QuestionDraft } from '@/schemas/eventDraft';
 
-export type OptionFields = Partial<Omit<OptionDraft, 'id'>>;
+type OptionFields = Partial<Omit<OptionDraft, 'id'>>;
 export type QuestionFields = Partial<Omit<QuestionDraft, 'id' | 'options'>> & {
   options?: OptionFields[];
 };

@@ -34,7 +34,7 @@ export const EMPTY_DRESS_CODE: DressCodeFields = {
 };
 
 /** A dress code in canonical form, with the host's free text as `text`. */
-export type NormalizedDressCode = DressCodeDetails & { text: string | null };
+type NormalizedDressCode = DressCodeDetails & { text: string | null };
 
 function cleanOptionalLine(text: string | null): string | null {
   return cleanLine(text ?? '') || null;

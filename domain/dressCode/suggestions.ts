@@ -23,7 +23,7 @@ const FESTIVE_TEMPLATES: TemplateKey[] = [
   'friends',
 ];
 
-export type DressCodeSuggestion = Partial<
+type DressCodeSuggestion = Partial<
   Pick<DressCodeDetails, 'formality' | 'theme' | 'avoid'>
 >;
 

@@ -98,7 +98,7 @@ function listSecondaryDetails(
 }
 
 /**
- * Words both sides of a change for a Notice. When only a hint, a reason or the
+ * Formats both sides of a change for a Notice. When only a hint, a reason or the
  * link changed, the summaries are equal, so those details are appended.
  */
 export function summarizeDressCodeChange(

@@ -3,7 +3,7 @@ import { countFreePlaces } from '@/domain/places/capacity';
 import type { EventPreview, EventRecord } from '@/schemas/event';
 import type { Places } from '@/schemas/places';
 
-export function getGoingAvailability(
+function getGoingAvailability(
   event: EventRecord,
   places: Places,
   now: number,

@@ -4,7 +4,7 @@ import { reconcileParty } from '@/domain/party/reconcileParty';
 import { isOwed, isPaid, needsReview } from '@/domain/payments/status';
 import { sumAmounts } from '@/domain/payments/totals';
 
-export type PartyImpact = {
+type PartyImpact = {
   reconciledParty: Party;
   /** One entry for each person and question that loses an answer. */
   lostAnswers: { personId: string; questionId: string }[];

@@ -5,7 +5,7 @@ import { summarizeDressCode } from '@/domain/dressCode/summary';
 import { formatAmount } from '@/domain/money';
 import type { EventPreview } from '@/schemas/event';
 
-export type InvitationDetail = {
+type InvitationDetail = {
   icon: 'map-pin' | 'star' | 'tag';
   tone: Tone;
   text: string;

@@ -7,7 +7,7 @@ export function isAdministrator({
   return !removed && role !== 'guest';
 }
 
-/** The administrator who joined first takes over when the organizer deletes their account. */
+/** The administrator who joined first becomes the organizer when the current one deletes their account. */
 export function findNextOrganizer(members: Member[]): Member | undefined {
   return members
     .filter(({ role, removed }) => role === 'admin' && !removed)

@@ -7,7 +7,7 @@ import { formatAmount } from '@/domain/money';
 import { formatVenue } from '@/domain/venue/formatVenue';
 import type { EventChange, MenuOutline, NoticeContent } from '@/schemas/notice';
 
-export type NoticeWordingOptions = {
+type NoticeWordingOptions = {
   t: TFunction;
   language: Language;
   currency: Currency;
@@ -105,7 +105,7 @@ function getUpdateTitle(changes: EventChange[], t: TFunction): string {
   );
 }
 
-/** Words a Notice for the feed, a push or a group chat. The author is shown apart. */
+/** Formats a Notice for the feed, a push or a group chat. The author is not included. */
 export function describeNotice(
   notice: NoticeContent,
   options: NoticeWordingOptions,

@@ -11,7 +11,7 @@ type GroupChatOptions = {
   linkOrigin: string;
 };
 
-/** Words a Notice for a messaging app. It omits the author, because it leaves the app. */
+/** Formats a Notice for a messaging app. It omits the author, because it leaves the app. */
 export function buildGroupChatText(
   { emoji, title, code, currency }: EventRecord,
   notice: NoticeContent,

@@ -6,13 +6,13 @@ import {
 } from '@/domain/payments/totals';
 import type { Party } from '@/schemas/party';
 
-export type PartyMoney = PaymentTotals & {
+type PartyMoney = PaymentTotals & {
   party: Party;
   declaredCount: number;
   flaggedCount: number;
 };
 
-export type MoneySummary = Pick<
+type MoneySummary = Pick<
   PartyMoney,
   | 'expectedCents'
   | 'validatedCents'

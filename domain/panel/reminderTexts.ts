@@ -8,7 +8,7 @@ import { computePaymentTotals } from '@/domain/payments/totals';
 import type { EventRecord, ReminderTopic } from '@/schemas/event';
 import type { Party } from '@/schemas/party';
 
-export type ReminderOptions = {
+type ReminderOptions = {
   event: EventRecord;
   link: string;
   language: Language;

@@ -8,7 +8,7 @@ import type { Party, Person } from '@/schemas/party';
 import type { Question } from '@/schemas/question';
 
 /** `holders` is sorted by name, and `queue` in the order in which places are given. */
-export type OptionResponses = { holders: Attendee[]; queue: Attendee[] };
+type OptionResponses = { holders: Attendee[]; queue: Attendee[] };
 
 const NO_RESPONSES: OptionResponses = { holders: [], queue: [] };
 

@@ -63,7 +63,7 @@ function countAnswers(party: Party): number {
 
 /**
  * The rule for every change to a party, run by the server and by the client's
- * overlay. Throws a `RefusalError`. Capacity is checked apart, by `updatePlaces`.
+ * overlay. Throws a `RefusalError`. Capacity is checked separately, by `updatePlaces`.
  */
 export function applyPartyCommand(
   party: Party,

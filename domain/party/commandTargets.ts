@@ -7,7 +7,7 @@ import type { OutboxItem } from '@/schemas/outbox';
 import type { Party } from '@/schemas/party';
 
 /** Payment commands name payments, not persons, so they have none. */
-export function listTargetPersonIds(command: PartyCommand): string[] {
+function listTargetPersonIds(command: PartyCommand): string[] {
   if ('personIds' in command) return command.personIds;
   return 'personId' in command ? [command.personId] : [];
 }

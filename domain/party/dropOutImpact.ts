@@ -10,7 +10,7 @@ import { reconcileParty } from '@/domain/party/reconcileParty';
 import { computePaymentTotals } from '@/domain/payments/totals';
 import type { Party } from '@/schemas/party';
 
-export type DropOutImpact = {
+type DropOutImpact = {
   /** Places of options that have a capacity, going included. */
   placeCount: number;
   answerCount: number;

@@ -13,7 +13,7 @@ export type AnswerTask = {
   otherQuestionCount: number;
 };
 
-/** Required questions; failing those, the optional ones of someone who is going and has answered nothing. */
+/** Required questions or, if there are none, the optional ones of someone who is going and has answered nothing. */
 function listOutstandingQuestions(
   person: Person,
   event: EventRecord,

@@ -21,7 +21,7 @@ import type { Option, Question } from '@/schemas/question';
 export type OptionState = {
   option: Option;
   isSelected: boolean;
-  /** The server has granted the option, and no pending command gives it up. */
+  /** The server has granted the option, and no pending command releases it. */
   isConfirmed: boolean;
   /** `null` without a capacity, or while the counters are unknown. */
   freeCount: number | null;
@@ -29,7 +29,7 @@ export type OptionState = {
   isFull: boolean;
   canWait: boolean;
   isWaiting: boolean;
-  /** `null` until the server has confirmed the wait. */
+  /** `null` until the server has confirmed the waiting-list entry. */
   queuePosition: number | null;
 };
 
@@ -45,7 +45,7 @@ export type QuestionState = {
   options: OptionState[];
 };
 
-export type QuestionStateSource = {
+type QuestionStateSource = {
   confirmedParty: Party;
   pendingCommands: PartyCommand[];
   places: Places | null;
@@ -90,7 +90,7 @@ export function getQuestionState(
         ? countFreePlaces(option, places)
         : null;
     const isFull = freeCount === 0 && !isSelected && !isGranted;
-    // The server drops an expired wait only at the event's next change.
+    // The server drops an expired waiting-list entry only at the event's next change.
     const isWaiting = isWaitingListOpen && isWaitingFor(person, option.id);
     return {
       option,
@@ -128,7 +128,7 @@ export function getQuestionState(
   };
 }
 
-export type AttendanceState = QuestionState & {
+type AttendanceState = QuestionState & {
   going: OptionState;
   /** The person is going, or could say so now. */
   canGo: boolean;

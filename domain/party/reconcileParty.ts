@@ -22,7 +22,7 @@ function reconcilePerson(person: Person, event: EventContent): Person {
   return { ...person, answers, texts: Object.fromEntries(textEntries) };
 }
 
-/** Brings a party's answers and payments up to the event's current questions. Idempotent. */
+/** Reconciles a party's answers and payments with the event's current questions. Idempotent. */
 export function reconcileParty(party: Party, event: EventContent): Party {
   const answeredParty = mapPersons(party, (person) =>
     reconcilePerson(person, event),

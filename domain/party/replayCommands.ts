@@ -5,7 +5,7 @@ import { RefusalError } from '@/domain/refusal';
 import type { PartyCommand } from '@/schemas/commands';
 import type { Party } from '@/schemas/party';
 
-/** Real tickets start at 1, so an unconfirmed wait has no queue position. */
+/** Real tickets start at 1, so an unconfirmed waiting-list entry has no queue position. */
 const UNCONFIRMED_TICKET = 0;
 
 /** Returns a server snapshot with `commands` applied over it, skipping any that the rule refuses. */

@@ -18,7 +18,7 @@ import type { EventContent } from '@/schemas/event';
 import type { Party } from '@/schemas/party';
 import type { Payment } from '@/schemas/payment';
 
-export type ReviewContext = {
+type ReviewContext = {
   event: EventContent;
   reviewerId: string;
   now: number;

@@ -13,7 +13,7 @@ export function describeDeparture(
   return status === 'active' ? null : t(`panel.attendees.statuses.${status}`);
 }
 
-/** Words the party's reference and what the group's payments are for. */
+/** Formats the party's reference and what the group's payments are for. */
 export function describeGroup(
   { party, payments }: PaymentGroup,
   t: TFunction,
@@ -26,7 +26,7 @@ export function describeGroup(
   return joinDetails([party.reference, describeDeparture(party, t), items]);
 }
 
-/** Words the distinct methods and guest's notes of `payments`. */
+/** Formats the distinct methods and guest's notes of `payments`. */
 export function describeDeclarations(
   payments: readonly Payment[],
   t: TFunction,

@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 import type { Payment } from '@/schemas/payment';
 
-/** Words an option's label; the built-in going option has an empty one. */
+/** Formats an option's label; the built-in going option has an empty one. */
 export function formatOptionLabel(label: string, t: TFunction): string {
   return label === '' ? t('ledger.going') : label;
 }
 
-/** Says what a payment is for, without any person's name. */
+/** Formats a payment's option and part, without any person's name. */
 export function formatPaymentLabel(
   { label, part }: Pick<Payment, 'label' | 'part'>,
   t: TFunction,

@@ -1,7 +1,7 @@
 import type { HistoryEntry } from '@/schemas/history';
 import type { Payment } from '@/schemas/payment';
 
-/** Narrows `entry` to the item of `payment` or, failing that, of the payment that it was split from. */
+/** Narrows `entry` to the item of `payment` or, if it has none, of the payment that it was split from. */
 function narrowEntry(entry: HistoryEntry, payment: Payment): HistoryEntry[] {
   const item =
     entry.items.find(({ paymentId }) => paymentId === payment.id) ??

@@ -36,7 +36,7 @@ export type PaymentListRow =
   | ({ type: 'party'; id: string } & PaymentGroup)
   | { type: 'payment'; id: string; party: Party; payment: Payment };
 
-export type PaymentSection = { id: string; rows: PaymentListRow[] };
+type PaymentSection = { id: string; rows: PaymentListRow[] };
 
 /** The filters whose payments each await a decision, and so get a row of their own. */
 const ITEMIZED_FILTERS: PaymentFilter[] = ['declared', 'review'];
@@ -109,7 +109,7 @@ function buildPartyRow({ party, payments }: PaymentGroup): PaymentListRow {
   return { type: 'party', id: party.id, party, payments };
 }
 
-/** The row of a party with one payment stands for that payment. */
+/** The row of a party with one payment represents that payment. */
 function buildItemizedSection(group: PaymentGroup): PaymentSection {
   const { party, payments } = group;
   const paymentRows = payments.map((payment): PaymentListRow => ({

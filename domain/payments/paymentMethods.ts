@@ -9,7 +9,7 @@ import {
 import type { EventContent } from '@/schemas/event';
 import type { Payment } from '@/schemas/payment';
 
-export type MethodTotals = PaymentTotals & { method: PaymentMethod };
+type MethodTotals = PaymentTotals & { method: PaymentMethod };
 
 export function acceptsMethod(
   event: EventContent,

@@ -4,7 +4,7 @@ import { formatPaymentLabel } from '@/domain/payments/describePayment';
 import type { Party } from '@/schemas/party';
 import type { Payment } from '@/schemas/payment';
 
-export type PersonPayments = {
+type PersonPayments = {
   personId: string;
   name: string;
   payments: Payment[];

@@ -3,7 +3,7 @@ import type { Party } from '@/schemas/party';
 import type { Payment } from '@/schemas/payment';
 import { RefusalError } from '@/domain/refusal';
 
-/** The fields that say what a payment is for. */
+/** The fields that identify a payment's person and option. */
 export type PaymentSubject = Pick<
   Payment,
   'personId' | 'companionName' | 'questionId' | 'optionId' | 'label'

@@ -20,7 +20,7 @@ const SUMMARY_STATUSES = [
 ] as const;
 export type SummaryStatus = (typeof SUMMARY_STATUSES)[number];
 
-export type PaymentSummary = {
+type PaymentSummary = {
   /** The most urgent status among the payments. */
   status: SummaryStatus;
   /** The amount that has `status`. */

@@ -13,7 +13,7 @@ import type { Party } from '@/schemas/party';
 import type { Payment } from '@/schemas/payment';
 
 const REVIEW_STAGES = ['review', 'declared', 'unpaid', 'settled'] as const;
-export type ReviewStage = (typeof REVIEW_STAGES)[number];
+type ReviewStage = (typeof REVIEW_STAGES)[number];
 
 export type ReviewActionKind =
   | 'transfer'

@@ -2,7 +2,7 @@ import type { Payment } from '@/schemas/payment';
 
 export type PaymentStatus = Payment['state'] | 'waived' | 'returned';
 
-/** The stored state, unless a waiver or a refund has taken the payment off the books. */
+/** The stored state, unless the payment is waived or returned. */
 export function getPaymentStatus(payment: Payment): PaymentStatus {
   if (payment.isWaived) return 'waived';
   return payment.flag?.outcome === 'returned' ? 'returned' : payment.state;

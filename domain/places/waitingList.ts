@@ -15,8 +15,8 @@ import type { EventRecord } from '@/schemas/event';
 import type { Party, Person } from '@/schemas/party';
 import type { Places } from '@/schemas/places';
 
-/** `grant` is the option that the ticket's holder gets, or `null` if the wait ends without one. */
-export type WaitingStep = { ticket: number; grant: OptionEntry | null };
+/** `grant` is the option that the ticket's holder gets, or `null` if the entry is removed without one. */
+type WaitingStep = { ticket: number; grant: OptionEntry | null };
 
 /** Returns the next head of a queue that can be served or must end, if any. */
 export function findWaitingStep(

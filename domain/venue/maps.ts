@@ -5,7 +5,7 @@ import { cleanLine, parseHttpsUrl } from '@/schemas/text';
 
 type Coordinates = { lat: number | null; lng: number | null };
 
-export type MapsLink = Coordinates & { url: string };
+type MapsLink = Coordinates & { url: string };
 
 const SEARCH_URL = 'https://www.google.com/maps/search/?api=1&query=';
 

@@ -20,7 +20,7 @@ type PersonalLinkGateProps = {
   children: (link: PersonalLink) => ReactNode;
 };
 
-/** Renders `children` once a link exists. It takes a press, because a new link revokes the party's earlier ones. */
+/** Renders `children` once a link exists. Creating it requires a press, because a new link revokes the party's earlier ones. */
 export function PersonalLinkGate({
   event,
   partyId,

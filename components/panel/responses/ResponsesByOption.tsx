@@ -28,7 +28,7 @@ type Response = {
   position?: number;
 };
 
-/** A longer group starts collapsed, so that the question's other options are in sight. */
+/** A longer group starts collapsed, so that the question's other options are visible. */
 const MAX_UNCOLLAPSED_ROW_COUNT = 5;
 const COLLAPSED_ROW_COUNT = 3;
 

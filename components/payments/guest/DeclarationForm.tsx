@@ -27,7 +27,7 @@ import { declarationFormSchema } from '@/schemas/paymentForms';
 type DeclarationFormProps = {
   event: EventRecord;
   party: Party;
-  /** The owed payments on offer; all start selected. */
+  /** The selectable owed payments; all start selected. */
   payments: Payment[];
   onSubmit: (declaration: Declaration) => void;
 };

@@ -16,7 +16,7 @@ function joinUnique(values: string[]): string {
   return [...new Set(values)].join(', ');
 }
 
-/** Queues the user's payment marks in the outbox. Neither function waits for the network. */
+/** Queues the user's payment declarations in the outbox. Neither function waits for the network. */
 export function usePaymentDeclarations(eventId: string, party: Party) {
   const { t } = useTranslation();
   const outbox = useUserData()?.outbox;
