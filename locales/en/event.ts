@@ -47,7 +47,7 @@ export const event = {
     companionName: 'Companion’s name',
     name: 'Name',
     nameHint: 'Only this party and the administrators see it.',
-    companionPrice: 'Going costs {{amount}} a person.',
+    companionPrice: 'Going costs {{amount}} per person.',
     addToWaitingList: 'Add to the waiting list',
     saveName: 'Save name',
     removeCompanion: 'Remove companion',
@@ -89,7 +89,7 @@ export const event = {
   guestListHidden: 'Hidden from guests',
   appearAs: 'You appear as {{name}}',
   appearAsDetail: 'Change your name for this event',
-  fullNameRequest: 'The organizer asks for your full name: “{{reason}}”',
+  fullNameRequest: 'The administrators ask for your full name: “{{reason}}”',
   fullNameShared: 'Administrators also see your full name',
   calendar: {
     action: 'Add to calendar',

@@ -36,9 +36,9 @@ export const home = {
   },
   tiles: {
     panel: 'Organizer panel',
-    panelDetail: 'Replies and payments',
+    panelDetail: 'Answers and payments',
     invite: 'Invite guests',
-    inviteDetail: 'Link, code or QR',
+    inviteDetail: 'Code, link or QR',
     answers: 'My answers',
     answersDone: 'All up to date',
     answersMissing: 'Waiting for you',

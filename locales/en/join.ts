@@ -14,8 +14,8 @@ export const join = {
   nicknamePlaceholder: 'Your nickname',
   isNickname: 'This is a nickname',
   eventNickname: 'Nickname for this event',
-  seenByGuests: 'Seen by the hosts and, if you go, by other guests.',
-  seenByHosts: 'Only the hosts see this name.',
+  seenByGuests: 'Seen by the administrators and, if you go, by other guests.',
+  seenByHosts: 'Only the administrators see this name.',
   replies: {
     yes: 'Join, I’m going',
     unknown: 'Not sure',

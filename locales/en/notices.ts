@@ -12,9 +12,9 @@ export const notices = {
   },
   emptyTitle: 'You’re all caught up',
   emptyMessage:
-    'When a date, place, menu or dress code changes, or a host sends a message, you’ll find it here.',
+    'When a date, venue, menu or dress code changes, or an administrator sends a message, you’ll find it here.',
   emptyAction: 'See my events',
-  channelName: 'Event updates and reminders',
+  channelName: 'Event notices and reminders',
   reminders: {
     answer: 'You still have questions to answer. They close {{deadline}}.',
     payment: 'You have {{amount}} to pay, due {{deadline}}.',

@@ -170,7 +170,7 @@ export const panel = {
     unassigned: 'Unassigned',
     assigned: 'Assigned',
     companionsOnly: 'Only {{names}}',
-    doneTitle: 'Everyone has a place',
+    doneTitle: 'Everyone has a seat',
     doneMessage: 'Anyone who confirms later will appear here.',
     wholeParty_one: '{{count}} person is going.',
     wholeParty_other: '{{count}} people are going, and are assigned together.',

@@ -12,12 +12,12 @@ export const place = {
   openFailed: 'No app on this device could open the link.',
   copyAddress: 'Copy the address',
   unnamed: 'Marked on the map',
-  map: 'Map of the place',
+  map: 'Map of the venue',
   exactLocation: 'Mark the exact spot',
   link: {
     label: 'Google Maps link',
-    hint: 'In Google Maps, open the place, tap Share and paste the link here.',
-    recognized: 'The map button will open this place.',
+    hint: 'In Google Maps, open the venue, tap Share and paste the link here.',
+    recognized: 'The map button will open this venue.',
     unrecognized:
       'This isn’t a Google Maps link. The map button will open it as it is.',
   },
@@ -31,7 +31,7 @@ export const place = {
   },
   cleared: {
     message:
-      'The place changed, so the earlier map link or pin was removed. The map now follows what you typed.',
+      'The venue changed, so the earlier map link or pin was removed. The map now follows what you typed.',
     restore: 'Same place: put it back',
   },
 };

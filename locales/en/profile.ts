@@ -131,9 +131,9 @@ export const profile = {
     fullNameHint: 'It’s saved to your profile.',
     discardTitle: 'Leave without saving?',
     discardMessage: 'People will still see you as before.',
-    requestTitle: 'The hosts ask for your full name',
+    requestTitle: 'The administrators ask for your full name',
     requestReason: '“{{reason}}”',
-    requestWithdrawn: 'The hosts no longer ask for your full name',
+    requestWithdrawn: 'The administrators no longer ask for your full name',
     consent: 'Let administrators see my full name',
     consentDetail:
       'Only in this event’s panel. You can take it back at any time.',
@@ -148,9 +148,9 @@ export const profile = {
     showMore: 'Show more',
     hiddenTitle: 'The guest list is private',
     hiddenMessage:
-      'The hosts have hidden who’s coming. Other guests can’t see your name either.',
+      'The administrators have hidden who’s coming. Other guests can’t see your name either.',
     hiddenForGuests: 'Hidden from guests. Only administrators see this list.',
-    changeName: 'Change how hosts see you',
+    changeName: 'Change your name here',
     emptyTitle: 'Nobody has said yes yet',
     emptyMessage: 'Guests appear here once they’re going.',
   },

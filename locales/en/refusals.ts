@@ -60,7 +60,7 @@ export const refusals = {
     'This guest hasn’t joined yet. Send them a personal link first.',
   organizerRequired: 'The organizer can’t leave or be removed.',
   nameRequired:
-    'Keep a full name or a nickname, so that your hosts know who you are.',
+    'Keep a full name or a nickname, so that others know who you are.',
   mergeNotAllowed:
     'We couldn’t confirm both accounts. Sign in again and retry.',
   wrongCredentials: 'That email and password don’t match.',

@@ -5,7 +5,7 @@ export const settings = {
   sections: {
     title: 'The event',
     details: 'What, when and where',
-    noVenue: 'No place yet',
+    noVenue: 'No venue yet',
     menu: 'Menu',
     dressCode: 'Dress code',
     questions: 'Questions and prices',

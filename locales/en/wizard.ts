@@ -65,7 +65,7 @@ export const wizard = {
       title: 'They changed the title',
       emoji: 'They changed the emoji',
       startsAt: 'They changed the date and time',
-      venueName: 'They changed the place',
+      venueName: 'They changed the venue',
       menuType: 'They changed the menu',
       dressCode: 'They changed the dress code',
       questions: 'They changed the questions or prices',

@@ -12,7 +12,7 @@ export const answer: typeof english = {
   required: 'Obligatoria',
   answered: 'Respondida',
   closed: 'Cerrada',
-  adminOnly: 'La decide la organización',
+  adminOnly: 'La asigna un administrador',
   notAssigned: 'Aún sin decidir',
   notAnswered: 'Sin responder',
   textPlaceholder: 'Escribe aquí',

@@ -9,7 +9,7 @@ export const common: typeof english = {
   discard: 'Descartar',
   discardTitle: '¿Descartar lo que has escrito?',
   keepEditing: 'Seguir editando',
-  dismiss: 'Cerrar aviso',
+  dismiss: 'Cerrar mensaje',
   done: 'Hecho',
   next: 'Siguiente',
   remove: 'Quitar',

@@ -63,7 +63,7 @@ export const dressCode: typeof english = {
       name: 'Etiqueta opcional',
       garment: 'Esmoquin o traje oscuro',
       summary: 'Etiqueta opcional (esmoquin o traje oscuro)',
-      meaning: 'De noche si tienes; si no, traje oscuro.',
+      meaning: 'De etiqueta si puedes; si no, traje oscuro.',
       suit: 'Esmoquin, o traje oscuro con corbata lisa.',
       dress: 'Largo, o un midi muy elegante.',
       separates: 'Mono de noche o traje de pantalón oscuro.',

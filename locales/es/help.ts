@@ -38,7 +38,7 @@ export const help: typeof english = {
     },
     code: {
       title: 'El código ha llegado a quien no debía',
-      body: 'En los ajustes del evento, deja de admitir invitados o cambia el código. Quienes ya se unieron se quedan.',
+      body: 'En los ajustes del evento, cierra las inscripciones o cambia el código. Quienes ya se unieron se quedan.',
     },
   },
 };

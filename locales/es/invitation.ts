@@ -4,7 +4,7 @@ export const invitation: typeof english = {
   title: 'Tu invitación',
   invitedBy: '{{hostName}} te invita',
   price: '{{amount}} por persona',
-  dressCode: 'Vestimenta: {{summary}}',
+  dressCode: 'Código de vestimenta: {{summary}}',
   phases: {
     open: 'Activo',
     closed: 'Cerrado',

@@ -16,8 +16,8 @@ export const join: typeof english = {
   nicknamePlaceholder: 'Tu apodo',
   isNickname: 'Es un apodo',
   eventNickname: 'Apodo para este evento',
-  seenByGuests: 'Lo verán los anfitriones y, si vas, los demás invitados.',
-  seenByHosts: 'Solo los anfitriones verán este nombre.',
+  seenByGuests: 'Lo verán los administradores y, si vas, los demás invitados.',
+  seenByHosts: 'Solo los administradores verán este nombre.',
   replies: {
     yes: 'Me apunto',
     unknown: 'No lo sé',

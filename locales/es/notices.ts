@@ -14,7 +14,7 @@ export const notices: typeof english = {
   },
   emptyTitle: 'Estás al día',
   emptyMessage:
-    'Cuando cambie la fecha, el lugar, el menú o la vestimenta, o te envíen un mensaje, lo verás aquí.',
+    'Cuando cambie la fecha, el lugar, el menú o el código de vestimenta, o te envíen un mensaje, lo verás aquí.',
   emptyAction: 'Ver mis eventos',
   channelName: 'Avisos y recordatorios de eventos',
   reminders: {

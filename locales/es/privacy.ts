@@ -20,7 +20,7 @@ export const privacy: typeof english = {
     },
     exports: {
       title: 'Qué sale de la app',
-      body: 'Las hojas para el restaurante, los archivos de pagos y los textos para el grupo no llevan el nombre, teléfono ni correo de ningún invitado. Una hoja puede incluir respuestas escritas, como las alergias.',
+      body: 'Las hojas para el restaurante, los archivos de pagos y los textos para el chat del grupo no llevan el nombre, teléfono ni correo de ningún invitado. Una hoja puede incluir respuestas escritas, como las alergias.',
     },
     storage: {
       title: 'Dónde se guardan',

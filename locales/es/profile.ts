@@ -149,7 +149,7 @@ export const profile: typeof english = {
     showMore: 'Ver más',
     hiddenTitle: 'La lista de invitados es privada',
     hiddenMessage:
-      'Quien organiza ha ocultado quién va. Los demás invitados tampoco ven tu nombre.',
+      'Los administradores han ocultado quién va. Los demás invitados tampoco ven tu nombre.',
     hiddenForGuests:
       'Oculta para los invitados. Solo la ven los administradores.',
     changeName: 'Cambiar cómo te ven',

@@ -5,7 +5,7 @@ export const questions: typeof english = {
     title: 'Precio y plazas',
     subtitle: 'Para todos los que vayan, también tú.',
     price: 'Precio por persona',
-    capacity: 'Aforo',
+    capacity: 'Plazas en total',
     moreOptions: 'Plazo para confirmar y moneda',
     deadline: 'Confirmar hasta (opcional)',
   },

@@ -48,13 +48,14 @@ export const refusals: typeof english = {
   adminOnlyQuestion: 'Esto lo deciden los administradores.',
   notGoing: 'Solo puede esperar plaza quien asiste.',
   companionLimit_zero: 'Este evento no admite acompañantes.',
-  companionLimit_one: 'Cada persona puede llevar {{count}} acompañante.',
+  companionLimit_one: 'Cada invitado puede llevar {{count}} acompañante.',
   companionLimit_other:
-    'Cada persona puede llevar hasta {{count}} acompañantes.',
+    'Cada invitado puede llevar hasta {{count}} acompañantes.',
   answerLimit: 'Un grupo admite hasta {{count}} respuestas.',
   paymentChanged:
     'Ese pago ha cambiado. Revisa su importe y su estado e inténtalo de nuevo.',
-  methodNotAccepted: '«{{label}}» no se puede pagar así. Elige otro método.',
+  methodNotAccepted:
+    '«{{label}}» no se puede pagar así. Elige otra forma de pago.',
   amountTooLarge: 'Es más que el importe pendiente.',
   partyNotFound: 'Esa persona ya no está en el evento.',
   partyHasAccount:

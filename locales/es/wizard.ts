@@ -20,7 +20,7 @@ export const wizard: typeof english = {
   publishedByOther:
     'Este borrador ya se publicó desde otra cuenta. Entra con esa cuenta o empieza de nuevo.',
   uploadUnfinished:
-    'El PDF aún no se ha subido. Espera, reinténtalo o cierra el aviso para seguir.',
+    'El PDF aún no se ha subido. Espera, reinténtalo o cierra el mensaje de error para seguir.',
   signedOut: {
     title: 'Vas a publicar sin cuenta',
   },
