@@ -44,7 +44,7 @@ export const partySchema = z.object({
   /** `false` for a party that an administrator added and nobody has claimed. */
   hasMember: z.boolean(),
   nameKey: z.string(),
-  /** Tells apart parties with the same `nameKey`, starting at 1. */
+  /** Distinguishes parties with the same `nameKey`, starting at 1. */
   nameMark: z.int(),
   /** Present only while the guest lets this event's administrators see it. */
   sharedFullName: z.string().nullable(),

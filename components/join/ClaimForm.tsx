@@ -21,7 +21,7 @@ type ClaimFormProps = {
   invitation: CallableOutput<'lookupPersonalLink'>;
 };
 
-/** A whole screen that hands the party of a personal link to this user. */
+/** A whole screen that assigns the party of a personal link to this user. */
 export function ClaimForm({ token, invitation }: ClaimFormProps) {
   const { t } = useTranslation();
   const { preview, callerNames, partyName, companionCount, joinedEventId } =

@@ -21,7 +21,7 @@ import type { CommandOf } from '@/schemas/commands';
 import type { Attending, Party } from '@/schemas/party';
 import type { Payment } from '@/schemas/payment';
 
-/** A payment for a closed question outlives its answer: the venue already has that count. */
+/** A payment for a closed question is retained without its answer: the venue already has that count. */
 function flagLateDropOut(
   payment: Payment,
   { event, now }: CommandContext,
@@ -37,7 +37,7 @@ function flagLateDropOut(
   return { ...payment, flag: { reason: 'lateDropOut', outcome } };
 }
 
-/** Anything but `yes` frees the persons' places and ends their waits. */
+/** Anything but `yes` frees the persons' places and removes their waiting-list entries. */
 export function setAttendance(
   party: Party,
   personIds: string[],
@@ -122,7 +122,7 @@ export function removeCompanion(
   };
 }
 
-/** Takes the party out of the event, keeping only its guest's name and the payments that need review. */
+/** Removes the party from the event, keeping only its guest's name and the payments that need review. */
 export function deactivateParty(
   party: Party,
   status: 'left' | 'removed',
@@ -137,7 +137,7 @@ export function deactivateParty(
   );
 }
 
-/** Brings back a party that left, undecided and with its payments. */
+/** Reactivates a party that left, undecided and with its payments. */
 export function reactivateParty(party: Party): Party {
   if (party.status === 'active') return party;
   return {

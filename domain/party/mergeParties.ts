@@ -60,7 +60,7 @@ function mergePerson(
   source: Person,
   isSourceMember: boolean,
 ): Person {
-  // A guest's own "not going" outranks what an administrator entered for them.
+  // A guest's own "not going" takes precedence over what an administrator entered for them.
   if (target.attending === 'no' && !isSourceMember) return target;
 
   const answeredQuestionIds = new Set(
@@ -98,7 +98,7 @@ function mergePerson(
 }
 
 /**
- * Folds `source` into `target`. A person in both holds each place once, and all
+ * Merges `source` into `target`. A person in both holds each place once, and all
  * paid money is kept: whatever was paid twice ends up flagged for review.
  */
 export function mergeParties(

@@ -92,7 +92,7 @@ export function getAttendanceStatus(person: Person): AttendanceStatus {
   return isWaitingFor(person, GOING_OPTION_ID) ? 'waiting' : person.attending;
 }
 
-/** Replaces the person's answer to one question and ends any wait for the chosen options. */
+/** Replaces the person's answer to one question and removes any waiting-list entry for the chosen options. */
 export function replaceAnswers(
   person: Person,
   questionId: string,

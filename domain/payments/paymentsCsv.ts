@@ -11,7 +11,7 @@ import type { EventContent } from '@/schemas/event';
 import type { Party } from '@/schemas/party';
 import type { Payment } from '@/schemas/payment';
 
-export type CsvOptions = {
+type CsvOptions = {
   event: Pick<EventContent, 'currency' | 'timeZone'>;
   /** The spreadsheet's language, which decides the delimiter and the decimal separator. */
   dialect: Language;

@@ -152,7 +152,7 @@ function listInstallments({
 
 /**
  * Reuses the installment's existing payments, so ids, rejections and waivers
- * persist. A waiver covers all of it unless an owed payment stands beside it.
+ * persist. A waiver covers all of it unless it also has an owed payment.
  */
 function buildUnpaidPayments(
   charge: Charge,
@@ -191,7 +191,7 @@ function buildUnpaidPayments(
 }
 
 /**
- * Returns the payments that the party's answers call for. For each answer they
+ * Returns the payments that the party's answers require. For each answer they
  * add up to its price. Paid money is never dropped; an unpaid payment without
  * an answer is, unless it is the debt of a late drop-out.
  */
