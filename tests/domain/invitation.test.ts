@@ -118,3 +118,9 @@ test('sanitizeFileName replaces path separators and keeps accents', () => {
     'Cena-24-12-¿vienes-.csv',
   );
 });
+
+test('a file name is truncated to 255 bytes and keeps its extension', () => {
+  expect(sanitizeFileName(`${'🎂'.repeat(80)}.csv`)).toBe(
+    `${'🎂'.repeat(62)}.csv`,
+  );
+});
