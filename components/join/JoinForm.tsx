@@ -96,7 +96,7 @@ export function JoinForm({
           names={callerNames}
           hint={t(
             preview.isGuestListHidden
-              ? 'join.seenByHosts'
+              ? 'join.seenByAdministrators'
               : 'join.seenByGuests',
           )}
         />

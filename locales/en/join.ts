@@ -15,7 +15,7 @@ export const join = {
   isNickname: 'This is a nickname',
   eventNickname: 'Nickname for this event',
   seenByGuests: 'Seen by the administrators and, if you go, by other guests.',
-  seenByHosts: 'Only the administrators see this name.',
+  seenByAdministrators: 'Only the administrators see this name.',
   replies: {
     yes: 'Join, I’m going',
     unknown: 'Not sure',

@@ -17,7 +17,7 @@ export const join: typeof english = {
   isNickname: 'Es un apodo',
   eventNickname: 'Apodo para este evento',
   seenByGuests: 'Lo verán los administradores y, si vas, los demás invitados.',
-  seenByHosts: 'Solo los administradores verán este nombre.',
+  seenByAdministrators: 'Solo los administradores verán este nombre.',
   replies: {
     yes: 'Me apunto',
     unknown: 'No lo sé',
