@@ -78,7 +78,7 @@ export function ClaimForm({ token, invitation }: ClaimFormProps) {
           names={callerNames}
           hint={t(
             preview.isGuestListHidden
-              ? 'join.seenByHosts'
+              ? 'join.seenByAdministrators'
               : 'join.seenByGuests',
           )}
         />
