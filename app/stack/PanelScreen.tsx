@@ -8,6 +8,7 @@ import { SummaryTab } from '@/components/panel/summary/SummaryTab';
 import { PartiesGate, type PanelData } from '@/components/shell/PartiesGate';
 import { createTabIcon, FloatingTabBar } from '@/components/ui/FloatingTabBar';
 import { usePanelOverview } from '@/hooks/usePanelOverview';
+import { usePartyRoles } from '@/hooks/usePartyRoles';
 import type { PanelTabParams, RouteProps } from '@/types/routes';
 
 const Tabs = createBottomTabNavigator<PanelTabParams>();
@@ -16,6 +17,8 @@ function PanelTabs(data: PanelData) {
   const { t } = useTranslation();
   const { event, parties } = data;
   const overview = usePanelOverview(event, parties);
+  // Listens from here, so that switching tabs reads nothing.
+  const getRole = usePartyRoles(event.id);
   // Part of each list's key: a link from Summary remounts its list, so an old search cannot hide the linked rows.
   const [resetCounts, setResetCounts] = useState({
     Attendees: 0,
@@ -71,6 +74,7 @@ function PanelTabs(data: PanelData) {
             key={`${resetCounts.Attendees}/${params?.filter}`}
             event={event}
             attendees={overview.attendees}
+            getRole={getRole}
             initialFilter={params?.filter}
           />
         )}

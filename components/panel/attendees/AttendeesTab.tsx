@@ -14,25 +14,26 @@ import {
 } from '@/domain/panel/attendeeFilters';
 import { searchAttendees } from '@/domain/panel/attendees';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
-import { usePartyRoles } from '@/hooks/usePartyRoles';
+import type { usePartyRoles } from '@/hooks/usePartyRoles';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import type { EventRecord } from '@/schemas/event';
 
 type AttendeesTabProps = {
   event: EventRecord;
   attendees: AttendeesByFilter;
+  getRole: ReturnType<typeof usePartyRoles>;
   initialFilter?: string;
 };
 
 export function AttendeesTab({
   event,
   attendees,
+  getRole,
   initialFilter,
 }: AttendeesTabProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const isWide = useIsWideLayout();
-  const getRole = usePartyRoles(event.id);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(
     ATTENDEE_FILTERS.find((name) => name === initialFilter) ?? 'all',
