@@ -37,9 +37,9 @@ export function useLiveList<Data>(
 ): LiveState<Data>[] {
   const userData = useUserData();
   const combinedKey = sources.map(({ key }) => key).join('\n');
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- Sources are rebuilt on every render; their keys identify them.
   const combined = useMemo(
     () => combineResources(userData, sources),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- Sources are rebuilt on every render; their keys identify them.
     [userData, combinedKey],
   );
   return useSyncExternalStore(combined.subscribe, combined.getStates);

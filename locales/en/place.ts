@@ -32,6 +32,6 @@ export const place = {
   cleared: {
     message:
       'The venue changed, so the earlier map link or pin was removed. The map now follows what you typed.',
-    restore: 'Same place: put it back',
+    restore: 'Same venue: put it back',
   },
 };
