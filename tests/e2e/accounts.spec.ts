@@ -1,8 +1,6 @@
 import { createEmulatorUser, signInEmulatorUser } from '@/dev/emulatorClient';
 import { documentPaths } from '@/domain/documentPaths';
 import {
-  clickButton,
-  clickDialogButton,
   fillLogin,
   openAsUser,
   readSessionUserId,
@@ -15,6 +13,7 @@ import {
   publishEvent,
   readDocument,
 } from '@/tests/support/scenario';
+import { clickButton, clickDialogButton } from '@/tests/support/controls';
 
 async function createGuestWithAnswer() {
   const event = await publishEvent({

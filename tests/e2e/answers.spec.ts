@@ -1,13 +1,7 @@
 import { documentPaths } from '@/domain/documentPaths';
-import {
-  clickButton,
-  clickDialogButton,
-  fillField,
-  openAsUser,
-} from '@/tests/support/accountSteps';
+import { openAsUser } from '@/tests/support/accountSteps';
 import {
   addCompanion,
-  getByLabelStart,
   getOption,
   getOutboxAlert,
   openAnswers,
@@ -20,6 +14,12 @@ import {
   publishEvent,
   readDocument,
 } from '@/tests/support/scenario';
+import {
+  clickButton,
+  clickDialogButton,
+  fillField,
+  getByLabelStart,
+} from '@/tests/support/controls';
 
 const MAIN_COURSE = buildQuestion(
   'main',

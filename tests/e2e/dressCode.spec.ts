@@ -10,13 +10,12 @@ import {
 import {
   advanceThrough,
   expandOption,
-  getButton,
-  getField,
   openEditor,
   openQuestion,
   publishDraft,
   startDraft,
 } from '@/tests/support/wizardSteps';
+import { getButton, getField } from '@/tests/support/controls';
 
 const TEXT_LABEL = 'Dress code in your words';
 

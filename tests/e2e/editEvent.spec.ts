@@ -9,11 +9,10 @@ import {
 } from '@/tests/support/scenario';
 import {
   expandOption,
-  getButton,
-  getField,
   openEditor,
   openQuestion,
 } from '@/tests/support/wizardSteps';
+import { getButton, getField } from '@/tests/support/controls';
 
 function readEvent({ eventId }) {
   return readDocument(documentPaths.event(eventId));

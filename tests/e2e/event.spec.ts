@@ -2,11 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { PNG } from 'pngjs';
 import { fromWallClock } from '@/domain/dates';
 import { documentPaths } from '@/domain/documentPaths';
-import {
-  clickButton,
-  clickDialogButton,
-  openAsUser,
-} from '@/tests/support/accountSteps';
+import { openAsUser } from '@/tests/support/accountSteps';
 import { expect, test } from '@/tests/support/browser';
 import { WEDDING_DRESS_CODE } from '@/tests/support/dressCode';
 import { buildQuestion } from '@/tests/support/eventContent';
@@ -15,6 +11,7 @@ import {
   publishEvent,
   readDocument,
 } from '@/tests/support/scenario';
+import { clickButton, clickDialogButton } from '@/tests/support/controls';
 
 async function downloadFile(page, buttonName) {
   const [download] = await Promise.all([

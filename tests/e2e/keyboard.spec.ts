@@ -1,8 +1,9 @@
-import { getByLabelStart, getOption } from '@/tests/support/answerSteps';
+import { getOption } from '@/tests/support/answerSteps';
 import { expect, test } from '@/tests/support/browser';
 import { buildQuestion } from '@/tests/support/eventContent';
 import { createTextPattern } from '@/tests/support/paymentPages';
 import { publishEvent, readParties } from '@/tests/support/scenario';
+import { getByLabelStart } from '@/tests/support/controls';
 
 const MAX_TAB_COUNT = 40;
 

@@ -8,12 +8,7 @@ import {
   LOOPBACK_HOST,
 } from '@/dev/emulatorSettings';
 import { documentPaths } from '@/domain/documentPaths';
-import {
-  clickButton,
-  clickDialogButton,
-  fillField,
-  openAsUser,
-} from '@/tests/support/accountSteps';
+import { openAsUser } from '@/tests/support/accountSteps';
 import { expect, test } from '@/tests/support/browser';
 import { chooseFile, createPdfBuffer } from '@/tests/support/pdfFixtures';
 import {
@@ -22,6 +17,11 @@ import {
   readDocument,
 } from '@/tests/support/scenario';
 import { closeSheet, getRow } from '@/tests/support/settingsSteps';
+import {
+  clickButton,
+  clickDialogButton,
+  fillField,
+} from '@/tests/support/controls';
 
 const FILES_URL = `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.functions}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}/devFiles`;
 

@@ -3,11 +3,9 @@ import {
   expectTotals,
   getPartyRow,
   getPaymentRow,
-  getSheet,
   openMyPayments,
   openPaymentsTab,
   openRow,
-  pressButton,
   selectFilter,
   submitDeclaration,
 } from '@/tests/support/paymentPages';
@@ -19,6 +17,7 @@ import {
   setAnswer,
 } from '@/tests/support/paymentScenario';
 import { joinGuest } from '@/tests/support/scenario';
+import { clickButton, getSheet } from '@/tests/support/controls';
 
 let event;
 let guest;
@@ -42,11 +41,11 @@ test('check 8: a payment marked as paid by card is validated and leaves the unpa
   await selectFilter(panel, t, 'unpaid');
   await expect(getPartyRow(panel, 'Marta Gil')).toContainText('€35.00');
 
-  await pressButton(page, 'Mark as paid');
+  await clickButton(page, 'Mark as paid');
   await submitDeclaration(page, t, 'card');
   await selectFilter(panel, t, 'declared');
   await expect(getPartyRow(panel, 'Marta Gil')).toContainText('Card');
-  await pressButton(panel, 'Validate €35.00: Marta Gil');
+  await clickButton(panel, 'Validate €35.00: Marta Gil');
 
   await expect(
     getPaymentRow(page.getByRole('group', { name: 'Ana' }), 'Fish'),
@@ -66,15 +65,15 @@ test('a whole party is marked as paid, method by method, and taken back', async 
   await addDiningCompanion(guest, 'Ana', 'fish');
   await openMyPayments(page, event, guest);
 
-  await pressButton(page, 'Mark all as paid');
+  await clickButton(page, 'Mark all as paid');
   await submitDeclaration(page, t, 'bizum', 'Both menus');
   await expectTotals(page, { declared: '€75.00', owed: '€8.00' });
   await openRow(getPaymentRow(page, 'Bus'));
   await submitDeclaration(page, t, 'cash');
   await expectTotals(page, { declared: '€83.00', owed: '€0.00' });
 
-  await pressButton(page, 'Take back all 3 marks');
-  await pressButton(page, 'Take back');
+  await clickButton(page, 'Take back all 3 marks');
+  await clickButton(page, 'Take back');
   await expectTotals(page, { declared: '€0.00', owed: '€83.00' });
   await openRow(getPaymentRow(page, 'Meat'));
   await expect(page.getByTestId('history-entry')).toContainText([
@@ -96,17 +95,17 @@ test('a rejected payment shows the reason and can be declared again', async ({
   ]);
 
   await openRow(getPartyRow(panel, 'Marta Gil'));
-  await pressButton(getSheet(panel), 'Reject');
+  await clickButton(getSheet(panel), 'Reject');
   await panel
     .getByRole('textbox', { name: 'Reason' })
     .fill('Nothing has arrived');
-  await pressButton(getSheet(panel), 'Reject €35.00');
+  await clickButton(getSheet(panel), 'Reject €35.00');
   await expect(getPaymentRow(page, 'Rejected')).toContainText(
     'Reason: Nothing has arrived',
   );
   await expectTotals(panel, { owed: '€35.00' });
 
-  await pressButton(page, 'Mark as paid');
+  await clickButton(page, 'Mark as paid');
   await submitDeclaration(page, t, 'transfer');
   await expectTotals(panel, { declared: '€35.00', owed: '€0.00' });
 });
@@ -120,7 +119,7 @@ test(
     await openMyPayments(page, event, guest);
 
     await page.context().setOffline(true);
-    await pressButton(page, 'Mark as paid');
+    await clickButton(page, 'Mark as paid');
     await submitDeclaration(page, t, 'card');
     await expect(getPaymentRow(page, 'Declared')).toContainText(
       t('offline.waiting'),
@@ -145,8 +144,8 @@ test('How to pay copies the IBAN and the reference', async ({ openDevice }) => {
     page.evaluate(() => navigator.clipboard.readText());
   await openMyPayments(page, event, guest);
 
-  await pressButton(page, 'Copy IBAN');
+  await clickButton(page, 'Copy IBAN');
   await expect.poll(readClipboard).toBe(IBAN);
-  await pressButton(page, 'Copy Your reference');
+  await clickButton(page, 'Copy Your reference');
   await expect.poll(readClipboard).toBe((await guest.readParty()).reference);
 });

@@ -1,3 +1,4 @@
+import { getPartyRow, openRow } from '@/tests/support/paymentPages';
 import { openAsUser } from '@/tests/support/accountSteps';
 import { expect, test } from '@/tests/support/browser';
 import {
@@ -74,6 +75,10 @@ test(
       ],
       [administratorPage, `${base}/remind?topic=payment`, NICKNAME],
       [administratorPage, `${base}/sheet`, NICKNAME],
+      [administratorPage, `${base}/settings`, 'Send an update'],
+      [administratorPage, `${base}/share`, 'Copy link'],
+      [administratorPage, `${base}/add-guests`, 'Add guests'],
+      [administratorPage, `${base}/seating/table`, NICKNAME],
       [administratorPage, `${base}/administrators`, NICKNAME],
       [administratorPage, `${base}/contacts`, /No.*shared/],
       [administratorPage, '/notices', NICKNAME],
@@ -86,5 +91,14 @@ test(
       ).toBeVisible();
       expect(await findSecretsOnDevice(page), path).toEqual([]);
     }
+
+    await navigateInApp(administratorPage, `${base}/panel/payments`);
+    await openRow(
+      getPartyRow(administratorPage, 'Pepe').filter({ visible: true }),
+    );
+    await expect(
+      administratorPage.getByTestId('payment-history'),
+    ).toContainText(`${NICKNAME} validated`);
+    expect(await findSecretsOnDevice(administratorPage)).toEqual([]);
   },
 );

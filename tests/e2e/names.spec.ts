@@ -1,18 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { documentPaths } from '@/domain/documentPaths';
-import {
-  addHiddenFullName,
-  clickButton,
-  clickDialogButton,
-  fillField,
-  openAsUser,
-} from '@/tests/support/accountSteps';
+import { addHiddenFullName, openAsUser } from '@/tests/support/accountSteps';
 import { expect, test } from '@/tests/support/browser';
 import {
   joinGuest,
   publishEvent,
   readDocument,
 } from '@/tests/support/scenario';
+import {
+  clickButton,
+  clickDialogButton,
+  fillField,
+} from '@/tests/support/controls';
 
 const FULL_NAME = 'Marta Quiroga';
 

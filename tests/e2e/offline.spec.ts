@@ -1,13 +1,7 @@
 import { EMULATOR_PORTS } from '@/dev/emulatorSettings';
 import { collectionPaths } from '@/domain/documentPaths';
+import { fillLogin, openAsUser } from '@/tests/support/accountSteps';
 import {
-  clickButton,
-  clickDialogButton,
-  fillLogin,
-  openAsUser,
-} from '@/tests/support/accountSteps';
-import {
-  getByLabelStart,
   getOption,
   getOutboxAlert,
   openAnswers,
@@ -20,6 +14,11 @@ import {
   joinGuest,
   publishEvent,
 } from '@/tests/support/scenario';
+import {
+  clickButton,
+  clickDialogButton,
+  getByLabelStart,
+} from '@/tests/support/controls';
 
 const DEVICE_OPTIONS = { expectsNetworkFailures: true };
 const QUESTIONS = [
@@ -40,13 +39,8 @@ function isFirestoreUrl(url) {
   return Number(url.port) === EMULATOR_PORTS.firestore;
 }
 
-/** Firestore's requests hang instead of failing: after a failure its SDK probes www.google.com. */
-function blockRequest(route) {
-  if (!isFirestoreUrl(new URL(route.request().url()))) return route.abort();
-}
-
 function blockBackend(page) {
-  return page.context().route(isBackendUrl, blockRequest);
+  return page.context().route(isBackendUrl, (route) => route.abort());
 }
 
 function restoreBackend(page) {
@@ -153,7 +147,7 @@ test('a payment mark whose reply is lost after the server committed is applied o
   );
   await expect(page.getByTestId('payment-row')).toBeVisible();
   // Without Firestore no snapshot acknowledges the command, so the app has to send it again.
-  await page.route(isFirestoreUrl, blockRequest);
+  await page.route(isFirestoreUrl, (route) => route.abort());
   await page.reload();
   await page.route(
     '**/submitAnswer',

@@ -1,11 +1,6 @@
 import { EMPTY_ATTENDANCE } from '@/domain/event/defaults';
-import {
-  clickButton,
-  clickDialogButton,
-  fillField,
-  openAsUser,
-} from '@/tests/support/accountSteps';
-import { getByLabelStart, getOption } from '@/tests/support/answerSteps';
+import { openAsUser } from '@/tests/support/accountSteps';
+import { getOption } from '@/tests/support/answerSteps';
 import { expect, test } from '@/tests/support/browser';
 import { createEmulatorUser } from '@/dev/emulatorClient';
 import { buildQuestion } from '@/tests/support/eventContent';
@@ -33,11 +28,17 @@ import {
 import {
   advanceThrough,
   expandOption,
-  getField,
   openQuestion,
   publishDraft,
   startDraft,
 } from '@/tests/support/wizardSteps';
+import {
+  clickButton,
+  clickDialogButton,
+  fillField,
+  getByLabelStart,
+  getField,
+} from '@/tests/support/controls';
 
 const formatEuros = (euros) =>
   euros.toLocaleString('en-GB', { style: 'currency', currency: 'EUR' });

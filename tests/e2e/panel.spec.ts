@@ -4,11 +4,7 @@ import {
   LOOPBACK_HOST,
 } from '@/dev/emulatorSettings';
 import { documentPaths } from '@/domain/documentPaths';
-import {
-  addHiddenFullName,
-  clickButton,
-  openAsUser,
-} from '@/tests/support/accountSteps';
+import { addHiddenFullName, openAsUser } from '@/tests/support/accountSteps';
 import { expect, test } from '@/tests/support/browser';
 import { buildQuestion, DAY_MS } from '@/tests/support/eventContent';
 import {
@@ -20,6 +16,7 @@ import {
   storeContact,
 } from '@/tests/support/panelScenario';
 import { joinGuest, publishEvent } from '@/tests/support/scenario';
+import { clickButton } from '@/tests/support/controls';
 
 const DOCUMENTS_URL = `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.firestore}/v1/projects/${DEV_PROJECT_ID}/databases/(default)/documents`;
 

@@ -1,11 +1,6 @@
 import { callEmulator } from '@/dev/emulatorClient';
 import { collectionPaths, documentPaths } from '@/domain/documentPaths';
-import {
-  clickButton,
-  clickDialogButton,
-  fillField,
-  openAsUser,
-} from '@/tests/support/accountSteps';
+import { openAsUser } from '@/tests/support/accountSteps';
 import { expect, test } from '@/tests/support/browser';
 import {
   addListedParties,
@@ -19,6 +14,11 @@ import {
   publishEvent,
   readDocument,
 } from '@/tests/support/scenario';
+import {
+  clickButton,
+  clickDialogButton,
+  fillField,
+} from '@/tests/support/controls';
 
 /** Returns "name: attending" for the persons of each party that has no member, sorted. */
 async function readListedParties(eventId) {

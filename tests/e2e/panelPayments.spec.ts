@@ -4,10 +4,8 @@ import {
   expectTotals,
   getPartyRow,
   getPaymentRow,
-  getSheet,
   openPaymentsTab,
   openRow,
-  pressButton,
   selectFilter,
 } from '@/tests/support/paymentPages';
 import {
@@ -19,6 +17,7 @@ import {
   reviewItems,
   setAnswer,
 } from '@/tests/support/paymentScenario';
+import { clickButton, getSheet } from '@/tests/support/controls';
 
 let event;
 let ana;
@@ -29,7 +28,7 @@ let carla;
 async function reviewPayment(page, name, ...buttonNames) {
   await openRow(getPartyRow(page, name));
   for (const buttonName of buttonNames)
-    await pressButton(getSheet(page), buttonName);
+    await clickButton(getSheet(page), buttonName);
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
@@ -68,13 +67,13 @@ test('accepting part leaves a remainder, which can be waived', async ({
   const amountField = page.getByRole('textbox', { name: 'Amount received' });
 
   await openRow(getPartyRow(page, 'Ana Ruiz'));
-  await pressButton(getSheet(page), 'Accept part');
+  await clickButton(getSheet(page), 'Accept part');
   await amountField.fill('15,38 €');
-  await pressButton(getSheet(page), 'Accept this amount');
+  await clickButton(getSheet(page), 'Accept this amount');
   await expectTotals(page, { validated: '€15.38', owed: '€19.62' });
 
   await openRow(getPartyRow(page, 'Ana Ruiz'));
-  await pressButton(getSheet(page), 'Waive');
+  await clickButton(getSheet(page), 'Waive');
   await expect(getPaymentRow(page, 'Fish (the rest)')).toContainText('Waived');
   await expectTotals(page, { validated: '€15.38', owed: '€0.00' });
 });
@@ -112,9 +111,9 @@ test('a selection is validated at once', async ({ page, t }) => {
   await openPaymentsTab(page, event);
 
   await selectFilter(page, t, 'declared');
-  await pressButton(page, 'Select all');
+  await clickButton(page, 'Select all');
   await page.getByRole('checkbox', { name: 'Select Bruno Sanz' }).click();
-  await pressButton(page, 'Validate 3 payments · €78.00');
+  await clickButton(page, 'Validate 3 payments · €78.00');
 
   await expectTotals(page, { validated: '€78.00', declared: '€35.00' });
   await expect(page.getByTestId('party-payments-row')).toHaveText([

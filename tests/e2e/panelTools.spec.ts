@@ -1,5 +1,5 @@
 import { collectionPaths } from '@/domain/documentPaths';
-import { clickButton, openAsUser } from '@/tests/support/accountSteps';
+import { openAsUser } from '@/tests/support/accountSteps';
 import { expect, test } from '@/tests/support/browser';
 import {
   addListedParties,
@@ -10,6 +10,7 @@ import {
   submitAsOrganizer,
 } from '@/tests/support/panelScenario';
 import { getAdminFirestore, joinGuest } from '@/tests/support/scenario';
+import { clickButton } from '@/tests/support/controls';
 
 async function readReminderAudiences(eventId) {
   const snapshot = await getAdminFirestore()

@@ -1,11 +1,7 @@
 import { callEmulator } from '@/dev/emulatorClient';
 import { collectionPaths, documentPaths } from '@/domain/documentPaths';
 import { formatEventCode } from '@/domain/invitation/eventCode';
-import {
-  clickButton,
-  clickDialogButton,
-  openAsUser,
-} from '@/tests/support/accountSteps';
+import { openAsUser } from '@/tests/support/accountSteps';
 import { expect, test } from '@/tests/support/browser';
 import { buildQuestion } from '@/tests/support/eventContent';
 import {
@@ -19,6 +15,7 @@ import {
   getRow,
   submitMessage,
 } from '@/tests/support/settingsSteps';
+import { clickButton, clickDialogButton } from '@/tests/support/controls';
 
 const NEXT_YEAR = new Date().getFullYear() + 1;
 

@@ -8,14 +8,13 @@ import {
   expandOption,
   expectStep,
   fillRequiredDetails,
-  getButton,
-  getField,
   NEXT_YEAR,
   openQuestion,
   pasteOptions,
   publishDraft,
   startDraft,
 } from '@/tests/support/wizardSteps';
+import { getButton, getField } from '@/tests/support/controls';
 
 /** Drags the first of `cards` by its handle until it has displaced the second. */
 async function dragFirstCardDown(cards) {

@@ -1,9 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
   addHiddenFullName,
-  clickButton,
-  clickDialogButton,
-  fillField,
   fillLogin,
   openAsUser,
 } from '@/tests/support/accountSteps';
@@ -11,6 +8,11 @@ import { expect, test } from '@/tests/support/browser';
 import { captureScreen } from '@/tests/support/captureScreen';
 import { DAY_MS } from '@/tests/support/eventContent';
 import { joinGuest, publishEvent } from '@/tests/support/scenario';
+import {
+  clickButton,
+  clickDialogButton,
+  fillField,
+} from '@/tests/support/controls';
 
 const FULL_NAME = 'María de los Ángeles Quiroga';
 const FULL_HEIGHT = { fullHeight: true };

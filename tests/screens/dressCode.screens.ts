@@ -1,9 +1,10 @@
 import { DECADES, FORMALITY_LEVELS } from '@/constants/dressCode';
-import { clickButton, openAsUser } from '@/tests/support/accountSteps';
+import { openAsUser } from '@/tests/support/accountSteps';
 import { expect, test } from '@/tests/support/browser';
 import { captureScreen } from '@/tests/support/captureScreen';
 import { createDressCode, WEDDING_DRESS_CODE } from '@/tests/support/dressCode';
 import { publishEvent } from '@/tests/support/scenario';
+import { clickButton } from '@/tests/support/controls';
 
 const DRESS_CODES = [
   ['text', createDressCode({}, 'Come as you are, with something red')],

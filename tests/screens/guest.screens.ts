@@ -1,13 +1,8 @@
 import { getEndOfDay } from '@/domain/dates';
 import { EMPTY_ATTENDANCE } from '@/domain/event/defaults';
-import {
-  clickButton,
-  clickDialogButton,
-  openAsUser,
-} from '@/tests/support/accountSteps';
+import { openAsUser } from '@/tests/support/accountSteps';
 import {
   addCompanion,
-  getByLabelStart,
   getOption,
   getOutboxAlert,
 } from '@/tests/support/answerSteps';
@@ -16,6 +11,11 @@ import { captureScreen } from '@/tests/support/captureScreen';
 import { WEDDING_DRESS_CODE } from '@/tests/support/dressCode';
 import { buildQuestion, DAY_MS } from '@/tests/support/eventContent';
 import { joinGuest, publishEvent } from '@/tests/support/scenario';
+import {
+  clickButton,
+  clickDialogButton,
+  getByLabelStart,
+} from '@/tests/support/controls';
 
 const getDeadline = (dayCount) =>
   getEndOfDay(Date.now() + dayCount * DAY_MS, 'Europe/Madrid');

@@ -4,11 +4,9 @@ import {
   closeSheet,
   getPartyRow,
   getPaymentRow,
-  getSheet,
   openMyPayments,
   openPaymentsTab,
   openRow,
-  pressButton,
   selectFilter,
   submitDeclaration,
 } from '@/tests/support/paymentPages';
@@ -23,6 +21,7 @@ import {
   setAnswer,
 } from '@/tests/support/paymentScenario';
 import { joinGuest } from '@/tests/support/scenario';
+import { clickButton, getSheet } from '@/tests/support/controls';
 
 /** Gives `guest` a flagged, a declared, a rejected and an overdue payment. */
 async function createMixedPayments(event, guest) {
@@ -82,7 +81,7 @@ test('My payments', async ({ openDevice, t }) => {
   await captureScreen(page, 'my-payments-rejected');
   await closeSheet(page, t);
 
-  await pressButton(page, t('payments.mark.all'));
+  await clickButton(page, t('payments.mark.all'));
   await page.getByRole('radio', { name: t('ledger.methods.bizum') }).click();
   await captureScreen(page, 'my-payments-mark');
 
@@ -123,7 +122,7 @@ test("the panel's Payments tab", async ({ page, t }) => {
     await closeSheet(page, t);
   }
 
-  await pressButton(page, t('panelPayments.csv.export'));
+  await clickButton(page, t('panelPayments.csv.export'));
   await expect(page.getByText(t('panelPayments.csv.message'))).toBeVisible();
   await captureScreen(page, 'panel-payments-export');
   await closeSheet(page, t);
@@ -135,7 +134,7 @@ test("the panel's Payments tab", async ({ page, t }) => {
 
   await selectFilter(page, t, 'unpaid');
   await openRow(getPartyRow(page, 'Hugo'));
-  await pressButton(getSheet(page), t('panelPayments.actions.record'));
+  await clickButton(getSheet(page), t('panelPayments.actions.record'));
   await captureScreen(page, 'panel-payments-record');
   await closeSheet(page, t);
 
@@ -145,7 +144,7 @@ test("the panel's Payments tab", async ({ page, t }) => {
   await openRow(getPartyRow(page, 'Carla'));
   await expect(page.getByTestId('history-entry')).toBeVisible();
   await captureScreen(page, 'panel-payments-declared');
-  await pressButton(getSheet(page), t('panelPayments.actions.reject'));
+  await clickButton(getSheet(page), t('panelPayments.actions.reject'));
   await captureScreen(page, 'panel-payments-reject');
   await closeSheet(page, t);
 
@@ -153,6 +152,6 @@ test("the panel's Payments tab", async ({ page, t }) => {
   await expect(page.getByTestId('party-payments-row')).toHaveCount(2);
   await captureScreen(page, 'panel-payments-review');
   await openRow(getPartyRow(page, 'Marta Gil'));
-  await pressButton(getSheet(page), t('panelPayments.actions.transfer'));
+  await clickButton(getSheet(page), t('panelPayments.actions.transfer'));
   await captureScreen(page, 'panel-payments-transfer');
 });

@@ -1,10 +1,5 @@
 import { EMPTY_ATTENDANCE } from '@/domain/event/defaults';
-import {
-  clickButton,
-  clickDialogButton,
-  fillField,
-  openAsUser,
-} from '@/tests/support/accountSteps';
+import { openAsUser } from '@/tests/support/accountSteps';
 import { expect, test } from '@/tests/support/browser';
 import { captureScreen } from '@/tests/support/captureScreen';
 import { buildQuestion } from '@/tests/support/eventContent';
@@ -15,6 +10,11 @@ import {
   getRow,
   submitMessage,
 } from '@/tests/support/settingsSteps';
+import {
+  clickButton,
+  clickDialogButton,
+  fillField,
+} from '@/tests/support/controls';
 
 const DINNER_CONTENT = {
   title: 'Winter team dinner',

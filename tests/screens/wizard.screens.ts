@@ -7,12 +7,11 @@ import {
   expandOption,
   expectStep,
   fillRequiredDetails,
-  getButton,
-  getField,
   NEXT_YEAR,
   openEditor,
   openQuestion,
 } from '@/tests/support/wizardSteps';
+import { getButton, getField } from '@/tests/support/controls';
 
 const FULL_HEIGHT = { fullHeight: true };
 

@@ -1,5 +1,7 @@
 import { readDeviceUser } from './invitations';
+import { readDeviceUser } from './invitations';
 import { signInDevice } from './scenario';
+import { fillField } from './controls';
 
 /** Opens `path` on a new device where `user` is signed in. */
 export async function openAsUser(openDevice, user, path, deviceOptions = {}) {
@@ -9,24 +11,11 @@ export async function openAsUser(openDevice, user, path, deviceOptions = {}) {
   return page;
 }
 
-export function clickButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true }).click();
-}
-
-export function clickDialogButton(page, name) {
-  return clickButton(page.getByRole('dialog'), name);
-}
-
-export function fillField(page, name, text) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
-
 export async function fillLogin(page, t, { email, password }) {
   await fillField(page, t('auth.email'), email);
   await page.getByLabel(t('auth.password'), { exact: true }).fill(password);
 }
 
-/** Returns the id of the signed-in user, from the app's saved session. */
 export async function readSessionUserId(page) {
   return (await readDeviceUser(page))?.id;
 }

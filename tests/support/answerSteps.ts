@@ -1,7 +1,7 @@
-import escapeStringRegexp from 'escape-string-regexp';
 import { openAsUser } from './accountSteps';
 import { expect } from './browser';
 import { buildCompanionCommand } from './guestParty';
+import { getByLabelStart } from './controls';
 
 /** Opens a member's own Answer screen on a new device. */
 export async function openAnswers(
@@ -18,13 +18,6 @@ export async function openAnswers(
   );
   await expect(page.getByTestId('answer-screen')).toBeVisible();
   return page;
-}
-
-/** Finds a control by the start of its name; a row's name continues with its details. */
-export function getByLabelStart(scope, role, label) {
-  return scope.getByRole(role, {
-    name: new RegExp(`^${escapeStringRegexp(label)}`),
-  });
 }
 
 export function getOption(page, label) {

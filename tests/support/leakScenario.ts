@@ -22,6 +22,7 @@ export async function playLeakScenario({ publishEvent, joinGuest, firestore }) {
     questions: [
       buildQuestion('main', { meat: {}, lobster: { capacity: 1 } }),
       buildQuestion('allergies', {}, { kind: 'text' }),
+      buildQuestion('table', { first: {} }, { isAdminOnly: true }),
     ],
   });
   const { eventId, organizer, content } = event;

@@ -3,6 +3,7 @@ import { parse } from 'csv-parse/sync';
 import escapeStringRegexp from 'escape-string-regexp';
 import { expect } from './browser';
 import { signInDevice } from './scenario';
+import { clickButton, getSheet } from './controls';
 
 const PLACEHOLDER = 'PLACEHOLDER';
 
@@ -14,17 +15,8 @@ export function createTextPattern(t, key) {
   );
 }
 
-/** The topmost sheet or dialog. */
-export function getSheet(page) {
-  return page.getByRole('dialog').last();
-}
-
-export function pressButton(container, name) {
-  return container.getByRole('button', { name, exact: true }).click();
-}
-
 export async function closeSheet(page, t) {
-  await pressButton(getSheet(page), t('common.close'));
+  await clickButton(getSheet(page), t('common.close'));
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
@@ -75,16 +67,16 @@ export async function submitDeclaration(page, t, method, note = '') {
   await sheet
     .getByRole('textbox', { name: t('payments.mark.note') })
     .fill(note);
-  await pressButton(sheet, createTextPattern(t, 'payments.mark.submit'));
+  await clickButton(sheet, createTextPattern(t, 'payments.mark.submit'));
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
 /** Exports the English CSV from the Payments tab and parses it. */
 export async function downloadPaymentsCsv(page, t) {
-  await pressButton(page, t('panelPayments.csv.export'));
+  await clickButton(page, t('panelPayments.csv.export'));
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    pressButton(getSheet(page), t('panelPayments.csv.export')),
+    clickButton(getSheet(page), t('panelPayments.csv.export')),
   ]);
   const rows = parse(await readFile(await download.path()), {
     bom: true,

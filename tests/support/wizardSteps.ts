@@ -1,16 +1,9 @@
 import { expect } from '@playwright/test';
 import { documentPaths } from '@/domain/documentPaths';
 import { readDocument, signInDevice } from './scenario';
+import { getButton, getField } from './controls';
 
 export const NEXT_YEAR = new Date().getFullYear() + 1;
-
-export function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
-
-export function getField(scope, label) {
-  return scope.getByLabel(label, { exact: true });
-}
 
 export async function fillRequiredDetails(page, t) {
   await getField(page, t('wizard.details.start')).fill(
