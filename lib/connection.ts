@@ -5,11 +5,14 @@ export type ConnectionState = {
   areFunctionsReachable: boolean;
   /** Firestore's listeners are in step with the server. */
   areListenersCurrent: boolean;
+  /** When the app last returned to the foreground; `null` in the background. */
+  foregroundSince: number | null;
 };
 
 export const connectionStore = createStore<ConnectionState>(() => ({
   areFunctionsReachable: true,
   areListenersCurrent: true,
+  foregroundSince: 0,
 }));
 
 export function isOffline({
@@ -17,6 +20,12 @@ export function isOffline({
   areListenersCurrent,
 }: ConnectionState): boolean {
   return !(areFunctionsReachable && areListenersCurrent);
+}
+
+/** The system suspends a background app's requests and timers, so neither proves anything about the connection. */
+export function isInForegroundSince(time: number): boolean {
+  const { foregroundSince } = connectionStore.getState();
+  return foregroundSince !== null && foregroundSince <= time;
 }
 
 /** Calls `listener` when the back end comes back. Returns a function that unsubscribes. */

@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { RefusalError } from '@/domain/refusal';
+import { connectionStore } from '@/lib/connection';
 import { openDeviceStorage } from '@/lib/deviceStorage';
 import { createOutbox } from '@/lib/outbox';
 
 const RETRY_DELAY_MS = 5000;
+const SNAPSHOT_TIMEOUT_MS = 15_000;
 
 jest.useFakeTimers();
 beforeEach(() => AsyncStorage.clear());
@@ -137,6 +139,46 @@ test('a sent item whose stamp the party lacks is dropped with a later applied it
   await outbox.enqueueAnswers('fish');
   outbox.acknowledgeSnapshot('dinner', buildSnapshot(1));
   expect(outbox.getItems()).toEqual([]);
+});
+
+test.each([
+  ['drops a sent item', undefined, []],
+  ['keeps a queued item', 'network', ['queued']],
+])(
+  'a snapshot of a replacement party %s',
+  async (_, refusalCode, expectedStatuses) => {
+    const outbox = openOutbox({ refusalCode });
+    await outbox.enqueueAnswers('beef');
+    outbox.acknowledgeSnapshot('dinner', { id: 'original', appliedStamps: [] });
+    outbox.acknowledgeSnapshot('dinner', { id: 'merged', appliedStamps: [] });
+    expect(outbox.listStatuses()).toEqual(expectedStatuses);
+  },
+);
+
+describe('a sent item of an earlier launch whose stamp the party lacks', () => {
+  let outbox;
+
+  beforeEach(async () => {
+    await openOutbox().enqueueAnswers('beef');
+    outbox = await relaunchOutbox();
+    outbox.acknowledgeSnapshot('dinner', { id: 'merged', appliedStamps: [] });
+  });
+
+  afterEach(() => connectionStore.setState(connectionStore.getInitialState()));
+
+  test('is dropped after the snapshot timeout', async () => {
+    await jest.advanceTimersByTimeAsync(SNAPSHOT_TIMEOUT_MS);
+    expect((await relaunchOutbox()).getItems()).toEqual([]);
+  });
+
+  test.each([
+    ['offline', { areListenersCurrent: false }],
+    ['in the background', { foregroundSince: null }],
+  ])('is kept while the app is %s', async (_, connectionState) => {
+    connectionStore.setState(connectionState);
+    await jest.advanceTimersByTimeAsync(SNAPSHOT_TIMEOUT_MS);
+    expect(outbox.listStatuses()).toEqual(['sent']);
+  });
 });
 
 test('a snapshot with a later stamp keeps a refusal', async () => {
