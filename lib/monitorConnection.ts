@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState, type AppStateStatus } from 'react-native';
 import { connectionStore, isOffline, subscribeToReconnect } from './connection';
 import { callFunction } from './firebase/callFunction';
 import {
@@ -71,13 +72,48 @@ function startWatchingListeners(userId: string): () => void {
   };
 }
 
-/** Keeps `connectionStore` up to date. Returns a function that stops. */
-export function monitorConnection(userId: string): () => void {
-  const stopFunctions = [
-    startWatchingNetwork(),
-    subscribeToReconnect(() => void restartFirestoreNetwork()),
-    startWatchingListeners(userId),
-    startProbing(),
-  ];
+function startChecks(userId: string | null): () => void {
+  const stopFunctions = [startWatchingNetwork(), startProbing()];
+  if (userId !== null)
+    stopFunctions.push(
+      subscribeToReconnect(() => void restartFirestoreNetwork()),
+      startWatchingListeners(userId),
+    );
   return () => stopFunctions.forEach((stop) => stop());
+}
+
+/**
+ * Keeps `connectionStore` up to date while the app is in the foreground.
+ * `userId` is `null` when nobody is signed in. Returns a function that stops.
+ */
+export function monitorConnection(userId: string | null): () => void {
+  let stopChecks: (() => void) | null = null;
+
+  function handleBackground() {
+    stopChecks?.();
+    stopChecks = null;
+    connectionStore.setState({ foregroundSince: null });
+  }
+
+  function handleForeground() {
+    if (connectionStore.getState().foregroundSince === null) {
+      connectionStore.setState({ foregroundSince: Date.now() });
+      // The system may have closed Firestore's stream, leaving the SDK in its backoff.
+      if (userId !== null) void restartFirestoreNetwork();
+      if (isOffline(connectionStore.getState())) void probeBackend();
+    }
+    stopChecks ??= startChecks(userId);
+  }
+
+  function handleAppState(appState: AppStateStatus) {
+    if (appState === 'background') handleBackground();
+    else handleForeground();
+  }
+
+  handleAppState(AppState.currentState);
+  const subscription = AppState.addEventListener('change', handleAppState);
+  return () => {
+    subscription.remove();
+    stopChecks?.();
+  };
 }

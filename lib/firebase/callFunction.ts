@@ -1,6 +1,6 @@
 import { FunctionsError, httpsCallable } from 'firebase/functions';
 import { RefusalError } from '@/domain/refusal';
-import { connectionStore } from '@/lib/connection';
+import { connectionStore, isInForegroundSince } from '@/lib/connection';
 import type {
   CallableInput,
   CallableName,
@@ -22,6 +22,7 @@ export async function callFunction<Name extends CallableName>(
     name,
     { timeout: timeoutMs },
   );
+  const startedAt = Date.now();
   try {
     const { data } = await callable(input);
     connectionStore.setState({ areFunctionsReachable: true });
@@ -30,7 +31,10 @@ export async function callFunction<Name extends CallableName>(
     if (!(error instanceof FunctionsError)) throw error;
     // The SDK reports a dropped connection as `internal`; only a real reply has `details`.
     const { data: refusal } = refusalSchema.safeParse(error.details);
-    connectionStore.setState({ areFunctionsReachable: refusal !== undefined });
+    if (refusal || isInForegroundSince(startedAt))
+      connectionStore.setState({
+        areFunctionsReachable: refusal !== undefined,
+      });
     throw refusal
       ? new RefusalError(refusal.code, refusal)
       : new RefusalError('network');
