@@ -1,6 +1,10 @@
 import type { LinkingOptions, PathConfigMap } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
+import { Linking } from 'react-native';
 import type { RootStackParams } from '@/types/routes';
+
+/** app.config.ts registers a second scheme, which only Google's redirect uses. */
+const LINK_SCHEME = 'brindalo';
 
 export const ROUTE_PATHS: Required<PathConfigMap<RootStackParams>> = {
   Start: {
@@ -47,7 +51,9 @@ export function createLinking(
   linkOrigin: string,
 ): LinkingOptions<RootStackParams> {
   return {
-    prefixes: [createURL('/'), linkOrigin],
+    prefixes: [createURL('/', { scheme: LINK_SCHEME }), linkOrigin],
+    // The default discards a launch URL that takes longer than 150 ms to arrive.
+    getInitialURL: () => Linking.getInitialURL(),
     config: {
       // Puts Home or Welcome under any linked screen, so that Back always leads somewhere.
       initialRouteName: 'Start',

@@ -69,6 +69,24 @@ describe('links', () => {
     expect(await screen.findByText('Team dinner')).toBeOnTheScreen();
   });
 
+  test('a launch URL that the system reports late shows the invitation', async () => {
+    await renderLinkedApp(
+      new Promise((resolve) => setTimeout(() => resolve(LINK), 500)),
+    );
+    await act(() => jest.advanceTimersByTimeAsync(500));
+    expect(await screen.findByText('Team dinner')).toBeOnTheScreen();
+  });
+
+  test('Google’s redirect does not navigate', async () => {
+    await renderLinkedApp('brindalo://account/signIn');
+    await screen.findByText('Account signIn');
+    const [, emitUrl] = Linking.addEventListener.mock.lastCall;
+    await act(async () =>
+      emitUrl({ url: 'com.brindalo.app:/oauthredirect?code=1' }),
+    );
+    expect(screen.getByText('Account signIn')).toBeOnTheScreen();
+  });
+
   test('the invitation does not wait for the deferred screens', async () => {
     Linking.getInitialURL.mockResolvedValue(LINK);
     const RootNavigator = createRootNavigator(() => new Promise(() => {}));
