@@ -1,5 +1,12 @@
-import { useContext, useState } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useState } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Backdrop } from '@/components/ui/Backdrop';
@@ -20,6 +27,14 @@ function useOpenCount(isOpen: boolean): number {
   return state.count;
 }
 
+/** A Modal would cover the screen that a link or a notification opens. */
+function useCloseOnBlur({ isOpen, onClose }: SheetProps): void {
+  const navigation = useContext(NavigationContext);
+  useEffect(() => {
+    if (isOpen) return navigation?.addListener('blur', () => onClose());
+  }, [navigation, isOpen, onClose]);
+}
+
 /** Children mount each time the sheet opens, so their state starts fresh. */
 export function Sheet(props: SheetProps) {
   const { isOpen, onClose, title } = props;
@@ -28,6 +43,13 @@ export function Sheet(props: SheetProps) {
   const isPresented = useSheetPresentation(isOpen, depth);
   const isCovered = useSheetCovered(depth);
   const openCount = useOpenCount(isOpen);
+  useCloseOnBlur(props);
+
+  useEffect(() => {
+    // KeyboardAvoidingView ignores a keyboard that was visible before it mounted.
+    if (isOpen && Keyboard.isVisible()) Keyboard.dismiss();
+  }, [isOpen]);
+
   if (!isPresented) return null;
 
   return (
@@ -37,6 +59,7 @@ export function Sheet(props: SheetProps) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={() => onClose()}
     >
       <GestureHandlerRootView style={styles.fill}>

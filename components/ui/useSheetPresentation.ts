@@ -28,12 +28,16 @@ function useExitDelay(isActive: boolean, delayMs: number): boolean {
   return isActive || wasActive;
 }
 
+function useNestedSheet(depth: number): boolean {
+  return useSheetQueue(({ entries }) =>
+    entries.some((entry) => entry.depth > depth),
+  );
+}
+
 /** Returns whether a dialog or a nested sheet is above the sheet at `depth`. */
 export function useSheetCovered(depth: number): boolean {
   const hasDialog = useConfirmStore(({ request }) => request !== null);
-  const hasNestedSheet = useSheetQueue(({ entries }) =>
-    entries.some((entry) => entry.depth > depth),
-  );
+  const hasNestedSheet = useNestedSheet(depth);
   return hasDialog || hasNestedSheet;
 }
 
@@ -43,11 +47,15 @@ export function useSheetCovered(depth: number): boolean {
  */
 export function useSheetPresentation(isOpen: boolean, depth: number): boolean {
   const id = useId();
-  const isVisible = useExitDelay(isOpen, SHEET_CLOSE_DURATION_MS);
-  const isQueued = useExitDelay(isVisible, MODAL_DISMISS_DURATION_MS);
   const isFirstInQueue = useSheetQueue(
     ({ entries }) => entries.find((entry) => entry.depth === depth)?.id === id,
   );
+  const hasNestedSheet = useNestedSheet(depth) && isFirstInQueue;
+  // On iOS, dismissing a Modal that presents another dismisses only the inner
+  // one, and the outer one then blocks every touch.
+  const isVisible =
+    useExitDelay(isOpen, SHEET_CLOSE_DURATION_MS) || hasNestedSheet;
+  const isQueued = useExitDelay(isVisible, MODAL_DISMISS_DURATION_MS);
 
   useEffect(() => {
     if (!isQueued) return;
