@@ -8,6 +8,7 @@ import express, {
 import expressStaticGzip from 'express-static-gzip';
 import { APP_LINK_PATH_PREFIXES } from '@/constants/appLinks';
 import { COVER_IMAGE_DIRECTORY } from '@/constants/invitationPage';
+import { findEventCode } from '@/domain/invitation/eventCode';
 import type { Backend } from '@/functions/backend';
 import { buildAppLinkFiles } from './appLinkFiles';
 import { createInvitationHandler } from './createInvitationHandler';
@@ -36,6 +37,16 @@ function createHeaderSetter(name: string, value: string): RequestHandler {
     next();
   };
 }
+
+/** Handles the wrong-code page's form, which submits `/e?code=…`. */
+const redirectSubmittedCode: RequestHandler = ({ query }, response, next) => {
+  if (typeof query.code !== 'string') {
+    next();
+    return;
+  }
+  const code = findEventCode(query.code) ?? query.code;
+  response.redirect(`/e/${encodeURIComponent(code)}`);
+};
 
 /** A link cut off inside a percent-encoded character leads to the code entry screen. */
 const redirectMalformedPath: ErrorRequestHandler = (
@@ -77,6 +88,7 @@ export function createWebApp(options: WebAppOptions): Express {
   for (const [urlPath, content] of buildAppLinkFiles(settings)) {
     app.get(urlPath, (_request, response) => void response.json(content));
   }
+  app.get('/e', redirectSubmittedCode);
   app.get('/e/:code', compression(), createInvitationHandler(options));
   app.use(serveBuildFile);
 

@@ -21,7 +21,7 @@ function renderThemeRules({ colors, gradient, shadows, tones }: Theme): string {
       `.tone-${tone}{background:${background};color:${foreground}}`,
   );
   return `
-body{background:${colors.background}}
+body{margin:0;background:${colors.background}}
 .page{--text:${colors.text};--track:${colors.track};background:linear-gradient(${gradient.join()})}
 .card{background:${colors.surface};border:1px solid ${colors.border};box-shadow:${shadows.card}}
 input.field{background:${colors.surface};border:1px solid ${colors.controlBorder}}

@@ -11,7 +11,7 @@ import type { PageContext } from './renderInvitationPage';
 
 const SCRIPT_ELEMENT = /<script[^>]*><\/script>/g;
 
-/** Returns the page for a wrong or replaced code. It loads no script; its form opens the Join screen. */
+/** Returns the page for a wrong or replaced code. It loads no script. */
 export function renderRefusalPage(
   { codeText, refusal }: { codeText: string; refusal: Refusal },
   { indexHtml, language, t }: PageContext,
