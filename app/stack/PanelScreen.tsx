@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AttendeesTab } from '@/components/panel/attendees/AttendeesTab';
+import { FocusedUpdates } from '@/components/panel/FocusedUpdates';
 import { PaymentsTab } from '@/components/panel/payments/PaymentsTab';
 import { ResponsesTab } from '@/components/panel/responses/ResponsesTab';
 import { SummaryTab } from '@/components/panel/summary/SummaryTab';
@@ -44,22 +45,24 @@ function PanelTabs(data: PanelData) {
         }}
       >
         {({ navigation }) => (
-          <SummaryTab
-            {...data}
-            {...overview}
-            onOpenAttendees={(filter) => {
-              resetTab('Attendees');
-              navigation.navigate('Attendees', { filter });
-            }}
-            onOpenResponses={(questionId) => {
-              resetTab('Responses');
-              navigation.navigate('Responses', { questionId });
-            }}
-            onOpenPayments={(filter) => {
-              resetTab('Payments');
-              navigation.navigate('Payments', { filter });
-            }}
-          />
+          <FocusedUpdates>
+            <SummaryTab
+              {...data}
+              {...overview}
+              onOpenAttendees={(filter) => {
+                resetTab('Attendees');
+                navigation.navigate('Attendees', { filter });
+              }}
+              onOpenResponses={(questionId) => {
+                resetTab('Responses');
+                navigation.navigate('Responses', { questionId });
+              }}
+              onOpenPayments={(filter) => {
+                resetTab('Payments');
+                navigation.navigate('Payments', { filter });
+              }}
+            />
+          </FocusedUpdates>
         )}
       </Tabs.Screen>
       <Tabs.Screen
@@ -70,13 +73,15 @@ function PanelTabs(data: PanelData) {
         }}
       >
         {({ route: { params } }) => (
-          <AttendeesTab
-            key={`${resetCounts.Attendees}/${params?.filter}`}
-            event={event}
-            attendees={overview.attendees}
-            getRole={getRole}
-            initialFilter={params?.filter}
-          />
+          <FocusedUpdates>
+            <AttendeesTab
+              key={`${resetCounts.Attendees}/${params?.filter}`}
+              event={event}
+              attendees={overview.attendees}
+              getRole={getRole}
+              initialFilter={params?.filter}
+            />
+          </FocusedUpdates>
         )}
       </Tabs.Screen>
       <Tabs.Screen
@@ -87,12 +92,14 @@ function PanelTabs(data: PanelData) {
         }}
       >
         {({ route: { params } }) => (
-          <ResponsesTab
-            key={`${resetCounts.Responses}/${params?.questionId}`}
-            event={event}
-            parties={parties}
-            initialQuestionId={params?.questionId}
-          />
+          <FocusedUpdates>
+            <ResponsesTab
+              key={`${resetCounts.Responses}/${params?.questionId}`}
+              event={event}
+              parties={parties}
+              initialQuestionId={params?.questionId}
+            />
+          </FocusedUpdates>
         )}
       </Tabs.Screen>
       <Tabs.Screen
@@ -104,11 +111,13 @@ function PanelTabs(data: PanelData) {
         }}
       >
         {({ route: { params } }) => (
-          <PaymentsTab
-            key={`${resetCounts.Payments}/${params?.filter}`}
-            {...data}
-            filter={params?.filter}
-          />
+          <FocusedUpdates>
+            <PaymentsTab
+              key={`${resetCounts.Payments}/${params?.filter}`}
+              {...data}
+              filter={params?.filter}
+            />
+          </FocusedUpdates>
         )}
       </Tabs.Screen>
     </Tabs.Navigator>
