@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { ErrorBoundary } from '@/components/shell/ErrorBoundary';
+import { GestureRoot } from '@/components/ui/GestureRoot';
 import { UiProvider } from '@/components/ui/UiProvider';
 import { startSession } from '@/lib/session';
 import { createRootNavigator } from './navigation/createRootNavigator';
@@ -10,10 +11,12 @@ export function registerApp(loadDeferredApp: DeferredAppLoader): void {
   const RootNavigator = createRootNavigator(loadDeferredApp);
   startSession();
   registerRootComponent(() => (
-    <UiProvider>
-      <ErrorBoundary>
-        <RootNavigator />
-      </ErrorBoundary>
-    </UiProvider>
+    <GestureRoot>
+      <UiProvider>
+        <ErrorBoundary>
+          <RootNavigator />
+        </ErrorBoundary>
+      </UiProvider>
+    </GestureRoot>
   ));
 }

@@ -1,6 +1,5 @@
 import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import useLatestCallback from 'use-latest-callback';
@@ -67,7 +66,7 @@ export function SortableList<Item>({
   );
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <View style={styles.container}>
       <ItemCountContext value={items.length}>
         <Sortable.Grid
           data={items}
@@ -85,13 +84,12 @@ export function SortableList<Item>({
           itemExiting={null}
         />
       </ItemCountContext>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Replaces the default `flex: 1`, which collapses inside a ScrollView.
-  root: { alignSelf: 'stretch' },
+  container: { alignSelf: 'stretch' },
   handle: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

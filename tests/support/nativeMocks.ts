@@ -51,3 +51,18 @@ jest.mock('expo-notifications', () => {
     useLastNotificationResponse: jest.fn(() => null),
   };
 });
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => undefined),
+  performAndroidHapticsAsync: jest.fn(async () => undefined),
+}));
+
+// Jest itself transforms the TypeScript that app.config.ts imports.
+jest.mock('tsx/cjs', () => ({}));
+
+// jest-expo's mock returns zeros, which would make every id the same.
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  getRandomValues: jest.requireActual('node:crypto').randomFillSync,
+}));
