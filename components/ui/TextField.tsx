@@ -70,6 +70,10 @@ export function TextField({
         accessibilityHint={error || hint}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
+        // iOS number pads have no return key; this label adds a button above them.
+        inputAccessoryViewButtonLabel={t('common.done')}
+        // iOS scrolls a multiline field above the keyboard only if it does not scroll itself.
+        scrollEnabled={multiline ? false : undefined}
         secureTextEntry={isPassword && !isRevealed}
         {...(isPassword && { autoCapitalize: 'none', autoCorrect: false })}
         {...inputProps}

@@ -1,9 +1,14 @@
 import {
+  act,
   fireEvent,
   fireEventAsync,
   screen,
 } from '@testing-library/react-native';
+import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics';
 import { useForm } from 'react-hook-form';
+import { DeviceEventEmitter, Platform } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { AmountField } from '@/components/forms/AmountField';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
@@ -130,3 +135,82 @@ test.each([
     });
   },
 );
+
+test('a press plays the platform’s own haptic feedback', async () => {
+  const playFeedback = Platform.select({
+    ios: impactAsync,
+    android: performAndroidHapticsAsync,
+  });
+  playFeedback.mockClear();
+  await renderWithUi(<Button label="Save" onPress={jest.fn()} />);
+  fireEvent.press(screen.getByRole('button'));
+  expect(playFeedback).toHaveBeenCalledTimes(1);
+});
+
+test('an AmountField has a decimal keypad with a Done button', async () => {
+  await renderWithUi(<AmountField label="Price" currency="EUR" value="" />);
+  expect(screen.getByLabelText('Price').props).toMatchObject({
+    inputMode: 'decimal',
+    inputAccessoryViewButtonLabel: 'Done',
+  });
+});
+
+test('a multiline TextField leaves scrolling to its screen', async () => {
+  await renderWithUi(<TextField label="Note" multiline />);
+  expect(screen.getByLabelText('Note')).toHaveProp('scrollEnabled', false);
+});
+
+describe('a Screen', () => {
+  const INSETS = { top: 59, right: 0, bottom: 34, left: 0 };
+  const FRAME = { x: 0, y: 0, width: 390, height: 844 };
+  const KEYBOARD_HEIGHT = 300;
+
+  const getContainer = () =>
+    screen.root.find(
+      ({ type, props }) => type === 'View' && props.role === 'main',
+    );
+  const getFooter = () => getContainer().children.at(-1).findByType('View');
+
+  function showKeyboard() {
+    return act(async () =>
+      DeviceEventEmitter.emit(
+        Platform.select({
+          ios: 'keyboardWillShow',
+          android: 'keyboardDidShow',
+        }),
+        {
+          endCoordinates: {
+            screenY: FRAME.height - KEYBOARD_HEIGHT,
+            height: KEYBOARD_HEIGHT,
+          },
+        },
+      ),
+    );
+  }
+
+  beforeEach(async () => {
+    await renderWithUi(
+      <SafeAreaInsetsContext value={INSETS}>
+        <Screen title="Details" footer={<Text>Next</Text>} />
+      </SafeAreaInsetsContext>,
+    );
+    await fireEventAsync(getContainer(), 'layout', {
+      nativeEvent: { layout: FRAME },
+      persist: jest.fn(),
+    });
+  });
+
+  test('stays clear of the status bar', () => {
+    expect(getContainer()).toHaveStyle({ paddingTop: INSETS.top });
+  });
+
+  test('keeps its footer above the home indicator', () => {
+    expect(getFooter()).toHaveStyle({ paddingBottom: INSETS.bottom });
+  });
+
+  test('puts its footer directly above the keyboard', async () => {
+    await showKeyboard();
+    expect(getContainer()).toHaveStyle({ paddingBottom: KEYBOARD_HEIGHT });
+    expect(getFooter()).toHaveStyle({ paddingBottom: 0 });
+  });
+});
