@@ -24,6 +24,9 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
 ];
 
+/** The key of jest-expo's own Babel transform. */
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+
 // Node projects contain no JSX, so they skip the much slower Expo preset.
 const nodeBabelOptions = {
   configFile: false,
@@ -47,13 +50,18 @@ function createNodeProject(displayName, directories) {
 }
 
 function createNativeProject(platform, preset) {
+  const [, babelOptions] = preset.transform[SOURCE_PATTERN];
+  const transformer = [
+    '<rootDir>/tests/support/nativeTransformer.js',
+    babelOptions,
+  ];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/native/**/*.test.{ts,tsx}'],
     moduleNameMapper,
     resolver: 'react-native-worklets/jest/resolver.js',
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { [SOURCE_PATTERN]: transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
       '/node_modules/react-native-reanimated/plugin/',
@@ -63,12 +71,17 @@ function createNativeProject(platform, preset) {
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/tests/support/hermesRuntime.ts',
     ],
-    setupFilesAfterEnv: ['<rootDir>/tests/support/nativeMocks.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/support/nativeMocks.ts',
+      '<rootDir>/tests/support/nativeDiagnostics.ts',
+    ],
   };
 }
 
 module.exports = {
   testTimeout: 60_000,
+  // One worker grows past 2 GB over the native test files.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createNodeProject('domain', ['domain', 'lib']),
     {

@@ -4,6 +4,11 @@ import { DressCodeEditor } from '@/components/dressCode/DressCodeEditor';
 import { EMPTY_DRESS_CODE } from '@/domain/dressCode/details';
 import '@/lib/i18n';
 
+// dressCodeGuide.test.tsx renders every illustration; each is hundreds of elements.
+jest.mock('@/components/dressCode/OutfitIllustration', () => ({
+  OutfitIllustration: 'OutfitIllustration',
+}));
+
 function ControlledEditor(props) {
   const [value, setValue] = useState(EMPTY_DRESS_CODE);
   return (

@@ -28,10 +28,6 @@ jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-clipboard', () => ({
   setStringAsync: jest.fn(async () => true),
 }));
-jest.mock('expo-crypto', () => ({
-  getRandomValues: (bytes) =>
-    jest.requireActual('node:crypto').randomFillSync(bytes),
-}));
 
 const fetchSharedContacts = jest.fn();
 Object.assign(jest.requireMock('@/lib/contacts'), { fetchSharedContacts });

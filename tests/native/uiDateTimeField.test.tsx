@@ -6,12 +6,6 @@ import { Platform } from 'react-native';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { renderWithUi } from '@/tests/support/renderWithUi';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 const STARTS_AT = Date.parse('2027-04-03T19:00:00Z');
 const PICKED_DATE = new Date('2027-04-10T18:30:00Z');
 

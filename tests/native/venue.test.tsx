@@ -128,7 +128,7 @@ describe('VenueEditor', () => {
   test('a cleared pin can be restored', async () => {
     await renderWithUi(<EditorHost initialVenue={PINNED_VENUE} />);
     fireEvent.changeText(screen.getByLabelText('Address'), 'Peñalver 3B');
-    await pressButton('Same place: put it back');
+    await pressButton(/put it back$/);
     expect(onChange).toHaveBeenLastCalledWith({
       ...PINNED_VENUE,
       address: 'Peñalver 3B',

@@ -1,6 +1,6 @@
 import { mockLiveData } from '@/tests/support/accountMocks';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, ScrollView } from 'react-native';
 import { CreateEventScreen } from '@/app/stack/CreateEventScreen';
 import { EditEventScreen } from '@/app/stack/EditEventScreen';
 import { EDIT_SECTIONS } from '@/constants/editorSections';
@@ -15,8 +15,9 @@ import { renderLinkedApp } from '@/tests/support/renderLinkedApp';
 jest.mock('@/lib/appServices', () => ({
   getAppServices: () => ({ fileStore: null }),
 }));
-jest.mock('@/lib/createId', () => ({
-  createId: () => jest.requireActual('node:crypto').randomUUID(),
+// dressCodeGuide.test.tsx renders every illustration; each is hundreds of elements.
+jest.mock('@/components/dressCode/OutfitIllustration', () => ({
+  OutfitIllustration: 'OutfitIllustration',
 }));
 // Each option card calls it once a render.
 jest.mock('@/domain/draft/describeTerms', () => ({
@@ -28,6 +29,8 @@ jest.mock('@/domain/draft/describeTerms', () => ({
 const backListeners = new Set();
 
 beforeEach(() => {
+  // Reanimated needs a native tag to observe the scroll offset during a drag.
+  ScrollView.prototype.getScrollableNode.mockReturnValue(1);
   jest.spyOn(liveSources, 'parties').mockReturnValue({
     key: 'parties',
     listen(observer) {
@@ -124,6 +127,22 @@ describe('editing an event', () => {
     expect(screen.queryByLabelText('Title')).toBeNull();
   });
 
+  test('asks before an iOS back swipe discards edits', async () => {
+    await renderEditor('details');
+    const titleField = screen.getByLabelText('Title');
+    await fireEventAsync.changeText(titleField, 'New title');
+    const nativeScreen = screen.UNSAFE_getByProps({
+      preventNativeDismiss: true,
+    });
+    await act(async () =>
+      nativeScreen.props.onNativeDismissCancelled({
+        nativeEvent: { dismissCount: 1 },
+      }),
+    );
+    await pressButton('Keep editing');
+    expect(titleField).toHaveDisplayValue('New title');
+  });
+
   test('keeps the edits when saving fails', async () => {
     jest
       .mocked(callFunction)
@@ -154,6 +173,19 @@ describe('the Question editor', () => {
     );
     await pressHardwareBack();
     expect(screen.getByText('Meat · Sea bass · Pasta')).toBeOnTheScreen();
+  });
+
+  test('keeps a pasted list when its sheet is closed and opened again', async () => {
+    await pressButton('Paste a list');
+    await fireEventAsync.changeText(
+      screen.getByLabelText('One option per line'),
+      'Risotto',
+    );
+    await pressButton('Close');
+    await pressButton('Paste a list');
+    expect(
+      await screen.findByLabelText('One option per line'),
+    ).toHaveDisplayValue('Risotto');
   });
 
   test('renders only the edited option on a keystroke', async () => {
