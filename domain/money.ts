@@ -33,7 +33,7 @@ function createFailure(error: ValidationKey): AmountResult {
 }
 
 /** Reads the separators from a sample: Hermes on iOS has no `formatToParts`. */
-function getSeparators(locale: string) {
+function readSeparators(locale: string) {
   const sample = new Intl.NumberFormat(locale)
     .format(1234567.5)
     .replace(APOSTROPHE, "'");
@@ -41,6 +41,14 @@ function getSeparators(locale: string) {
     group: /(\D)567/.exec(sample)?.[1],
     decimal: sample.endsWith(',5') ? ',' : '.',
   };
+}
+
+const separatorsByLocale = new Map<string, ReturnType<typeof readSeparators>>();
+
+function getSeparators(locale: string) {
+  const separators = separatorsByLocale.get(locale) ?? readSeparators(locale);
+  separatorsByLocale.set(locale, separators);
+  return separators;
 }
 
 function isSymbolOf(symbol: string, currency: Currency): boolean {

@@ -2,13 +2,12 @@ import { LANGUAGES } from '@/constants/languages';
 import { MEMBERS_AUDIENCE } from '@/constants/notices';
 import { describeNotice } from '@/domain/notices/describeNotice';
 import { collectionPaths, documentPaths } from '@/domain/documentPaths';
-import { isAdministrator } from '@/domain/members/roles';
 import { createTranslator } from '@/locales';
 import type { Member } from '@/schemas/member';
 import type { Notice } from '@/schemas/notice';
 import type { PushMessage } from '@/types/services';
 import type { Backend } from '@/functions/backend';
-import { getDocument } from '@/functions/store/database';
+import { findByValues, getDocument } from '@/functions/store/database';
 import type { Job, JobOf } from '@/functions/store/serverDocuments';
 import { JOB_PAGE_SIZE, readPage } from './readPage';
 
@@ -61,6 +60,26 @@ async function sendDeliveries(
   if (messages.length > 0) await pushSender?.send(messages);
 }
 
+async function readAudiencePage(
+  backend: Backend,
+  { eventId, audience }: Notice,
+  cursor: string,
+) {
+  const membersPath = collectionPaths.members(eventId);
+  if (audience === MEMBERS_AUDIENCE)
+    return readPage(backend, membersPath, 'userId', cursor);
+  const administrators = await findByValues(
+    backend.database,
+    membersPath,
+    'role',
+    ['organizer', 'admin'],
+  );
+  return {
+    documents: administrators.map(({ data }) => data),
+    nextCursor: null,
+  };
+}
+
 export async function pushToMembers(
   backend: Backend,
   job: JobOf<'pushToMembers'>,
@@ -71,16 +90,11 @@ export async function pushToMembers(
     documentPaths.notice(eventId, noticeId),
   );
   if (!notice) return null;
-  const { documents, nextCursor } = await readPage(
+  const { documents: members, nextCursor } = await readAudiencePage(
     backend,
-    collectionPaths.members(eventId),
-    'userId',
+    notice,
     cursor,
   );
-  const members =
-    notice.audience === MEMBERS_AUDIENCE
-      ? documents
-      : documents.filter(isAdministrator);
   await sendDeliveries(
     backend,
     eventId,
@@ -100,21 +114,18 @@ export async function pushToParties(
       .slice(0, JOB_PAGE_SIZE)
       .map((id) => documentPaths.notice(eventId, id)),
   );
-  const deliveries = await Promise.all(
-    notices.map(async (notice) => {
-      if (!notice) return [];
-      const members = await database.findDocuments(
-        collectionPaths.members(eventId),
-        {
-          field: 'partyId',
-          operator: '==',
-          value: notice.audience,
-        },
-      );
-      return members.map(({ data }) => ({ notice, member: data }));
-    }),
+  const members = await findByValues(
+    database,
+    collectionPaths.members(eventId),
+    'partyId',
+    notices.flatMap((notice) => notice?.audience ?? []),
   );
-  await sendDeliveries(backend, eventId, deliveries.flat());
+  const deliveries = notices.flatMap((notice) =>
+    members.flatMap(({ data: member }) =>
+      member.partyId === notice?.audience ? { notice, member } : [],
+    ),
+  );
+  await sendDeliveries(backend, eventId, deliveries);
   return noticeIds.length > JOB_PAGE_SIZE
     ? { ...job, noticeIds: noticeIds.slice(JOB_PAGE_SIZE) }
     : null;

@@ -10,7 +10,7 @@ export type Filter<Data> = {
 );
 
 /** Firestore's limit on the values of an `in` filter. */
-export const MAX_FILTER_VALUES = 30;
+const MAX_FILTER_VALUES = 30;
 
 export type StoredDocument<Data> = { path: Path<Data>; data: Data };
 
@@ -42,4 +42,22 @@ export async function getDocument<Data>(
 ): Promise<Data | null> {
   const [data] = await reader.getDocuments([path]);
   return data ?? null;
+}
+
+/** Finds the documents whose `field` is any of `values`, with concurrent queries. */
+export async function findByValues<Data>(
+  reader: DocumentReader,
+  collectionPath: Path<Data>,
+  field: keyof Data & string,
+  values: string[],
+): Promise<StoredDocument<Data>[]> {
+  const remainingValues = [...new Set(values)];
+  const queries = [];
+  while (remainingValues.length > 0) {
+    const value = remainingValues.splice(0, MAX_FILTER_VALUES);
+    queries.push(
+      reader.findDocuments(collectionPath, { field, operator: 'in', value }),
+    );
+  }
+  return (await Promise.all(queries)).flat();
 }

@@ -4,10 +4,10 @@ import { LIMITS } from '@/constants/limits';
 import type { Path } from '@/domain/documentPaths';
 import { RefusalError } from '@/domain/refusal';
 import {
-  MAX_FILTER_VALUES,
+  findByValues,
   type Database,
   type DocumentReader,
-  type Filter,
+  type StoredDocument,
 } from './database';
 
 type MatchFilter<Data> = {
@@ -72,15 +72,9 @@ export class UnitOfWork {
     field: keyof Data & string,
     values: string[],
   ): Promise<void> {
-    const remainingValues = [...new Set(values)];
-    const queries = [];
-    while (remainingValues.length > 0) {
-      const value = remainingValues.splice(0, MAX_FILTER_VALUES);
-      queries.push(
-        this.loadMatches(collectionPath, { field, operator: 'in', value }),
-      );
-    }
-    await Promise.all(queries);
+    this.addLoaded(
+      await findByValues(this.reader, collectionPath, field, values),
+    );
     for (const value of values)
       this.completedQueries.add(
         getQueryKey(collectionPath, { field, operator: '==', value }),
@@ -93,7 +87,7 @@ export class UnitOfWork {
   ): Promise<Data[]> {
     const queryKey = getQueryKey(collectionPath, filter);
     if (!this.completedQueries.has(queryKey)) {
-      await this.loadMatches(collectionPath, filter);
+      this.addLoaded(await this.reader.findDocuments(collectionPath, filter));
       this.completedQueries.add(queryKey);
     }
     return this.findInMemory(collectionPath, filter);
@@ -141,12 +135,8 @@ export class UnitOfWork {
     );
   }
 
-  private async loadMatches<Data>(
-    collectionPath: Path<Data>,
-    filter: Filter<Data>,
-  ): Promise<void> {
-    const matches = await this.reader.findDocuments(collectionPath, filter);
-    for (const { path, data } of matches) {
+  private addLoaded<Data>(documents: StoredDocument<Data>[]): void {
+    for (const { path, data } of documents) {
       if (!this.loaded.has(path)) this.loaded.set(path, data);
     }
   }
