@@ -1,7 +1,8 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useMemberships } from '@/hooks/useMemberships';
-import { useSession } from '@/hooks/useSession';
+import { useUserData } from '@/hooks/useUserData';
+import type { UserData } from '@/lib/userData';
 import { getAppServices } from '@/lib/appServices';
 import type { ReceivedNotice } from '@/types/services';
 
@@ -10,17 +11,23 @@ export function usePushGateway(
   onNotice: (notice: ReceivedNotice) => void,
 ): void {
   const { pushGateway } = getAppServices();
-  const userId = useSession().user?.id;
+  const userData = useUserData();
   const hasMembership = Boolean(useMemberships().data?.length);
   const isOffline = useIsOffline();
+  const registeredUserData = useRef<UserData | null>(null);
 
   useEffect(() => {
     if (!pushGateway || !hasMembership || isOffline) return;
+    if (registeredUserData.current === userData) return;
     // After a failure the effect runs again on the next launch or reconnection.
-    void Promise.allSettled([pushGateway.registerToken()]);
-  }, [pushGateway, userId, hasMembership, isOffline]);
+    void Promise.allSettled([
+      pushGateway.registerToken().then(() => {
+        registeredUserData.current = userData;
+      }),
+    ]);
+  }, [pushGateway, userData, hasMembership, isOffline]);
 
   useEffect(() => {
-    if (userId) return pushGateway?.onNotice(onNotice);
-  }, [pushGateway, userId, onNotice]);
+    if (userData) return pushGateway?.onNotice(onNotice);
+  }, [pushGateway, userData, onNotice]);
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { CoverGradient } from '@/components/brand/CoverGradient';
 import { CoverMedallion } from '@/components/brand/CoverMedallion';
@@ -9,7 +10,7 @@ type CoverThumbnailProps = {
   size?: number;
 };
 
-export function CoverThumbnail({
+export const CoverThumbnail = memo(function CoverThumbnail({
   templateKey,
   emoji = TEMPLATE_EMOJI[templateKey],
   size = 52,
@@ -25,7 +26,7 @@ export function CoverThumbnail({
       <CoverMedallion emoji={emoji} size={size * 0.66} />
     </CoverGradient>
   );
-}
+});
 
 const styles = StyleSheet.create({
   thumbnail: { alignItems: 'center', justifyContent: 'center' },

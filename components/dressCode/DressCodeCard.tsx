@@ -15,10 +15,7 @@ import {
 } from '@/domain/dressCode/details';
 import { listHeadlines } from '@/domain/dressCode/headlines';
 import { getOutfitColors } from '@/domain/dressCode/outfitPalette';
-import {
-  formatColorRule,
-  summarizeDressCode,
-} from '@/domain/dressCode/summary';
+import { formatColorRule, hasDressCode } from '@/domain/dressCode/summary';
 import type { DressCodeFields } from '@/schemas/dressCode';
 
 type DressCodeCardProps = {
@@ -34,8 +31,7 @@ export function DressCodeCard({
   onPress,
 }: DressCodeCardProps) {
   const { t } = useTranslation();
-  const summary = summarizeDressCode(fields, t);
-  if (summary === null) return null;
+  if (!hasDressCode(fields)) return null;
 
   const code = normalizeDressCode(fields);
   const [primary, secondary] = listHeadlines(code, t);
@@ -43,10 +39,7 @@ export function DressCodeCard({
   return (
     <Card
       onPress={onPress}
-      aria-label={t(
-        isUpdated ? 'dressCode.card.updatedLabel' : 'invitation.dressCode',
-        { summary },
-      )}
+
       testID="dress-code-card"
     >
       <Row gap="lg">

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OpenPdfButton } from '@/components/menu/OpenPdfButton';
 import { usePdfUpload } from '@/components/menu/usePdfUpload';
@@ -37,7 +37,8 @@ export function PdfEditor({
   const isBusy = state.status === 'uploading' || state.status === 'failed';
   const reportBusy = useEffectEvent(onBusyChange);
 
-  useEffect(() => {
+  // A layout effect, so that Next is unblocked in the frame that shows the upload as done.
+  useLayoutEffect(() => {
     if (!isBusy) return;
     reportBusy(true);
     return () => reportBusy(false);

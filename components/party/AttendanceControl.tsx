@@ -1,4 +1,7 @@
+import { dequal } from 'dequal';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import {
   describeDeadline,
   describeDeposit,
@@ -25,24 +28,23 @@ type AttendanceControlProps = {
   places: Places | null;
 };
 
+type AttendanceFieldsProps = {
+  title: string;
+  state: ReturnType<typeof getAttendanceState>;
+  personId: string;
+  reply: Attending | null;
+  format: PartyEditor['format'];
+  isDisabled: boolean;
+  onReply: (attending: Attending) => void;
+  onCommand: PartyEditor['submitCommand'];
+};
+
 const REPLIES: Attending[] = ['yes', 'unknown', 'no'];
 
-/** Going, not sure or not going for one person, with the event's waiting list when it is full. */
-export function AttendanceControl({
-  editor,
-  person,
-  places,
-}: AttendanceControlProps) {
+const AttendanceFields = memo(function AttendanceFields({ title, state, personId, reply, format, isDisabled, onReply, onCommand }: AttendanceFieldsProps) {
   const { t } = useTranslation();
-  const { format, submitCommand } = editor;
-  const state = getAttendanceState(person, { ...editor, places });
   const { going, canGo } = state;
   const { priceCents } = going.option;
-  const reply = going.isWaiting ? null : person.attending;
-  const title =
-    editor.isOwnParty && person.isSelf
-      ? t('answer.attendanceSelf')
-      : t('answer.attendanceOther', { name: person.name });
   const terms = joinDetails([
     priceCents
       ? t('invitation.price', { amount: format.formatCents(priceCents) })
@@ -51,27 +53,6 @@ export function AttendanceControl({
     !going.isSelected && describeEventPlaces(going.freeCount, t),
     describeDeadline(state, format, t),
   ]);
-
-  async function confirmDropOut(attending: 'no' | 'unknown') {
-    const message = describeDropOut(editor, [person.id], t);
-    if (message === '') return true;
-    return confirm({
-      title: t(`event.dropOut.${attending}Title`, { name: person.name }),
-      message,
-      confirmLabel: t('event.dropOut.confirm'),
-      isDestructive: true,
-    });
-  }
-
-  async function changeReply(attending: Attending) {
-    if (attending === reply) return;
-    if (attending === 'yes' || (await confirmDropOut(attending)))
-      submitCommand({
-        type: 'setAttendance',
-        personIds: [person.id],
-        attending,
-      });
-  }
 
   return (
     <Stack gap="sm" testID="attendance">
@@ -94,15 +75,54 @@ export function AttendanceControl({
           isDisabled: value === 'yes' && !canGo,
         }))}
         value={reply}
-        onChange={changeReply}
-        isDisabled={findPartyRestriction(editor.context) !== null}
+        onChange={(attending) => {
+if (attending !== reply) onReply(attending);
+}}
+        isDisabled={isDisabled}
       />
       <WaitingListControl
         state={going}
-        personId={person.id}
+        personId={personId}
         format={format}
-        onCommand={submitCommand}
+        onCommand={onCommand}
       />
     </Stack>
   );
+}, dequal);
+
+/** Going, not sure or not going for one person, with the event's waiting list when it is full. */
+export function AttendanceControl({
+  editor,
+  person,
+  places,
+}: AttendanceControlProps) {
+  const { t } = useTranslation();
+  const { format, submitCommand } = editor;
+  const state = getAttendanceState(person, { ...editor, places });
+  const title =
+    editor.isOwnParty && person.isSelf
+      ? t('answer.attendanceSelf')
+      : t('answer.attendanceOther', { name: person.name });
+
+  async function confirmDropOut(attending: 'no' | 'unknown') {
+    const message = describeDropOut(editor, [person.id], t);
+    if (message === '') return true;
+    return confirm({
+      title: t(`event.dropOut.${attending}Title`, { name: person.name }),
+      message,
+      confirmLabel: t('event.dropOut.confirm'),
+      isDestructive: true,
+    });
+  }
+
+  const changeReply = useLatestCallback(async (attending: Attending) => {
+    if (attending === 'yes' || (await confirmDropOut(attending)))
+      submitCommand({
+        type: 'setAttendance',
+        personIds: [person.id],
+        attending,
+      });
+  });
+
+  return <AttendanceFields title={title} state={state} personId={person.id} reply={state.going.isWaiting ? null : person.attending} format={format} isDisabled={findPartyRestriction(editor.context) !== null} onReply={changeReply} onCommand={submitCommand} />;
 }

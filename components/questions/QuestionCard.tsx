@@ -103,7 +103,6 @@ export function QuestionCard({
   return (
     <Card padding="none" gap="none" testID="question-card">
       <PressableScale
-        aria-label={t('questions.list.edit', { prompt: title })}
         pressedScale={1}
         onPress={() => onOpen(question.id)}
         style={styles.summary}

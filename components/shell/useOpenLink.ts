@@ -6,6 +6,6 @@ import { openLink } from '@/lib/sharing';
 export function useOpenLink(): (url: string) => void {
   const { t } = useTranslation();
   return (url) => {
-    openLink(url).catch(() => showToast(t('place.openFailed'), 'danger'));
+    openLink(url).catch(() => showToast(t('venue.openFailed'), 'danger'));
   };
 }

@@ -26,10 +26,10 @@ type ExactLocationFieldsProps = {
 };
 
 function getLinkHintKey(linkText: string) {
-  if (parseMapsLink(linkText)) return 'place.link.recognized';
+  if (parseMapsLink(linkText)) return 'venue.link.recognized';
   return parseHttpsUrl(linkText.trim())
-    ? 'place.link.unrecognized'
-    : 'place.link.hint';
+    ? 'venue.link.unrecognized'
+    : 'venue.link.hint';
 }
 
 export function ExactLocationFields({
@@ -61,7 +61,7 @@ export function ExactLocationFields({
   return (
     <>
       <TextField
-        label={t('place.link.label')}
+        label={t('venue.link.label')}
         icon="link"
         inputMode="url"
         autoCapitalize="none"
@@ -76,12 +76,12 @@ export function ExactLocationFields({
         <ListRow
           isFlush
           icon="map-pin"
-          title={t('place.pin.dropped')}
+          title={t('venue.pin.dropped')}
           action={
             <IconButton
               icon="trash-2"
               tone="neutral"
-              label={t('place.pin.remove')}
+              label={t('venue.pin.remove')}
               onPress={() => onChange(EMPTY_LOCATION)}
             />
           }
@@ -91,7 +91,7 @@ export function ExactLocationFields({
         <Button
           variant="tinted"
           icon="map-pin"
-          label={t(pin ? 'place.pin.move' : 'place.pin.drop')}
+          label={t(pin ? 'venue.pin.move' : 'venue.pin.drop')}
           onPress={() => setIsPinSheetOpen(true)}
         />
       )}

@@ -19,10 +19,10 @@ function PinForm({ initialPin, onConfirm }: PinFormProps) {
 
   return (
     <>
-      <Text tone="secondary">{t('place.pin.hint')}</Text>
+      <Text tone="secondary">{t('venue.pin.hint')}</Text>
       <MapPinPicker pin={pin} onChange={setPin} />
       <Button
-        label={t('place.pin.confirm')}
+        label={t('venue.pin.confirm')}
         isDisabled={pin === null}
         onPress={() => pin && onConfirm(pin)}
       />
@@ -33,7 +33,7 @@ function PinForm({ initialPin, onConfirm }: PinFormProps) {
 export function PinSheet({ isOpen, onClose, ...formProps }: PinSheetProps) {
   const { t } = useTranslation();
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('place.pin.drop')}>
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('venue.pin.drop')}>
       <PinForm {...formProps} />
     </Sheet>
   );

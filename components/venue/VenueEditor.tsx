@@ -79,7 +79,7 @@ export function VenueEditor({
   function findOnMap() {
     const placeUrl = getPlaceUrl(value);
     if (placeUrl === null) {
-      showToast(t('place.needsAddress'), 'info');
+      showToast(t('venue.needsAddress'), 'info');
       return;
     }
     const { data: validUrl } = venueSchema.shape.mapsUrl.safeParse(placeUrl);
@@ -94,8 +94,8 @@ export function VenueEditor({
   return (
     <Stack gap="lg">
       <TextField
-        label={t('place.venueName')}
-        placeholder={t('place.venueNamePlaceholder')}
+        label={t('venue.venueName')}
+        placeholder={t('venue.venueNamePlaceholder')}
         autoCapitalize="words"
         value={value.venueName ?? ''}
         onChangeText={(text) => changeText({ venueName: text || null })}
@@ -103,8 +103,8 @@ export function VenueEditor({
         error={getError('venueName')}
       />
       <TextField
-        label={t('place.address')}
-        placeholder={t('place.addressPlaceholder')}
+        label={t('venue.address')}
+        placeholder={t('venue.addressPlaceholder')}
         value={value.address ?? ''}
         onChangeText={changeAddress}
         onFocus={() => setLocatedText(value)}
@@ -113,9 +113,9 @@ export function VenueEditor({
       {clearedLocation && (
         <Banner
           tone="warning"
-          message={t('place.cleared.message')}
+          message={t('venue.cleared.message')}
           action={{
-            label: t('place.cleared.restore'),
+            label: t('venue.cleared.restore'),
             onPress: () => changeLocation(clearedLocation),
           }}
         />
@@ -126,14 +126,14 @@ export function VenueEditor({
             variant="tinted"
             icon="map"
             isSmall
-            label={t(isExact ? 'place.checkOnMap' : 'place.findOnMap')}
+            label={t(isExact ? 'venue.checkOnMap' : 'venue.findOnMap')}
             onPress={findOnMap}
           />
           {!isExact && value.mapsUrl !== null && (
-            <Badge tone="success" icon="check" label={t('place.linkReady')} />
+            <Badge tone="success" icon="check" label={t('venue.linkReady')} />
           )}
         </Row>
-        <Collapsible title={t('place.exactLocation')} shouldOpen={isExact}>
+        <Collapsible title={t('venue.exactLocation')} shouldOpen={isExact}>
           <ExactLocationFields
             venue={value}
             onChange={changeLocation}

@@ -23,7 +23,7 @@ export function MapPreview({ pin }: MapPreviewProps) {
     <View
       accessible
       role="img"
-      aria-label={t('place.map')}
+      aria-label={t('venue.map')}
       style={[styles.frame, styles.preview]}
     >
       <MapView

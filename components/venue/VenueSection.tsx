@@ -25,18 +25,18 @@ export function VenueSection({ event }: VenueSectionProps) {
   if (placeUrl === null) return null;
 
   return (
-    <Section title={t('place.title')}>
+    <Section title={t('venue.title')}>
       <Card>
         <CardHeader
           icon="map-pin"
           tone="teal"
-          title={venueName ?? address ?? t('place.unnamed')}
+          title={venueName ?? address ?? t('venue.unnamed')}
           subtitle={venueName === null ? null : address}
           action={
             address !== null && (
               <IconButton
                 icon="copy"
-                label={t('place.copyAddress')}
+                label={t('venue.copyAddress')}
                 onPress={() => void copyText(address)}
               />
             )
@@ -47,7 +47,7 @@ export function VenueSection({ event }: VenueSectionProps) {
           variant="tinted"
           icon="navigation"
           isSmall
-          label={t('place.openMap')}
+          label={t('venue.openMap')}
           onPress={() => openLink(placeUrl)}
         />
       </Card>

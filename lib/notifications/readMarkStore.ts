@@ -1,5 +1,6 @@
 import { dequal } from 'dequal';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { memoizeByIdentity } from '@/domain/memoizeByIdentity';
 import { advanceReadMarks } from '@/domain/notices/readMarks';
 import type { UserData } from '@/lib/userData';
 import type { Notice } from '@/schemas/notice';
@@ -17,7 +18,7 @@ const signedOutStore = createStore<ReadMarkState>(() => ({
   readMarks: null,
   markNoticesRead: () => undefined,
 }));
-const storesByUser = new WeakMap<UserData, StoreApi<ReadMarkState>>();
+const getUserStore = memoizeByIdentity(createReadMarkStore);
 
 function createReadMarkStore({ storage }: UserData): StoreApi<ReadMarkState> {
   const store = createStore<ReadMarkState>((setState, getState) => ({
@@ -41,8 +42,5 @@ function createReadMarkStore({ storage }: UserData): StoreApi<ReadMarkState> {
 export function getReadMarkStore(
   userData: UserData | null,
 ): StoreApi<ReadMarkState> {
-  if (!userData) return signedOutStore;
-  const store = storesByUser.get(userData) ?? createReadMarkStore(userData);
-  storesByUser.set(userData, store);
-  return store;
+  return userData ? getUserStore(userData) : signedOutStore;
 }

@@ -3,7 +3,6 @@ export const dressCode = {
   theme: 'Theme',
   posterCredit: 'Made with Brindalo',
   card: {
-    updatedLabel: 'Dress code, updated: {{summary}}',
     updated: 'Updated',
     open: 'See what to wear',
   },
@@ -246,7 +245,7 @@ export const dressCode = {
     hostWords: 'From the host',
     whatWorks: 'What works',
     leaveAtHome: 'Leave at home',
-    venue: 'About the place',
+    venue: 'About the venue',
     inspiration: 'See inspiration',
     illustration: 'Example outfits: {{name}}',
   },

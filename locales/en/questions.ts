@@ -17,7 +17,6 @@ export const questions = {
     subtitle: 'Each guest and companion answers for themselves.',
     empty: 'No questions yet. Guests will only say whether they’re going.',
     add: 'Add a question',
-    edit: 'Edit question: {{prompt}}',
     untitled: 'Untitled question',
     moreOptions: '+{{count}} more',
     deadline: 'By {{deadline}}',

@@ -5,7 +5,6 @@ export const dressCode: typeof english = {
   theme: 'Temática',
   posterCredit: 'Hecho con Brindalo',
   card: {
-    updatedLabel: 'Código de vestimenta, actualizado: {{summary}}',
     updated: 'Actualizado',
     open: 'Mira qué ponerte',
   },

@@ -18,7 +18,6 @@ import { offline } from './offline';
 import { panel } from './panel';
 import { panelPayments } from './panelPayments';
 import { payments } from './payments';
-import { place } from './place';
 import { privacy } from './privacy';
 import { profile } from './profile';
 import { questions } from './questions';
@@ -28,6 +27,7 @@ import { share } from './share';
 import { shell } from './shell';
 import { templates } from './templates';
 import { validation } from './validation';
+import { venue } from './venue';
 import { wizard } from './wizard';
 
 export const es = {
@@ -51,7 +51,6 @@ export const es = {
   panel,
   panelPayments,
   payments,
-  place,
   privacy,
   profile,
   questions,
@@ -61,5 +60,6 @@ export const es = {
   shell,
   templates,
   validation,
+  venue,
   wizard,
 };

@@ -19,7 +19,6 @@ export const questions: typeof english = {
     subtitle: 'Cada invitado y acompañante tiene sus respuestas.',
     empty: 'Aún no hay preguntas. Los invitados solo dirán si van.',
     add: 'Añadir una pregunta',
-    edit: 'Editar pregunta: {{prompt}}',
     untitled: 'Pregunta sin título',
     moreOptions: '{{count}} más',
     deadline: 'Hasta {{deadline}}',

@@ -45,7 +45,7 @@ test('@dress-code text alone is enough', async ({ page, t }) => {
 
   expect(event.dressCodeDetails).toBeNull();
   await getButton(page, t('share.openEvent')).click();
-  await getButton(page, 'Dress code: Anything with flowers').click();
+  await getButton(page, /^Dress code Anything with flowers/).click();
   await expect(page.getByTestId('dress-code-guide')).toContainText(
     'Anything with flowers',
   );
@@ -68,7 +68,7 @@ test('@dress-code a full wedding code reaches the invitation and the guide', asy
     .getByRole('switch', { name: /^Avoiding them is required/ })
     .click();
   await getField(page, 'Reason to avoid them').fill('Reserved for the couple');
-  await getButton(page, /^About the place/).click();
+  await getButton(page, /^About the venue/).click();
   await checkAll(page, ['On grass', 'Cold evening']);
   await getButton(page, /^Inspiration/).click();
   await getField(page, 'Inspiration link').fill('example.com/board');
@@ -83,7 +83,7 @@ test('@dress-code a full wedding code reaches the invitation and the guide', asy
   ).toBeVisible();
   await getField(guestPage, t('join.nameLabel')).fill('Ana');
   await getButton(guestPage, t('join.replies.yes')).click();
-  await getButton(guestPage, /^Dress code: Black tie/).click();
+  await getButton(guestPage, /^Dress code Black tie/).click();
   const guide = guestPage.getByTestId('dress-code-guide');
   await expect(
     guide.getByRole('img', { name: 'Example outfits: Black tie' }),
@@ -101,7 +101,7 @@ test('@dress-code a change reaches a guest, and shows as updated until it is ope
   const guestPage = await openDevice();
   await signInDevice(guestPage, await joinGuest(event, 'Ana'));
   await guestPage.goto(`/events/${event.eventId}`);
-  await expect(getButton(guestPage, /^Dress code: Cocktail/)).toBeVisible();
+  await expect(getButton(guestPage, /^Dress code Cocktail/)).toBeVisible();
 
   await openEditor(page, event.organizer, event.eventId, 'dressCode');
   await page.getByRole('radio', { name: /^Black tie:/ }).click();
@@ -110,10 +110,10 @@ test('@dress-code a change reaches a guest, and shows as updated until it is ope
   await expect(
     guestPage.getByText(/Cocktail.* → Black tie/).first(),
   ).toBeVisible();
-  await getButton(guestPage, /^Dress code, updated: Black tie/).click();
+  await getButton(guestPage, /^Dress code Updated Black tie/).click();
   await expect(guestPage.getByTestId('dress-code-guide')).toBeVisible();
   await getButton(guestPage, t('common.back')).click();
-  await expect(getButton(guestPage, /^Dress code: Black tie/)).toBeVisible();
+  await expect(getButton(guestPage, /^Dress code Black tie/)).toBeVisible();
 });
 
 test('@dress-code a color team fills up', async ({ page, openDevice, t }) => {
@@ -121,7 +121,7 @@ test('@dress-code a color team fills up', async ({ page, openDevice, t }) => {
   await advanceThrough(page, t, ['menu', 'dressCode']);
   await getButton(page, 'Add team question').click();
   await advanceThrough(page, t, ['questions']);
-  await openQuestion(page, t, 'Pick your team colour');
+  await openQuestion(page, 'Pick your team colour');
   await getField(await expandOption(page, t, 'Red'), 'Places').fill('1');
   await getButton(page, 'Done').click();
   const { id: eventId, code, questions } = await publishDraft(page, t);

@@ -45,7 +45,7 @@ test('two administrators editing at once never overwrite each other silently', a
   await openEditor(adminPage, admin, event.eventId, 'details');
 
   await getField(adminPage, 'Title').fill('Adri’s dinner');
-  await getField(adminPage, t('place.venueName')).fill('Casa Lucio');
+  await getField(adminPage, t('venue.venueName')).fill('Casa Lucio');
   await getField(organizerPage, 'Title').fill('Olga’s dinner');
   await getButton(organizerPage, 'Save changes').click();
   await expect(getField(organizerPage, 'Title')).toBeHidden();
@@ -100,7 +100,7 @@ test('editing a question with answers protects the places taken and names who is
     page.getByText('Meat · €35.00 · 10 places · 2 taken'),
   ).toBeVisible();
 
-  await openQuestion(page, t, 'Main');
+  await openQuestion(page, 'Main');
   const meat = await expandOption(page, t, 'Meat');
   await getField(meat, 'Places').fill('1');
   await getButton(page, 'Done').click();

@@ -277,7 +277,7 @@ test(
       event.organizer,
       `/events/${event.eventId}/edit/questions`,
     );
-    await openQuestion(page, t, 'Transport');
+    await openQuestion(page, 'Transport');
     await getField(await expandOption(page, t, 'Bus'), 'Price').fill('13.25');
     await clickButton(page, t('common.done'));
     await savePriceRise(page);

@@ -46,7 +46,7 @@ test('check 1: a signed-out user publishes a birthday, gets its code and QR, and
   await getButton(page, t('home.create')).click();
   await getButton(page, 'Birthday').click();
   await fillRequiredDetails(page, t);
-  await getField(page, t('place.venueName')).fill('Casa Lucio');
+  await getField(page, t('venue.venueName')).fill('Casa Lucio');
   await advanceThrough(page, t, ['menu']);
   await getField(page, t('menu.dishes.name', { number: 1 })).fill('Paella');
   await advanceThrough(page, t, ['dressCode']);
@@ -177,12 +177,10 @@ test('a failed PDF upload keeps the menu step open until its retry succeeds', as
   await expectStep(page, t, 'menu');
 
   await getButton(page, 'Retry').click();
-  await expect(page.getByText(t('menu.pdf.attached'))).toBeVisible();
-  // The editor reports the end of the upload one render after showing it.
-  await expect(async () => {
-    await getButton(page, 'Next').click();
-    await expect(page.getByText('Step 3 of 5')).toBeHidden({ timeout: 1000 });
-  }).toPass({ timeout: 10_000 });
+  await expect(
+    page.getByText(t('menu.pdf.attached'), { exact: true }),
+  ).toBeVisible();
+  await advanceThrough(page, t, ['dressCode']);
 });
 
 test('questions and options are reordered by dragging and by their buttons', async ({
@@ -197,7 +195,7 @@ test('questions and options are reordered by dragging and by their buttons', asy
 
   await dragFirstCardDown(page.getByTestId('question-card'));
   await expect(getButton(page, `Move ${allergies} up`)).toBeDisabled();
-  await openQuestion(page, t, drinks);
+  await openQuestion(page, drinks);
   await dragFirstCardDown(page.getByTestId('option-card'));
   await expect(getField(page, 'Option 1')).toHaveValue('Beer');
   await getButton(page, 'Move Water up').click();

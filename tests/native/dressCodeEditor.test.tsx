@@ -42,9 +42,9 @@ test('previews a suggestion after one press', async () => {
   await renderEditor();
   pressControl('Use suggestion: Cocktail · Avoid white and ivory');
 
-  expect(
-    screen.getByLabelText('Dress code: Cocktail · Avoid white and ivory'),
-  ).toBeOnTheScreen();
+  expect(screen.getByTestId('dress-code-card')).toHaveTextContent(
+    /Cocktail.*Avoid white and ivory/,
+  );
 });
 
 test('counts 200 emoji as 200 characters', async () => {

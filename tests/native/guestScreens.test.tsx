@@ -171,8 +171,8 @@ describe('Event', () => {
   });
 
   test.each([
-    ['before', 0, 'Dress code: Something red'],
-    ['after', 2, 'Dress code, updated: Something red'],
+    ['before', 0, /^Dress code\s*Something red/],
+    ['after', 2, /Updated\s*Something red/],
   ])(
     'labels a dress code that changed %s the member joined',
     async (_, dressCodeChangedAt, expectedName) => {

@@ -152,7 +152,7 @@ test('venue, payment, schedule and menu editors', async ({ openDevice, t }) => {
 
   await getRow(page, t('event.settings')).click();
   await getRow(page, t('settings.sections.details')).click();
-  await fillField(page, t('place.address'), 'Calle Mayor 1, Madrid');
+  await fillField(page, t('venue.address'), 'Calle Mayor 1, Madrid');
   await captureScreen(page, 'settings-venue-changed', { fullHeight: true });
   await discardEdit();
 

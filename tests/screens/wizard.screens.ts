@@ -30,7 +30,7 @@ test('wizard', async ({ page, t }) => {
   await expect(page.getByText(t('validation.dateRequired'))).toBeVisible();
   await captureScreen(page, 'wizard-details-errors');
   await fillRequiredDetails(page, t);
-  await getField(page, t('place.venueName')).fill('Casa Lucio');
+  await getField(page, t('venue.venueName')).fill('Casa Lucio');
   await getButton(page, t('wizard.details.moreTimeOptions')).click();
   await page
     .getByRole('button', { name: t('wizard.timeZone.label') })
@@ -57,7 +57,7 @@ test('wizard', async ({ page, t }) => {
   await page
     .getByRole('button', { name: t('questions.suggestions.dishes') })
     .click();
-  await openQuestion(page, t, t('templates.dishPrompt'));
+  await openQuestion(page, t('templates.dishPrompt'));
   await getButton(page, t('questions.paste.title')).click();
   await getField(page, t('questions.paste.label')).fill(
     '• Risotto 28 €\n• Paella 30 €',
@@ -123,7 +123,7 @@ test('edit event', async ({ page, t }) => {
   await getField(page, t('questions.attendance.price')).fill('10');
   await captureScreen(page, 'edit-questions');
 
-  await openQuestion(page, t, t('templates.dishPrompt'));
+  await openQuestion(page, t('templates.dishPrompt'));
   await getButton(
     page,
     t('questions.options.remove', { label: 'Solomillo' }),

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { documentPaths } from '@/domain/documentPaths';
 import { readDocument, signInDevice } from './scenario';
-import { getButton, getField } from './controls';
+import { getButton, getByLabelStart, getField } from './controls';
 
 export const NEXT_YEAR = new Date().getFullYear() + 1;
 
@@ -54,8 +54,12 @@ export async function openEditor(page, user, eventId, section) {
   await page.goto(`/events/${eventId}/edit/${section}`);
 }
 
-export async function openQuestion(page, t, prompt) {
-  await getButton(page, t('questions.list.edit', { prompt })).click();
+export async function openQuestion(page, prompt) {
+  await getByLabelStart(
+    page.getByTestId('question-card'),
+    'button',
+    prompt,
+  ).click();
 }
 
 /** Expands an option's price and places, and returns its card. */

@@ -1,4 +1,4 @@
-export const place = {
+export const venue = {
   title: 'Where',
   venueName: 'Venue name',
   venueNamePlaceholder: 'E.g. Casa Lucio',

@@ -1,6 +1,6 @@
-import type { place as english } from '@/locales/en/place';
+import type { venue as english } from '@/locales/en/venue';
 
-export const place: typeof english = {
+export const venue: typeof english = {
   title: 'Dónde',
   venueName: 'Nombre del lugar',
   venueNamePlaceholder: 'Ej.: Casa Lucio',
