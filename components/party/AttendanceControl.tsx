@@ -41,7 +41,16 @@ type AttendanceFieldsProps = {
 
 const REPLIES: Attending[] = ['yes', 'unknown', 'no'];
 
-const AttendanceFields = memo(function AttendanceFields({ title, state, personId, reply, format, isDisabled, onReply, onCommand }: AttendanceFieldsProps) {
+const AttendanceFields = memo(function AttendanceFields({
+  title,
+  state,
+  personId,
+  reply,
+  format,
+  isDisabled,
+  onReply,
+  onCommand,
+}: AttendanceFieldsProps) {
   const { t } = useTranslation();
   const { going, canGo } = state;
   const { priceCents } = going.option;
@@ -76,8 +85,8 @@ const AttendanceFields = memo(function AttendanceFields({ title, state, personId
         }))}
         value={reply}
         onChange={(attending) => {
-if (attending !== reply) onReply(attending);
-}}
+          if (attending !== reply) onReply(attending);
+        }}
         isDisabled={isDisabled}
       />
       <WaitingListControl
@@ -124,5 +133,16 @@ export function AttendanceControl({
       });
   });
 
-  return <AttendanceFields title={title} state={state} personId={person.id} reply={state.going.isWaiting ? null : person.attending} format={format} isDisabled={findPartyRestriction(editor.context) !== null} onReply={changeReply} onCommand={submitCommand} />;
+  return (
+    <AttendanceFields
+      title={title}
+      state={state}
+      personId={person.id}
+      reply={state.going.isWaiting ? null : person.attending}
+      format={format}
+      isDisabled={findPartyRestriction(editor.context) !== null}
+      onReply={changeReply}
+      onCommand={submitCommand}
+    />
+  );
 }
