@@ -56,7 +56,9 @@ export const joinEvent: UseCase<'joinEvent'> = async (input, context) => {
               isWaiting: true,
             }
           : { type: 'setAttendance', personIds: [personId], attending };
-      const party = await applyCommands(scope, undecidedParty, [command], {
+      // Joining undecided needs no command, so it also works once the event is over.
+      const commands = attending === 'unknown' ? [] : [command];
+      const party = await applyCommands(scope, undecidedParty, commands, {
         isAdministrator: false,
       });
       await attachMember(scope, { profile, party, role: 'guest', nameChoice });

@@ -101,7 +101,10 @@ test('an event that fills up while the guest types offers the waiting list', asy
   const event = await publishEvent({
     attendance: { ...EMPTY_ATTENDANCE, capacity: 2 },
   });
-  await page.goto(`/e/${event.code}`);
+  await Promise.all([
+    page.waitForResponse('**/lookupEvent'),
+    page.goto(`/e/${event.code}`),
+  ]);
   await page.getByLabel(t('join.nameLabel')).fill('Pepe');
   await joinGuest(event, 'Ana');
 
