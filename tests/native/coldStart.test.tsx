@@ -19,6 +19,7 @@ jest.mock('expo-constants', () => ({
     },
   },
 }));
+jest.unmock('react-native-gesture-handler');
 jest.useFakeTimers();
 
 async function launchApp(entryPoint) {

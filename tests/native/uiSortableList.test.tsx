@@ -3,6 +3,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SortableList } from '@/components/ui/SortableList';
 import { renderWithUi } from '@/tests/support/renderWithUi';
 
+jest.unmock('react-native-gesture-handler');
 jest.useFakeTimers();
 
 async function renderList() {

@@ -12,6 +12,7 @@ import { buildQuestion } from '@/tests/support/eventContent';
 import { mockGuestSession } from '@/tests/support/mockGuestSession';
 import { renderLinkedApp } from '@/tests/support/renderLinkedApp';
 
+jest.unmock('react-native-gesture-handler');
 jest.mock('@/lib/appServices', () => ({
   getAppServices: () => ({ fileStore: null }),
 }));
@@ -163,7 +164,7 @@ describe('the Question editor', () => {
     await renderEditor('questions', {
       questions: [buildQuestion('Main', { Meat: {}, Fish: {}, Pasta: {} })],
     });
-    await pressButton('Edit question: Main');
+    await fireEventAsync.press(await screen.findByText('Main'));
   });
 
   test('returns to the questions on the hardware back button, keeping the edit', async () => {

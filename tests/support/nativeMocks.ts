@@ -66,3 +66,12 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   getRandomValues: jest.requireActual('node:crypto').randomFillSync,
 }));
+
+// A sheet needs only the root view, and the real module loads all of Reanimated.
+// A test that renders a SortableList calls `jest.unmock`.
+jest.mock('react-native-gesture-handler', () => ({
+  GestureHandlerRootView: 'GestureHandlerRootView',
+}));
+
+// The preset's `jest.fn` retains every call, and React reads the clock for each fiber.
+performance.now = Date.now;
