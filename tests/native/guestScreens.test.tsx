@@ -175,14 +175,14 @@ describe('Event', () => {
     ['after', 2, /Updated\s*Something red/],
   ])(
     'labels a dress code that changed %s the member joined',
-    async (_, dressCodeChangedAt, expectedName) => {
+    async (_, dressCodeChangedAt, expectedText) => {
       await renderEventPath('', {
         dressCode: 'Something red',
         dressCodeChangedAt,
       });
       expect(
-        await screen.findByRole('button', { name: expectedName }),
-      ).toBeOnTheScreen();
+        await screen.findByRole('button', { name: /Something red/ }),
+      ).toHaveTextContent(expectedText);
     },
   );
 });
