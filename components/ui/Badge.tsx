@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -7,7 +8,11 @@ import { useTheme } from '@/hooks/useTheme';
 
 type BadgeProps = { label: string; icon?: IconName; tone?: Tone | 'onCover' };
 
-export function Badge({ label, icon, tone = 'neutral' }: BadgeProps) {
+export const Badge = memo(function Badge({
+  label,
+  icon,
+  tone = 'neutral',
+}: BadgeProps) {
   const { tones } = useTheme();
   const backgroundColor =
     tone === 'onCover' ? fixedColors.coverChip : tones[tone].background;
@@ -22,7 +27,7 @@ export function Badge({ label, icon, tone = 'neutral' }: BadgeProps) {
       </Row>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Keeps the pill at its content width without overriding the parent's alignment.

@@ -1,4 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { getTextColor, type TextTone } from '@/components/ui/Text';
 import { useTheme } from '@/hooks/useTheme';
@@ -13,7 +14,12 @@ type IconProps = {
 };
 
 /** Decorative: the control or text beside it carries the accessible name. */
-export function Icon({ name, size = 20, tone = 'default', color }: IconProps) {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  tone = 'default',
+  color,
+}: IconProps) {
   const theme = useTheme();
 
   return (
@@ -26,4 +32,4 @@ export function Icon({ name, size = 20, tone = 'default', color }: IconProps) {
       />
     </View>
   );
-}
+});

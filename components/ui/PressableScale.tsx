@@ -1,17 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import {
-  Animated,
-  Pressable,
-  type PressableProps,
-  type Role,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
-import { HAS_NATIVE_DRIVER, useReducedMotion } from '@/components/ui/motion';
+import type { PressableProps, Role, StyleProp, ViewStyle } from 'react-native';
+import { useReducedMotion } from '@/components/ui/motion';
 import {
   getSpaceKeyProps,
   playPressHaptic,
 } from '@/components/ui/pressBehavior';
+import { ScalingPressable } from '@/components/ui/ScalingPressable';
 
 export type PressableScaleProps = Omit<
   PressableProps,
@@ -25,7 +19,6 @@ export type PressableScaleProps = Omit<
   children?: ReactNode;
 };
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const SPACE_KEY_ROLES: Role[] = ['checkbox', 'radio', 'switch', 'tab'];
 const PRESSED_STYLE = { opacity: 0.75 };
 
@@ -38,19 +31,8 @@ export function PressableScale({
   ...pressableProps
 }: PressableScaleProps) {
   const isMotionReduced = useReducedMotion();
-  const [scale] = useState(() => new Animated.Value(1));
   const [isPressed, setIsPressed] = useState(false);
   const handlesSpaceKey = !isDisabled && SPACE_KEY_ROLES.includes(role);
-
-  function updatePressed(isNowPressed: boolean) {
-    setIsPressed(isNowPressed);
-    if (isMotionReduced) return;
-    Animated.timing(scale, {
-      toValue: isNowPressed ? pressedScale : 1,
-      duration: 100,
-      useNativeDriver: HAS_NATIVE_DRIVER,
-    }).start();
-  }
 
   function handlePress() {
     playPressHaptic();
@@ -58,15 +40,16 @@ export function PressableScale({
   }
 
   return (
-    <AnimatedPressable
+    <ScalingPressable
       {...pressableProps}
       {...(handlesSpaceKey && getSpaceKeyProps(onPress))}
       role={role}
       disabled={isDisabled}
       onPress={handlePress}
-      onPressIn={() => updatePressed(true)}
-      onPressOut={() => updatePressed(false)}
-      style={[style, isPressed && PRESSED_STYLE, { transform: [{ scale }] }]}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      style={[style, isPressed && PRESSED_STYLE]}
+      scale={isPressed && !isMotionReduced ? pressedScale : 1}
     />
   );
 }

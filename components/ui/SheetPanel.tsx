@@ -2,10 +2,20 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  memo,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -22,7 +32,14 @@ export type SheetProps = {
   children: ReactNode;
 };
 
+type SheetFrameProps = SheetProps & {
+  sheetRef: Ref<BottomSheet>;
+  onSwipeClose: () => void;
+};
+
 const OPEN_ANIMATION = { duration: 240 };
+
+const SheetOpenContext = createContext(true);
 
 // The library's background and handle have a slider role and untranslated labels.
 function SheetBackground({ style }: BottomSheetBackgroundProps) {
@@ -52,26 +69,67 @@ function SheetHandle() {
   );
 }
 
+function SheetContent({ children }: { children: ReactNode }) {
+  const isOpen = useContext(SheetOpenContext);
+  const insets = useSafeAreaInsets();
+  const bottomInset = useKeyboardVisibility() ? 0 : insets.bottom;
+  return (
+    <View
+      style={[
+        styles.content,
+        !isOpen && styles.closing,
+        { paddingBottom: bottomInset + spacing.xl },
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
 // Keeps its last props while closing, when callers have often cleared their selection.
-const SheetContent = memo(
-  function SheetContent({ title, onClose, children }: SheetProps) {
+const SheetFrame = memo(
+  function SheetFrame({
+    title,
+    onClose,
+    children,
+    sheetRef,
+    onSwipeClose,
+  }: SheetFrameProps) {
     const { t } = useTranslation();
     return (
-      <>
-        <Row>
-          <Text variant="heading" style={styles.title}>
-            {title}
-          </Text>
-          <IconButton
-            icon="x"
-            label={t('common.close')}
-            tone="neutral"
-            isTinted
-            onPress={onClose}
-          />
-        </Row>
-        {children}
-      </>
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        // An attached sheet clips its container, which a browser scrolls on focus.
+        detached
+        enableOverDrag={false}
+        enablePanDownToClose
+        enableContentPanningGesture={false}
+        animationConfigs={OPEN_ANIMATION}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        onClose={onSwipeClose}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <SheetContent>
+            <Row>
+              <Text variant="heading" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton
+                icon="x"
+                label={t('common.close')}
+                tone="neutral"
+                isTinted
+                onPress={onClose}
+              />
+            </Row>
+            {children}
+          </SheetContent>
+        </BottomSheetScrollView>
+      </BottomSheet>
     );
   },
   (_previousProps, nextProps) => !nextProps.isOpen,
@@ -79,8 +137,6 @@ const SheetContent = memo(
 
 export function SheetPanel(props: SheetProps) {
   const { isOpen, onClose } = props;
-  const insets = useSafeAreaInsets();
-  const bottomInset = useKeyboardVisibility() ? 0 : insets.bottom;
   const sheetRef = useRef<BottomSheet>(null);
   const [swipeCount, setSwipeCount] = useState(0);
 
@@ -90,40 +146,20 @@ export function SheetPanel(props: SheetProps) {
     else if (swipeCount > 0) sheetRef.current?.expand();
   }, [isOpen, swipeCount]);
 
-  function handleSwipeClose() {
+  const handleSwipeClose = useLatestCallback(() => {
     if (!isOpen) return;
     onClose();
     setSwipeCount((count) => count + 1);
-  }
+  });
 
   return (
-    <BottomSheet
-      ref={sheetRef}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      // An attached sheet clips its container, which a browser scrolls on focus.
-      detached
-      enableOverDrag={false}
-      enablePanDownToClose
-      enableContentPanningGesture={false}
-      animationConfigs={OPEN_ANIMATION}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-      onClose={handleSwipeClose}
-    >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          style={[
-            styles.content,
-            !isOpen && styles.closing,
-            { paddingBottom: bottomInset + spacing.xl },
-          ]}
-        >
-          <SheetContent {...props} />
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheet>
+    <SheetOpenContext value={isOpen}>
+      <SheetFrame
+        {...props}
+        sheetRef={sheetRef}
+        onSwipeClose={handleSwipeClose}
+      />
+    </SheetOpenContext>
   );
 }
 

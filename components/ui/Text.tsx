@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -48,7 +49,7 @@ export function getTextColor({ colors, tones }: Theme, tone: TextTone): string {
   }
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone = 'default',
   weight,
@@ -70,4 +71,4 @@ export function Text({
       {...textProps}
     />
   );
-}
+});

@@ -1,7 +1,3 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -15,19 +11,13 @@ import {
 } from 'react-native-safe-area-context';
 import { resolveConfirmation, useConfirmStore } from '@/components/ui/confirm';
 import { Dialog } from '@/components/ui/Dialog';
+import { FONT_SOURCES } from '@/components/ui/fontSources';
 import { useReducedMotionSubscription } from '@/components/ui/motion';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { FontsLoadedContext } from '@/components/ui/useFontStyle';
 import { useTheme } from '@/hooks/useTheme';
 
 type UiProviderProps = { children: ReactNode };
-
-const FONT_SOURCES = {
-  Inter_400Regular,
-  Inter_500Medium,
-  Inter_600SemiBold,
-  Inter_700Bold,
-};
 
 // Without metrics the provider's first commit is empty, which would blank the server-rendered page.
 const INITIAL_METRICS =
