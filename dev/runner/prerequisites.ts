@@ -25,15 +25,10 @@ export function requireJava(): void {
 
 export function requireChromium(): string {
   const configuredPath = process.env.CHROMIUM_PATH;
-  // The headless shell opens a browser context in under half the time.
+
   const candidates = configuredPath
     ? [configuredPath]
-    : [
-        'chromium-headless-shell',
-        'chromium',
-        'chromium-browser',
-        'google-chrome',
-      ];
+    : ['chromium', 'chromium-browser', 'google-chrome'];
   const executablePath = candidates
     .map((candidate) => which.sync(candidate, { nothrow: true }))
     .find(Boolean);

@@ -1,5 +1,4 @@
 import { readDeviceUser } from './invitations';
-import { readDeviceUser } from './invitations';
 import { signInDevice } from './scenario';
 import { fillField } from './controls';
 
