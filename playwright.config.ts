@@ -5,25 +5,6 @@ import { resolveProjectPath } from '@/scripts/paths';
 
 const isCi = Boolean(process.env.CI);
 
-/** This switch replaces Playwright's own, so it repeats the entries that the tests rely on. */
-const DISABLED_CHROMIUM_FEATURES = [
-  // Each of these starts a renderer for the browser's own interface in every context.
-  'InitialWebUI',
-  'PreloadTopChromeWebUI',
-  'WebUIOmniboxAimPopup',
-  'WebUIOmniboxFullPopup',
-  'WebUIOmniboxPopup',
-  // From Playwright's list.
-  'AimEnabled',
-  'AvoidUnnecessaryBeforeUnloadCheckSync',
-  'DestroyProfileOnBrowserClose',
-  'MediaRouter',
-  'NetworkTimeServiceQuerying',
-  'OptimizationHints',
-  'PaintHolding',
-  'PreconnectToSearch',
-];
-
 export default defineConfig({
   outputDir: resolveProjectPath('test-results'),
   reporter: 'list',

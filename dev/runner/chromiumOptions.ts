@@ -2,11 +2,31 @@ import type { LaunchOptions } from '@playwright/test';
 import { LOOPBACK_HOST } from '@/dev/emulatorSettings';
 import { requireChromium } from './prerequisites';
 
+/** This switch replaces Playwright's own, so it repeats the entries that the tests rely on. */
+const DISABLED_CHROMIUM_FEATURES = [
+  // Each of these starts a renderer for the browser's own interface in every context.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  // From Playwright's list.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 /** Options for a Chromium that resolves only loopback hosts. */
 export function getChromiumOptions(): LaunchOptions {
   return {
     executablePath: requireChromium(),
     args: [
+      `--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`,
       '--disable-gpu',
       '--disable-quic',
       '--no-proxy-server',
