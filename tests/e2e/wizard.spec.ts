@@ -23,14 +23,20 @@ async function dragFirstCardDown(cards) {
     .nth(1)
     .evaluate((card) => card.scrollIntoView({ block: 'center' }));
   const handle = cards.first().getByTestId('drag-handle');
-  await handle.hover();
+  const restingWidth = (await cards.nth(1).boundingBox()).width;
+  // The list ignores a press until it has measured its cards. An active card is scaled up.
+  await expect(async () => {
+    await mouse.up();
+    await handle.hover();
+    await mouse.down();
+    await expect
+      .poll(async () => (await cards.first().boundingBox()).width, {
+        timeout: 2000,
+      })
+      .toBeGreaterThan(restingWidth);
+  }).toPass({ timeout: 20_000 });
   const { x, y, width, height } = await handle.boundingBox();
   const secondBox = await cards.nth(1).boundingBox();
-  await mouse.down();
-  // The card is scaled up once the drag is active; an earlier move cancels it.
-  await expect
-    .poll(async () => (await cards.first().boundingBox()).width)
-    .toBeGreaterThan(secondBox.width);
   await mouse.move(x + width / 2, y + height + secondBox.height, { steps: 20 });
   await expect
     .poll(async () => (await cards.nth(1).boundingBox()).y)

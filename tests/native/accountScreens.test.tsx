@@ -28,8 +28,6 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: 'Europe/Madrid' }],
 }));
 
-jest.useFakeTimers();
-
 let member;
 
 beforeEach(async () => {

@@ -20,7 +20,6 @@ jest.mock('expo-constants', () => ({
   },
 }));
 jest.unmock('react-native-gesture-handler');
-jest.useFakeTimers();
 
 async function launchApp(entryPoint) {
   jest.requireActual(entryPoint);

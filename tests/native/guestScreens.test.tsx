@@ -28,7 +28,6 @@ import { mockGuestSession } from '@/tests/support/mockGuestSession';
 import { renderLinkedApp } from '@/tests/support/renderLinkedApp';
 
 jest.mock('@/lib/sharing', () => ({ shareFile: jest.fn() }));
-jest.useFakeTimers();
 
 const ANSWER_PATH = `/answer/${GUEST_ID}`;
 const ADD_ANA = buildCompanionCommand('Ana');

@@ -13,7 +13,7 @@ jest.mock('@/hooks/useMemberships', () => ({ useMemberEvents: jest.fn() }));
 jest.mock('@/hooks/useUnreadNotices', () => ({
   useUnreadNotices: () => [{ eventId: 'wedding' }, { eventId: 'wedding' }],
 }));
-jest.useFakeTimers({ now: NOW });
+beforeAll(() => jest.setSystemTime(NOW));
 
 const MEMBER_EVENTS = [
   buildMemberEvent({

@@ -41,8 +41,6 @@ async function typeText(label, text) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }
 
-jest.useFakeTimers();
-
 beforeEach(() => {
   jest.clearAllMocks();
   sessionStore.setState({ isLoading: false, user: null });

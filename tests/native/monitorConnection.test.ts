@@ -20,7 +20,6 @@ jest.mock('@/lib/firebase/firestore', () => ({
 jest.mock('@/lib/firebase/queries', () => ({
   buildMembershipsQuery: jest.fn(),
 }));
-jest.useFakeTimers();
 
 let stopMonitoring;
 

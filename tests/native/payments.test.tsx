@@ -87,7 +87,6 @@ function pressControl(name, role = 'button') {
   return fireEventAsync.press(screen.getAllByRole(role, { name }).at(-1));
 }
 
-jest.useFakeTimers();
 beforeEach(() => {
   jest.clearAllMocks();
   resolveConfirmation(false);

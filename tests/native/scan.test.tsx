@@ -39,8 +39,6 @@ function findCamera() {
   return screen.findByTestId('qr-camera', { includeHiddenElements: true });
 }
 
-jest.useFakeTimers();
-
 beforeEach(() => {
   jest.clearAllMocks();
   sessionStore.setState({ isLoading: false, user: null });

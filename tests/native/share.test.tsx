@@ -31,7 +31,6 @@ async function pressOnShareScreen(name) {
   await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
-jest.useFakeTimers();
 beforeEach(() => jest.clearAllMocks());
 
 test('Share invitation opens the system share sheet with the link', async () => {

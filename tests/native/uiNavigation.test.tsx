@@ -11,8 +11,6 @@ function TabScreen({ route }) {
   return <Screen title={route.name} hasTabBar />;
 }
 
-jest.useFakeTimers();
-
 test('pressing a tab of the FloatingTabBar shows its screen', async () => {
   await renderWithUi(
     <NavigationContainer>

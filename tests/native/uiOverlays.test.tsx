@@ -59,7 +59,6 @@ function advanceTime(durationMs) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   resolveConfirmation(false);
   hideToast();
 });

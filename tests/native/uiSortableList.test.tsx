@@ -4,7 +4,6 @@ import { SortableList } from '@/components/ui/SortableList';
 import { renderWithUi } from '@/tests/support/renderWithUi';
 
 jest.unmock('react-native-gesture-handler');
-jest.useFakeTimers();
 
 async function renderList() {
   const onReorder = jest.fn();

@@ -13,3 +13,7 @@ for (const level of ['warn', 'error']) {
 
 // React Native only logs faults such as text outside <Text> or a duplicate key.
 afterEach(() => expect(loggedProblems.splice(0)).toEqual([]));
+
+// A real timer would update components outside act(), depending on the machine's load.
+// Installed after the imports, so that TZDate extends the real Date.
+beforeAll(() => jest.useFakeTimers());
