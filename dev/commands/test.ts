@@ -29,22 +29,25 @@ async function runJestProjects(
   ]).catch(recordFailure);
 }
 
-async function runJestSuites(): Promise<void> {
-  // One core is left for the web export and the emulators' startup.
-  const workerCount = Math.max(1, availableParallelism() - 1);
+async function exportThenTestBackend(): Promise<void> {
   await Promise.all([
+    exportPreviewBuild(),
     startEmulators({ mode: 'ephemeral' }),
-    runJestProjects(['domain', 'ios', 'android'], workerCount),
   ]);
   await runJestProjects(['emulator'], 1);
+  await seedSamples();
 }
 
 runCommand(async () => {
   requireChromium();
   await checkPreviewPrerequisites();
 
-  await Promise.all([exportPreviewBuild(), runJestSuites()]);
-  await seedSamples();
+  // One core is left for the other branch.
+  const workerCount = Math.max(1, availableParallelism() - 1);
+  await Promise.all([
+    exportThenTestBackend(),
+    runJestProjects(['domain', 'ios', 'android'], workerCount),
+  ]);
   await servePreviewBuild();
   await runNodeTool('playwright', ['test']).catch(recordFailure);
 
