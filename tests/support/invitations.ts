@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { documentPaths } from '@/domain/documentPaths';
+import { addListedParties } from './panelScenario';
 import { readDocument } from './scenario';
 
 /** Adds a party as the organizer and returns the token of its personal link. */
@@ -8,12 +8,9 @@ export async function createPersonalInvitation(
   name,
   companionNames = [],
 ) {
-  const partyId = randomUUID();
-  await organizer.call('addParties', {
-    eventId,
-    attending: 'yes',
-    parties: [{ partyId, name, companionNames, unnamedCompanionCount: 0 }],
-  });
+  const [{ id: partyId }] = await addListedParties({ eventId, organizer }, [
+    [name, ...companionNames],
+  ]);
   const { token } = await organizer.call('createPersonalLink', {
     eventId,
     partyId,

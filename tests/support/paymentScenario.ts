@@ -4,6 +4,7 @@ import { documentPaths } from '@/domain/documentPaths';
 import { toPaymentItem } from '@/domain/payments/paymentRecords';
 import { isOwed } from '@/domain/payments/status';
 import { buildQuestion, DAY_MS } from './eventContent';
+import { addListedParties, submitAsOrganizer } from './panelScenario';
 import { publishEvent, readDocument } from './scenario';
 
 export const IBAN = 'ES9121000418450200051332';
@@ -52,24 +53,15 @@ export function publishPricedEvent() {
 }
 
 /** Adds parties without accounts in one call. Each has the `submit` and `readParty` of a joined guest. */
-export async function addListedGuests({ eventId, organizer }, names) {
-  const parties = names.map((name) => ({
-    partyId: randomUUID(),
-    name,
-    companionNames: [],
-    unnamedCompanionCount: 0,
-  }));
-  await organizer.call('addParties', { eventId, attending: 'yes', parties });
-  return parties.map(({ partyId }) => ({
-    partyId,
-    submit: (command) =>
-      organizer.call('submitAnswer', {
-        eventId,
-        partyId,
-        command,
-        stamp: null,
-      }),
-    readParty: () => readDocument(documentPaths.party(eventId, partyId)),
+export async function addListedGuests(event, names) {
+  const parties = await addListedParties(
+    event,
+    names.map((name) => [name]),
+  );
+  return parties.map((party) => ({
+    partyId: party.id,
+    submit: (command) => submitAsOrganizer(event, party, command),
+    readParty: () => readDocument(documentPaths.party(event.eventId, party.id)),
   }));
 }
 
