@@ -1,17 +1,9 @@
-import { Appearance } from 'react-native';
-import { create } from 'zustand';
-import { darkTheme, lightTheme, type Theme } from '@/constants/theme';
+import { createContext, useContext } from 'react';
+import { lightTheme, type Theme } from '@/constants/theme';
 
-function getSystemTheme(): Theme {
-  return Appearance.getColorScheme() === 'dark' ? darkTheme : lightTheme;
-}
-
-// One subscription for the app: in a browser `useColorScheme` evaluates a media query on every render.
-const useThemeStore = create(getSystemTheme);
-Appearance.addChangeListener(() =>
-  useThemeStore.setState(getSystemTheme(), true),
-);
+/** `UiProvider` sets it from the system's color scheme. */
+export const ThemeContext = createContext(lightTheme);
 
 export function useTheme(): Theme {
-  return useThemeStore();
+  return useContext(ThemeContext);
 }

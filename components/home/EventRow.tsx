@@ -24,7 +24,7 @@ export function EventRow({ event, unreadCount }: EventRowProps) {
 
   return (
     <PressableScale
-      pressedScale={1}
+      isRow
       onPress={() => navigation.navigate('Event', { eventId: event.id })}
       style={[rowStyles.row, styles.row]}
     >

@@ -57,7 +57,7 @@ export function PersonRow({
     <Row gap="none" testID="party-person" style={styles.container}>
       <PressableScale
         onPress={onPress}
-        pressedScale={1}
+        isRow
         style={[rowStyles.row, styles.button]}
       >
         <PartyAvatar party={party} person={person} size={40} />

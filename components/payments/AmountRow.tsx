@@ -52,7 +52,7 @@ export function AmountRow({
       {leadingAction}
       <PressableScale
         onPress={onPress}
-        pressedScale={1}
+        isRow
         style={[
           styles.button,
           isDense && styles.dense,

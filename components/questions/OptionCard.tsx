@@ -85,7 +85,7 @@ export function OptionCard({
         <PressableScale
           aria-label={`${t('questions.options.detailsOf', { label: name })} ${termsSummary}`.trim()}
           aria-expanded={isExpanded}
-          pressedScale={1}
+          isRow
           onPress={() => setIsExpanded(!isExpanded)}
           style={styles.toggle}
         >

@@ -103,7 +103,7 @@ export function QuestionCard({
   return (
     <Card padding="none" gap="none" testID="question-card">
       <PressableScale
-        pressedScale={1}
+        isRow
         onPress={() => onOpen(question.id)}
         style={styles.summary}
       >

@@ -1,22 +1,15 @@
-import { useEffect, useState } from 'react';
 import { Animated, StyleSheet } from 'react-native';
-import { HAS_NATIVE_DRIVER } from '@/components/ui/motion';
+import { useFadeStyle } from '@/components/ui/useFadeStyle';
 import { useTheme } from '@/hooks/useTheme';
 
 type BackdropProps = { isVisible?: boolean; onPress: () => void };
 
+const FADE = { durationMs: 180, delayMs: 0, offsetY: 0 };
+
 /** For touch and mouse only: every overlay also has a labelled button that closes it. */
 export function Backdrop({ isVisible = true, onPress }: BackdropProps) {
   const { colors } = useTheme();
-  const [opacity] = useState(() => new Animated.Value(0));
-
-  useEffect(() => {
-    Animated.timing(opacity, {
-      toValue: isVisible ? 1 : 0,
-      duration: 180,
-      useNativeDriver: HAS_NATIVE_DRIVER,
-    }).start();
-  }, [isVisible, opacity]);
+  const fadeStyle = useFadeStyle(FADE, isVisible);
 
   return (
     <Animated.View
@@ -25,7 +18,8 @@ export function Backdrop({ isVisible = true, onPress }: BackdropProps) {
       onResponderRelease={() => onPress()}
       style={[
         StyleSheet.absoluteFill,
-        { backgroundColor: colors.backdrop, opacity },
+        { backgroundColor: colors.backdrop },
+        fadeStyle,
       ]}
     />
   );

@@ -1,12 +1,16 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Row';
+import { memoizeStyle } from '@/components/ui/memoizeStyle';
 import { Text } from '@/components/ui/Text';
 import { fixedColors, radii, spacing, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 type BadgeProps = { label: string; icon?: IconName; tone?: Tone | 'onCover' };
+
+const getFillStyle = memoizeStyle((backgroundColor: string) => ({
+  backgroundColor,
+}));
 
 export const Badge = memo(function Badge({
   label,
@@ -19,12 +23,12 @@ export const Badge = memo(function Badge({
 
   return (
     <View style={styles.container}>
-      <Row gap="xs" style={[styles.badge, { backgroundColor }]}>
+      <View style={[styles.badge, getFillStyle(backgroundColor)]}>
         {icon && <Icon name={icon} size={12} tone={tone} />}
         <Text variant="small" tone={tone} style={styles.label}>
           {label}
         </Text>
-      </Row>
+      </View>
     </View>
   );
 });
@@ -34,6 +38,9 @@ const styles = StyleSheet.create({
   container: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   badge: {
     flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.md,

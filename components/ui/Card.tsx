@@ -1,4 +1,5 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
+import { memoizeStyle } from '@/components/ui/memoizeStyle';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { radii, spacing, type Spacing, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -11,6 +12,20 @@ export type CardProps = ViewProps & {
   onPress?: () => void;
 };
 
+const getLayoutStyle = memoizeStyle((gap: Spacing, padding: Spacing) => ({
+  gap: spacing[gap],
+  padding: spacing[padding],
+  borderRadius: radii.card,
+  borderWidth: 1,
+}));
+const getSurfaceStyle = memoizeStyle(
+  (backgroundColor: string, borderColor: string, boxShadow?: string) => ({
+    backgroundColor,
+    borderColor,
+    boxShadow,
+  }),
+);
+
 export function Card({
   tone,
   gap = 'md',
@@ -21,21 +36,9 @@ export function Card({
 }: CardProps) {
   const { colors, tones, shadows } = useTheme();
   const surfaceStyle = tone
-    ? {
-        backgroundColor: tones[tone].background,
-        borderColor: tones[tone].background,
-      }
-    : {
-        backgroundColor: colors.surface,
-        borderColor: colors.border,
-        boxShadow: shadows.card,
-      };
-  const cardStyle = [
-    styles.card,
-    surfaceStyle,
-    { gap: spacing[gap], padding: spacing[padding] },
-    style,
-  ];
+    ? getSurfaceStyle(tones[tone].background, tones[tone].background)
+    : getSurfaceStyle(colors.surface, colors.border, shadows.card);
+  const cardStyle = [getLayoutStyle(gap, padding), surfaceStyle, style];
 
   return onPress ? (
     <PressableScale {...viewProps} onPress={onPress} style={cardStyle} />
@@ -43,7 +46,3 @@ export function Card({
     <View {...viewProps} style={cardStyle} />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { borderRadius: radii.card, borderWidth: 1 },
-});

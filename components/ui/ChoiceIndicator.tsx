@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
+import { memoizeStyle } from '@/components/ui/memoizeStyle';
 import { DISABLED_OPACITY, radii } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -9,30 +10,37 @@ type ChoiceIndicatorProps = {
   isDisabled?: boolean;
 };
 
+const getColorStyle = memoizeStyle(
+  (borderColor: string, backgroundColor?: string) => ({
+    borderColor,
+    backgroundColor,
+  }),
+);
+
 export function ChoiceIndicator({
   kind,
   isSelected,
   isDisabled,
 }: ChoiceIndicatorProps) {
   const { colors } = useTheme();
-  const colorStyle = isSelected
-    ? { borderColor: colors.primary, backgroundColor: colors.primary }
-    : { borderColor: colors.controlBorder };
+  const isRadio = kind === 'radio';
+  // A selected radio's dot is the fill that its thick border leaves.
+  const fillColor = isRadio ? colors.onPrimary : colors.primary;
 
   return (
     <View
       style={[
         styles.indicator,
-        kind === 'radio' && styles.radio,
-        colorStyle,
+        isRadio && styles.radio,
+        isRadio && isSelected && styles.selectedRadio,
+        isSelected
+          ? getColorStyle(colors.primary, fillColor)
+          : getColorStyle(colors.controlBorder),
         isDisabled && styles.disabled,
       ]}
     >
-      {isSelected && kind === 'checkbox' && (
+      {isSelected && !isRadio && (
         <Icon name="check" size={16} tone="onPrimary" />
-      )}
-      {isSelected && kind === 'radio' && (
-        <View style={[styles.dot, { backgroundColor: colors.onPrimary }]} />
       )}
     </View>
   );
@@ -48,6 +56,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
   },
   radio: { borderRadius: radii.pill },
-  dot: { width: 8, height: 8, borderRadius: radii.pill },
+  selectedRadio: { borderWidth: 7 },
   disabled: { opacity: DISABLED_OPACITY },
 });

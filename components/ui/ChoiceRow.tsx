@@ -33,7 +33,7 @@ export function ChoiceRow({
       role={kind}
       aria-checked={isSelected}
       isDisabled={isDisabled}
-      pressedScale={1}
+      isRow
       style={[rowStyles.row, isFlush && rowStyles.flush]}
     >
       <ChoiceIndicator

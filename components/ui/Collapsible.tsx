@@ -29,7 +29,7 @@ export function Collapsible({
     <Stack gap="sm">
       <PressableScale
         aria-expanded={isOpen}
-        pressedScale={1}
+        isRow
         onPress={() => setIsOpen(!isOpen)}
         style={styles.toggle}
       >

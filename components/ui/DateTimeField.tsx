@@ -105,7 +105,7 @@ export function DateTimeField({
         <PressableScale
           aria-label={label}
           aria-valuetext={text}
-          pressedScale={1}
+          isRow
           onPress={handlePress}
           style={styles.button}
         >

@@ -1,6 +1,7 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Animated, type StyleProp, type ViewStyle } from 'react-native';
-import { HAS_NATIVE_DRIVER, useReducedMotion } from '@/components/ui/motion';
+import { useReducedMotion } from '@/components/ui/motion';
+import { useFadeStyle } from '@/components/ui/useFadeStyle';
 import { spacing } from '@/constants/theme';
 
 type FadeInProps = {
@@ -12,27 +13,21 @@ type FadeInProps = {
 
 const STAGGER_MS = 50;
 const MAX_DELAY_MS = 300;
+const NO_FADE = { durationMs: 0, delayMs: 0, offsetY: 0 };
 
 export function FadeIn({ index = 0, style, children }: FadeInProps) {
   const isMotionReduced = useReducedMotion();
-  const [opacity] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
-  const [translateY] = useState(() =>
-    opacity.interpolate({ inputRange: [0, 1], outputRange: [spacing.lg, 0] }),
+  // Content that is already on screen does not fade in when the setting changes.
+  const [fade] = useState(
+    isMotionReduced
+      ? NO_FADE
+      : {
+          durationMs: 260,
+          delayMs: Math.min(index * STAGGER_MS, MAX_DELAY_MS),
+          offsetY: spacing.lg,
+        },
   );
+  const fadeStyle = useFadeStyle(fade);
 
-  useEffect(() => {
-    if (isMotionReduced) return;
-    Animated.timing(opacity, {
-      toValue: 1,
-      duration: 260,
-      delay: Math.min(index * STAGGER_MS, MAX_DELAY_MS),
-      useNativeDriver: HAS_NATIVE_DRIVER,
-    }).start();
-  }, [index, isMotionReduced, opacity]);
-
-  return (
-    <Animated.View style={[style, { opacity, transform: [{ translateY }] }]}>
-      {children}
-    </Animated.View>
-  );
+  return <Animated.View style={[style, fadeStyle]}>{children}</Animated.View>;
 }

@@ -1,7 +1,8 @@
 import Feather from '@expo/vector-icons/Feather';
-import { memo } from 'react';
+import { memo, useContext } from 'react';
 import { View } from 'react-native';
 import { getTextColor, type TextTone } from '@/components/ui/Text';
+import { FontsLoadedContext } from '@/components/ui/useFontStyle';
 import { useTheme } from '@/hooks/useTheme';
 
 export type IconName = keyof typeof Feather.glyphMap;
@@ -21,15 +22,17 @@ export const Icon = memo(function Icon({
   color,
 }: IconProps) {
   const theme = useTheme();
-
-  return (
-    // The fixed box prevents a layout shift when the icon font loads.
-    <View aria-hidden style={{ width: size, height: size }}>
-      <Feather
-        name={name}
-        size={size}
-        color={color ?? getTextColor(theme, tone)}
-      />
-    </View>
+  const areFontsLoaded = useContext(FontsLoadedContext);
+  const glyph = (
+    <Feather
+      aria-hidden
+      name={name}
+      size={size}
+      color={color ?? getTextColor(theme, tone)}
+    />
   );
+
+  if (areFontsLoaded) return glyph;
+  // The fixed box prevents a layout shift when the icon font loads.
+  return <View style={{ width: size, height: size }}>{glyph}</View>;
 });

@@ -70,7 +70,7 @@ export function ListRow({
           aria-label={accessibleName}
           onPress={onPress}
           isDisabled={isDisabled}
-          pressedScale={1}
+          isRow
           style={style}
         >
           {content}

@@ -1,38 +1,46 @@
-import { useState, type ReactNode } from 'react';
-import type { PressableProps, Role, StyleProp, ViewStyle } from 'react-native';
-import { useReducedMotion } from '@/components/ui/motion';
 import {
-  getSpaceKeyProps,
-  playPressHaptic,
-} from '@/components/ui/pressBehavior';
-import { ScalingPressable } from '@/components/ui/ScalingPressable';
+  AndroidHaptics,
+  ImpactFeedbackStyle,
+  impactAsync,
+  performAndroidHapticsAsync,
+} from 'expo-haptics';
+import { useState } from 'react';
+import { Animated, Platform, Pressable } from 'react-native';
+import { PRESS, useReducedMotion } from '@/components/ui/motion';
+import type { PressableScaleProps } from '@/components/ui/pressableScaleProps';
 
-export type PressableScaleProps = Omit<
-  PressableProps,
-  'style' | 'children' | 'onPress' | 'onPressIn' | 'onPressOut' | 'disabled'
-> & {
-  onPress: () => void;
-  isDisabled?: boolean;
-  /** Full-width rows pass 1, and only dim. */
-  pressedScale?: number;
-  style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
-};
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-const SPACE_KEY_ROLES: Role[] = ['checkbox', 'radio', 'switch', 'tab'];
-const PRESSED_STYLE = { opacity: 0.75 };
+function playPressHaptic(): void {
+  // On Android, `impactAsync` runs the vibrator even if touch feedback is turned off.
+  const feedback =
+    Platform.OS === 'android'
+      ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
+      : impactAsync(ImpactFeedbackStyle.Light);
+  // Rejects on devices without a vibrator, where a silent press is correct.
+  feedback.catch(() => undefined);
+}
 
 export function PressableScale({
   onPress,
   isDisabled = false,
-  pressedScale = 0.96,
+  isRow = false,
   role = 'button',
   style,
-  ...pressableProps
+  ...viewProps
 }: PressableScaleProps) {
   const isMotionReduced = useReducedMotion();
   const [isPressed, setIsPressed] = useState(false);
-  const handlesSpaceKey = !isDisabled && SPACE_KEY_ROLES.includes(role);
+  const [scale] = useState(() => new Animated.Value(1));
+
+  function showPressFeedback(isShown: boolean) {
+    setIsPressed(isShown);
+    Animated.timing(scale, {
+      toValue: isShown && !isRow && !isMotionReduced ? PRESS.scale : 1,
+      duration: PRESS.durationMs,
+      useNativeDriver: true,
+    }).start();
+  }
 
   function handlePress() {
     playPressHaptic();
@@ -40,16 +48,18 @@ export function PressableScale({
   }
 
   return (
-    <ScalingPressable
-      {...pressableProps}
-      {...(handlesSpaceKey && getSpaceKeyProps(onPress))}
+    <AnimatedPressable
+      {...viewProps}
       role={role}
       disabled={isDisabled}
       onPress={handlePress}
-      onPressIn={() => setIsPressed(true)}
-      onPressOut={() => setIsPressed(false)}
-      style={[style, isPressed && PRESSED_STYLE]}
-      scale={isPressed && !isMotionReduced ? pressedScale : 1}
+      onPressIn={() => showPressFeedback(true)}
+      onPressOut={() => showPressFeedback(false)}
+      style={[
+        style,
+        isPressed && { opacity: PRESS.opacity },
+        { transform: [{ scale }] },
+      ]}
     />
   );
 }

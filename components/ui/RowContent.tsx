@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Row } from '@/components/ui/Row';
 import { Text, type TextTone } from '@/components/ui/Text';
@@ -14,7 +14,7 @@ type RowContentProps = {
 const MIN_TEXT_WIDTH = 96;
 
 /** The text of a list row. `trailing` wraps below it when both do not fit on one line. */
-export function RowContent({
+export const RowContent = memo(function RowContent({
   title,
   subtitle,
   tone,
@@ -43,7 +43,7 @@ export function RowContent({
       )}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   text: { flexGrow: 1, flexShrink: 1, minWidth: 'auto', maxWidth: '100%' },

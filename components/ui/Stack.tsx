@@ -1,4 +1,5 @@
 import { View, type FlexStyle, type ViewProps } from 'react-native';
+import { memoizeStyle } from '@/components/ui/memoizeStyle';
 import { spacing, type Spacing } from '@/constants/theme';
 
 export type StackProps = ViewProps & {
@@ -7,6 +8,21 @@ export type StackProps = ViewProps & {
   justify?: FlexStyle['justifyContent'];
   flex?: number;
 };
+
+const getLayoutStyle = memoizeStyle(
+  (
+    gap: Spacing,
+    alignItems: StackProps['align'],
+    justifyContent: StackProps['justify'],
+    flex: StackProps['flex'],
+  ) => ({
+    rowGap: spacing[gap],
+    columnGap: spacing[gap],
+    alignItems,
+    justifyContent,
+    flex,
+  }),
+);
 
 export function Stack({
   gap = 'md',
@@ -19,10 +35,7 @@ export function Stack({
   return (
     <View
       {...viewProps}
-      style={[
-        { gap: spacing[gap], alignItems: align, justifyContent: justify, flex },
-        style,
-      ]}
+      style={[getLayoutStyle(gap, align, justify, flex), style]}
     />
   );
 }

@@ -30,7 +30,7 @@ export function SwitchRow({
       role="switch"
       aria-checked={value}
       isDisabled={isDisabled}
-      pressedScale={1}
+      isRow
       onPress={() => onChange(!value)}
       style={[rowStyles.row, isFlush && rowStyles.flush]}
     >

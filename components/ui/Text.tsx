@@ -3,6 +3,7 @@ import {
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
+import { memoizeStyle } from '@/components/ui/memoizeStyle';
 import { useFontStyle } from '@/components/ui/useFontStyle';
 import { fixedColors, type Theme, type Tone } from '@/constants/theme';
 import {
@@ -49,6 +50,13 @@ export function getTextColor({ colors, tones }: Theme, tone: TextTone): string {
   }
 }
 
+const getTextStyle = memoizeStyle(
+  (variant: TextVariant, color: string, textAlign: TextProps['align']) => {
+    const { weight, ...metrics } = textVariants[variant];
+    return { ...metrics, color, textAlign };
+  },
+);
+
 export const Text = memo(function Text({
   variant = 'body',
   tone = 'default',
@@ -59,15 +67,15 @@ export const Text = memo(function Text({
   ...textProps
 }: TextProps) {
   const color = getTextColor(useTheme(), tone);
-  const { weight: variantWeight, ...metrics } = textVariants[variant];
+  const { weight: variantWeight, fontSize } = textVariants[variant];
   const fontStyle = useFontStyle(weight ?? variantWeight);
 
   return (
     <NativeText
       role={headingLevel ? 'heading' : undefined}
       aria-level={headingLevel ?? undefined}
-      maxFontSizeMultiplier={MAX_FONT_SIZE / metrics.fontSize}
-      style={[metrics, fontStyle, { color, textAlign: align }, style]}
+      maxFontSizeMultiplier={MAX_FONT_SIZE / fontSize}
+      style={[getTextStyle(variant, color, align), fontStyle, style]}
       {...textProps}
     />
   );

@@ -1,10 +1,11 @@
+import Feather from '@expo/vector-icons/Feather';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dimensions, Platform } from 'react-native';
+import { Dimensions, Platform, useColorScheme } from 'react-native';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -15,7 +16,8 @@ import { FONT_SOURCES } from '@/components/ui/fontSources';
 import { useReducedMotionSubscription } from '@/components/ui/motion';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { FontsLoadedContext } from '@/components/ui/useFontStyle';
-import { useTheme } from '@/hooks/useTheme';
+import { darkTheme, lightTheme } from '@/constants/theme';
+import { ThemeContext } from '@/hooks/useTheme';
 
 type UiProviderProps = { children: ReactNode };
 
@@ -32,9 +34,13 @@ const INITIAL_METRICS =
 void SplashScreen.preventAutoHideAsync();
 
 export function UiProvider({ children }: UiProviderProps) {
-  const { colors } = useTheme();
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  const { colors } = theme;
   const { i18n } = useTranslation();
-  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const [areFontsLoaded, fontError] = useFonts({
+    ...Feather.font,
+    ...FONT_SOURCES,
+  });
   const confirmRequest = useConfirmStore((state) => state.request);
   useReducedMotionSubscription();
 
@@ -55,14 +61,19 @@ export function UiProvider({ children }: UiProviderProps) {
       initialMetrics={INITIAL_METRICS}
       style={{ backgroundColor: colors.background }}
     >
-      <FontsLoadedContext value={areFontsLoaded}>
-        <StatusBar style="auto" />
-        {children}
-        <ToastHost />
-        {confirmRequest && (
-          <Dialog {...confirmRequest.options} onResolve={resolveConfirmation} />
-        )}
-      </FontsLoadedContext>
+      <ThemeContext value={theme}>
+        <FontsLoadedContext value={areFontsLoaded}>
+          <StatusBar style="auto" />
+          {children}
+          <ToastHost />
+          {confirmRequest && (
+            <Dialog
+              {...confirmRequest.options}
+              onResolve={resolveConfirmation}
+            />
+          )}
+        </FontsLoadedContext>
+      </ThemeContext>
     </SafeAreaProvider>
   );
 }

@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
-/** Browsers have no native animation driver. */
-export const HAS_NATIVE_DRIVER = Platform.OS !== 'web';
+/** `offsetY` is how far below its position the view starts. */
+export type Fade = { durationMs: number; delayMs: number; offsetY: number };
 
+export const PRESS = { durationMs: 100, scale: 0.96, opacity: 0.75 };
 export const PULSE = { durationMs: 700, minOpacity: 0.45 };
 
 /** True until the system setting has been read, so nothing animates against it. */

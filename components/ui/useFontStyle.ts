@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import { FONT_FALLBACKS } from '@/components/ui/fontSources';
+import { memoizeStyle } from '@/components/ui/memoizeStyle';
 import {
   fontFamilies,
   systemFontWeights,
@@ -8,9 +9,16 @@ import {
 
 export const FontsLoadedContext = createContext(false);
 
+const getInterStyle = memoizeStyle((weight: FontWeight) => ({
+  fontFamily: [fontFamilies[weight], ...FONT_FALLBACKS].join(', '),
+}));
+const getSystemFontStyle = memoizeStyle((weight: FontWeight) => ({
+  fontWeight: systemFontWeights[weight],
+}));
+
 /** Returns Inter once it has loaded, and the system font at the same weight until then. */
 export function useFontStyle(weight: FontWeight) {
   return useContext(FontsLoadedContext)
-    ? { fontFamily: [fontFamilies[weight], ...FONT_FALLBACKS].join(', ') }
-    : { fontWeight: systemFontWeights[weight] };
+    ? getInterStyle(weight)
+    : getSystemFontStyle(weight);
 }

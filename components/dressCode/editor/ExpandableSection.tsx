@@ -34,7 +34,7 @@ export function ExpandableSection({
       <PressableScale
         aria-label={summary ? `${title}: ${summary}` : title}
         aria-expanded={isOpen}
-        pressedScale={1}
+        isRow
         onPress={() => setIsOpen(!isOpen)}
         style={rowStyles.row}
       >

@@ -23,7 +23,7 @@ export function LegendRow({
 }: LegendRowProps) {
   const { tones } = useTheme();
   return (
-    <PressableScale {...pressableProps} pressedScale={1} style={styles.row}>
+    <PressableScale {...pressableProps} isRow style={styles.row}>
       <View style={[styles.marker, { backgroundColor: tones[tone].solid }]} />
       <RowContent title={label} trailing={children} />
       <Icon name="chevron-right" size={18} tone="secondary" />

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { PRESS } from '@/components/ui/motion';
+
+const PRESSABLE_CSS = `
+[data-pressable] { cursor: pointer; touch-action: manipulation; }
+[data-pressable]:active { opacity: ${PRESS.opacity}; }
+@media (prefers-reduced-motion: no-preference) {
+  [data-pressable='control'] { transition: transform ${PRESS.durationMs}ms; }
+  [data-pressable='control']:active { transform: scale(${PRESS.scale}); }
+}`;
+
+/** Styles `PressableScale`. Browsers need no root view, which keeps gesture-handler out of the entry chunk. */
+export function GestureRoot({ children }: { children: ReactNode }) {
+  return (
+    <>
+      <style>{PRESSABLE_CSS}</style>
+      {children}
+    </>
+  );
+}
