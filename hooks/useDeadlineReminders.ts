@@ -17,7 +17,9 @@ export function useDeadlineReminders(isEnabled: boolean): void {
   const { t } = useTranslation();
   const language = useLanguage();
   const memberEvents = useMemberEvents().data;
-  const pendingItems = useOutboxItems(isPendingItem);
+  const pendingItems = useOutboxItems(
+    (item) => isEnabled && isPendingItem(item),
+  );
   const partyStates = useLiveList(
     isEnabled && memberEvents
       ? memberEvents.map(({ member }) => liveSources.ownParty(member))

@@ -56,7 +56,7 @@ export function createOutbox({ storage, deviceId, sendItem }: OutboxOptions) {
   let lastSequence = 0;
   let activeFlush: Promise<void> | null = null;
   let isDisposed = false;
-  let retryTimeout: ReturnType<typeof setTimeout> | undefined;
+  let flushTimeout: ReturnType<typeof setTimeout> | undefined;
 
   function listOtherItems(item: OutboxItem): OutboxItem[] {
     return getItems().filter((other) => getItemId(other) !== getItemId(item));
@@ -170,12 +170,12 @@ export function createOutbox({ storage, deviceId, sendItem }: OutboxOptions) {
   }
 
   async function sendQueuedItems(): Promise<void> {
-    clearTimeout(retryTimeout);
+    clearTimeout(flushTimeout);
     (await readStoredItems()).filter(shouldAdopt).forEach(publishItem);
     let item = findQueuedItem();
     while (item && (await deliverItem(item))) item = findQueuedItem();
     activeFlush = null;
-    if (findQueuedItem()) retryTimeout = setTimeout(flushQueue, RETRY_DELAY_MS);
+    if (findQueuedItem()) scheduleFlush(RETRY_DELAY_MS);
   }
 
   /** Adopts the stored items of earlier launches and other tabs, then sends all queued items in order. */
@@ -184,6 +184,12 @@ export function createOutbox({ storage, deviceId, sendItem }: OutboxOptions) {
     return activeFlush;
   }
 
+  function scheduleFlush(delayMs: number): void {
+    clearTimeout(flushTimeout);
+    flushTimeout = setTimeout(flushQueue, delayMs);
+  }
+
+  /** Stores the command at once, and sends it from a timer so that its change is painted first. */
   function enqueueCommand({ eventId, command, subject }: OutboxEntry): void {
     lastSequence += 1;
     const stamp = { deviceId, sequence: lastSequence };
@@ -196,7 +202,7 @@ export function createOutbox({ storage, deviceId, sendItem }: OutboxOptions) {
       subject,
       status: 'queued',
       refusal: null,
-    }).then(flushQueue);
+    }).then(() => scheduleFlush(0));
   }
 
   return {
@@ -212,7 +218,7 @@ export function createOutbox({ storage, deviceId, sendItem }: OutboxOptions) {
     acknowledgeSnapshot,
     dispose(): void {
       isDisposed = true;
-      clearTimeout(retryTimeout);
+      clearTimeout(flushTimeout);
     },
   };
 }

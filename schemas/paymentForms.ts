@@ -1,11 +1,9 @@
 import * as z from 'zod';
 import { paymentNoteSchema } from '@/schemas/commands';
-import { paymentIdSchema } from '@/schemas/payment';
 import { paymentMethodSchema } from '@/schemas/question';
 
 export const declarationFormSchema = z.object({
-  excludedIds: z.array(paymentIdSchema),
-  method: paymentMethodSchema.nullable().pipe(paymentMethodSchema),
+  method: paymentMethodSchema,
   note: paymentNoteSchema,
 });
 

@@ -10,8 +10,11 @@ import { useFinishAnswering } from '@/components/answer/useFinishAnswering';
 import { useScrollToItem } from '@/components/answer/useScrollToItem';
 import { useTextDrafts } from '@/components/answer/useTextDrafts';
 import { PinnedOutboxAlerts } from '@/components/offline/PinnedOutboxAlerts';
+import { AttendanceControl } from '@/components/party/AttendanceControl';
 import { AppScreen } from '@/components/shell/AppScreen';
+import { DeferredUpdates, UrgentPart } from '@/components/ui/DeferredUpdates';
 import { Sheet } from '@/components/ui/Sheet';
+import { ATTENDANCE_QUESTION_ID } from '@/constants/attendance';
 import { sizes, spacing } from '@/constants/theme';
 import {
   getAttendanceState,
@@ -28,6 +31,10 @@ type AnswerFormProps = {
   person: Person;
   onSelectPerson: (personId: string) => void;
 };
+
+function renderQuestionPart({ item }: { item: Question }) {
+  return <UrgentPart id={item.id} />;
+}
 
 function hasAnyCapacity({ attendance, questions }: EventRecord): boolean {
   return [attendance, ...questions.flatMap(({ options }) => options)].some(
@@ -63,73 +70,88 @@ export function AnswerForm({
   const { going, canGo } = getAttendanceState(person, stateSource);
   const areQuestionsShown =
     canGo && person.attending !== 'no' && !going.isWaiting;
-  const copiedQuestion = event.questions.find(
-    ({ id }) => id === copySheet.questionId,
-  );
+  const findQuestion = (questionId: string) =>
+    event.questions.find(({ id }) => id === questionId);
+  const copiedQuestion = findQuestion(copySheet.questionId);
 
-  function selectPerson(personId: string) {
+  const selectPerson = useLatestCallback((personId: string) => {
     drafts.saveDrafts();
     if (drafts.invalidQuestionId === undefined) onSelectPerson(personId);
+  });
+
+  function renderQuestion(questionId: string) {
+    if (questionId === ATTENDANCE_QUESTION_ID)
+      return (
+        <AttendanceControl editor={editor} person={person} places={places} />
+      );
+    const question = findQuestion(questionId);
+    if (!question || !areQuestionsShown) return null;
+    return (
+      <AnswerCard
+        state={getQuestionState(question, person, stateSource)}
+        personId={person.id}
+        format={editor.format}
+        isMissing={flaggedQuestions.includes(question)}
+        draft={drafts.findDraft(question.id)}
+        onChangeDraft={drafts.changeDraft}
+        onSaveDrafts={drafts.saveDrafts}
+        onCommand={editor.submitCommand}
+        onCopyAnswer={
+          editor.party.persons.length > 1 ? openCopySheet : undefined
+        }
+      />
+    );
   }
 
   return (
-    <AppScreen
-      testID="answer-screen"
-      title={
-        editor.isOwnParty && person.isSelf
-          ? t('answer.titleSelf')
-          : t('answer.titleOther', { name: person.name })
-      }
-      subtitle={event.title}
-      isScrollable={false}
-      banner={<PinnedOutboxAlerts eventId={event.id} outbox={editor.outbox} />}
-      footer={
-        <AnswerFooter
-          {...footerProps}
-          editor={editor}
-          person={person}
-          onDone={finish}
-        />
-      }
-    >
-      <FlatList
-        ref={listRef}
-        data={areQuestionsShown ? event.questions : []}
-        initialNumToRender={4}
-        maxToRenderPerBatch={3}
-        windowSize={9}
-        // On Android, clipping takes the focus from a text field.
-        removeClippedSubviews={false}
-        keyboardShouldPersistTaps="handled"
-        tabIndex={Platform.OS === 'web' ? 0 : undefined}
-        onScrollToIndexFailed={onScrollToIndexFailed}
-        style={styles.list}
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={
-          <AnswerHeader
-            editor={editor}
-            person={person}
-            places={places}
-            areQuestionsShown={areQuestionsShown}
-            onSelectPerson={selectPerson}
-          />
-        }
-        renderItem={({ item: question }) => (
-          <AnswerCard
-            state={getQuestionState(question, person, stateSource)}
-            personId={person.id}
-            format={editor.format}
-            isMissing={flaggedQuestions.includes(question)}
-            draft={drafts.findDraft(question.id)}
-            onChangeDraft={drafts.changeDraft}
-            onSaveDrafts={drafts.saveDrafts}
-            onCommand={editor.submitCommand}
-            onCopyAnswer={
-              editor.party.persons.length > 1 ? openCopySheet : undefined
+    <>
+      <DeferredUpdates renderUrgentPart={renderQuestion}>
+        <AppScreen
+          testID="answer-screen"
+          title={
+            editor.isOwnParty && person.isSelf
+              ? t('answer.titleSelf')
+              : t('answer.titleOther', { name: person.name })
+          }
+          subtitle={event.title}
+          isScrollable={false}
+          banner={
+            <PinnedOutboxAlerts eventId={event.id} outbox={editor.outbox} />
+          }
+          footer={
+            <AnswerFooter
+              {...footerProps}
+              editor={editor}
+              person={person}
+              onDone={finish}
+            />
+          }
+        >
+          <FlatList
+            ref={listRef}
+            data={areQuestionsShown ? event.questions : []}
+            initialNumToRender={4}
+            maxToRenderPerBatch={3}
+            windowSize={9}
+            // On Android, clipping takes the focus from a text field.
+            removeClippedSubviews={false}
+            keyboardShouldPersistTaps="handled"
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
+            onScrollToIndexFailed={onScrollToIndexFailed}
+            style={styles.list}
+            contentContainerStyle={styles.content}
+            ListHeaderComponent={
+              <AnswerHeader
+                editor={editor}
+                person={person}
+                areQuestionsShown={areQuestionsShown}
+                onSelectPerson={selectPerson}
+              />
             }
+            renderItem={renderQuestionPart}
           />
-        )}
-      />
+        </AppScreen>
+      </DeferredUpdates>
       <Sheet
         isOpen={copySheet.isOpen}
         onClose={closeCopySheet}
@@ -145,7 +167,7 @@ export function AnswerForm({
           />
         )}
       </Sheet>
-    </AppScreen>
+    </>
   );
 }
 

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { EventPhaseBanner } from '@/components/event/EventPhaseBanner';
-import { AttendanceControl } from '@/components/party/AttendanceControl';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { UrgentPart } from '@/components/ui/DeferredUpdates';
 import type { IconName } from '@/components/ui/Icon';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { ATTENDANCE_QUESTION_ID } from '@/constants/attendance';
 import {
   getAttendanceStatus,
   type AttendanceStatus,
@@ -12,12 +13,10 @@ import {
 import { listMissingQuestions } from '@/domain/party/progress';
 import type { PartyEditor } from '@/hooks/usePartyCommands';
 import type { Person } from '@/schemas/party';
-import type { Places } from '@/schemas/places';
 
 type AnswerHeaderProps = {
   editor: PartyEditor;
   person: Person;
-  places: Places | null;
   areQuestionsShown: boolean;
   onSelectPerson: (personId: string) => void;
 };
@@ -34,7 +33,6 @@ const MAX_WRAPPED_PERSONS = 6;
 export function AnswerHeader({
   editor,
   person,
-  places,
   areQuestionsShown,
   onSelectPerson,
 }: AnswerHeaderProps) {
@@ -70,7 +68,7 @@ export function AnswerHeader({
         />
       )}
       <Stack gap="sm">
-        <AttendanceControl editor={editor} person={person} places={places} />
+        <UrgentPart id={ATTENDANCE_QUESTION_ID} />
         {hasHint && (
           <Text variant="caption" tone="secondary">
             {t(

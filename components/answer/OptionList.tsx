@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import { OptionRow } from '@/components/answer/OptionRow';
 import { Button } from '@/components/ui/Button';
+import { DeferredUpdates } from '@/components/ui/DeferredUpdates';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
@@ -82,29 +83,31 @@ export function OptionList({
           />
         )}
       </ListGroup>
-      {isAnswered && !isLocked && (
-        <Row justify="space-between" gap="none" isWrapping>
-          {onCopyAnswer && (
-            <Button
-              variant="ghost"
-              isSmall
-              icon="users"
-              label={t('answer.everyone.action')}
-              aria-label={t('answer.everyone.actionLabel', { prompt })}
-              onPress={() => onCopyAnswer(question.id)}
-            />
-          )}
-          {canClear && (
-            <Button
-              variant="ghost"
-              isSmall
-              label={t('answer.clear')}
-              aria-label={t('answer.clearLabel', { prompt })}
-              onPress={() => submitAnswer([])}
-            />
-          )}
-        </Row>
-      )}
+      <DeferredUpdates>
+        {isAnswered && !isLocked && (
+          <Row justify="space-between" gap="none" isWrapping>
+            {onCopyAnswer && (
+              <Button
+                variant="ghost"
+                isSmall
+                icon="users"
+                label={t('answer.everyone.action')}
+                aria-label={t('answer.everyone.actionLabel', { prompt })}
+                onPress={() => onCopyAnswer(question.id)}
+              />
+            )}
+            {canClear && (
+              <Button
+                variant="ghost"
+                isSmall
+                label={t('answer.clear')}
+                aria-label={t('answer.clearLabel', { prompt })}
+                onPress={() => submitAnswer([])}
+              />
+            )}
+          </Row>
+        )}
+      </DeferredUpdates>
     </Stack>
   );
 }

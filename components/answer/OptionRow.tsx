@@ -24,11 +24,11 @@ type OptionRowProps = {
   onCommand: SubmitCommand;
 };
 
-function PlaceBadge({ option, isFull, isSelected, isConfirmed }: OptionState) {
+function PlaceBadge({ isFull, isSelected, isConfirmed }: OptionState) {
   const { t } = useTranslation();
   if (isFull)
     return <Badge tone="danger" icon="slash" label={t('answer.full')} />;
-  if (!isSelected || option.capacity === null) return null;
+  if (!isSelected) return null;
   return isConfirmed ? (
     <Badge tone="success" icon="check" label={t('answer.placeHeld')} />
   ) : (
@@ -45,6 +45,7 @@ export const OptionRow = memo(function OptionRow({
   const { t } = useTranslation();
   const { state, format } = waitingListProps;
   const { option, freeCount } = state;
+  const isLimited = option.capacity !== null;
   const detail = joinDetails([
     option.priceCents ? format.formatCents(option.priceCents) : null,
     describeDeposit(option, format, t),
@@ -60,12 +61,14 @@ export const OptionRow = memo(function OptionRow({
         label={option.label}
         detail={detail}
         leading={option.swatch && <Swatch swatch={option.swatch} />}
-        trailing={<PlaceBadge {...state} />}
+        trailing={isLimited && <PlaceBadge {...state} />}
         isSelected={state.isSelected}
         isDisabled={isLocked || state.isFull}
         onPress={() => onPress(option.id)}
       />
-      <WaitingListControl {...waitingListProps} style={styles.waitingList} />
+      {isLimited && (
+        <WaitingListControl {...waitingListProps} style={styles.waitingList} />
+      )}
     </View>
   );
 }, dequal);

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import type { TextDrafts } from '@/components/answer/useTextDrafts';
 import { findAnswerRestriction } from '@/domain/party/commandContext';
 import { isPendingItem } from '@/domain/party/outboxItems';
@@ -77,6 +78,9 @@ export function useFinishAnswering({
     }
   });
 
+  // The footer renders late, and its button must still see the latest answers.
+  const finish = useLatestCallback(finishing.run);
+
   function describeError(): string | null {
     if (invalidQuestion)
       return t('answer.tooLongError', { prompt: invalidQuestion.prompt });
@@ -90,7 +94,7 @@ export function useFinishAnswering({
   }
 
   return {
-    finish: finishing.run,
+    finish,
     isFinishing: finishing.isPending,
     flaggedQuestions,
     errorMessage: describeError(),

@@ -1,8 +1,7 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirmDiscard } from '@/components/forms/confirmDiscard';
-import { Sheet } from '@/components/ui/Sheet';
-import type { SheetProps } from '@/components/ui/SheetPanel';
+import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 
 const UnsavedTextContext = createContext<
   ((hasUnsavedText: boolean) => void) | null

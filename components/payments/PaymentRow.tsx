@@ -4,7 +4,10 @@ import {
   AmountRow,
   type AmountRowProps,
 } from '@/components/payments/AmountRow';
-import { PaymentBadges } from '@/components/payments/PaymentBadges';
+import {
+  PaymentBadges,
+  type PaymentBadgesProps,
+} from '@/components/payments/PaymentBadges';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -15,20 +18,16 @@ import { formatAcceptedMethods } from '@/domain/payments/paymentMethods';
 import { getPaymentStatus, isOverdue, isOwed } from '@/domain/payments/status';
 import type { EventFormat } from '@/hooks/useEventFormat';
 import type { EventRecord } from '@/schemas/event';
-import type { Payment } from '@/schemas/payment';
 
-type PaymentRowProps = Pick<AmountRowProps, 'title' | 'onPress' | 'action'> & {
-  event: EventRecord;
-  payment: Payment;
-  format: EventFormat;
-  isUnconfirmed?: boolean;
-};
+type PaymentRowProps = Pick<AmountRowProps, 'title' | 'onPress' | 'action'> &
+  PaymentBadgesProps & { event: EventRecord; format: EventFormat };
 
 export function PaymentRow({
   event,
   payment,
   format,
   isUnconfirmed,
+  statusBadge,
   ...rowProps
 }: PaymentRowProps) {
   const { t } = useTranslation();
@@ -53,7 +52,11 @@ export function PaymentRow({
       testID="payment-row"
     >
       <Row isWrapping style={styles.badges}>
-        <PaymentBadges payment={payment} isUnconfirmed={isUnconfirmed} />
+        <PaymentBadges
+          payment={payment}
+          isUnconfirmed={isUnconfirmed}
+          statusBadge={statusBadge}
+        />
         {methodText !== null && (
           <Text variant="caption" tone="secondary" style={styles.methods}>
             {methodText}

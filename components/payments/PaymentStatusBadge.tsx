@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import type { SummaryStatus } from '@/domain/payments/paymentSummary';
@@ -19,7 +20,7 @@ const BADGE_PROPS = {
   flagged: { icon: 'flag', tone: 'primary' },
 } as const;
 
-export function PaymentStatusBadge({
+export const PaymentStatusBadge = memo(function PaymentStatusBadge({
   status,
   amount,
 }: PaymentStatusBadgeProps) {
@@ -34,4 +35,4 @@ export function PaymentStatusBadge({
       {...BADGE_PROPS[status]}
     />
   );
-}
+});

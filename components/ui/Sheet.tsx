@@ -1,23 +1,16 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useState } from 'react';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Modal,
-  StyleSheet,
-  View,
-} from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Backdrop } from '@/components/ui/Backdrop';
-import { SheetPanel, type SheetProps } from '@/components/ui/SheetPanel';
-import { ToastHost } from '@/components/ui/ToastHost';
+import { Keyboard } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import { SheetModal } from '@/components/ui/SheetModal';
+import type { SheetPanelProps } from '@/components/ui/SheetPanel';
 import {
   SheetDepthContext,
-  useSheetCovered,
+  SheetOpenContext,
   useSheetPresentation,
 } from '@/components/ui/useSheetPresentation';
-import { sizes, spacing } from '@/constants/theme';
+
+export type SheetProps = SheetPanelProps & { isOpen: boolean };
 
 /** Returns how many times `isOpen` has become true. */
 function useOpenCount(isOpen: boolean): number {
@@ -28,7 +21,7 @@ function useOpenCount(isOpen: boolean): number {
 }
 
 /** A Modal would cover the screen that a link or a notification opens. */
-function useCloseOnBlur({ isOpen, onClose }: SheetProps): void {
+function useCloseOnBlur(isOpen: boolean, onClose: () => void): void {
   const navigation = useContext(NavigationContext);
   useEffect(() => {
     if (isOpen) return navigation?.addListener('blur', () => onClose());
@@ -37,13 +30,12 @@ function useCloseOnBlur({ isOpen, onClose }: SheetProps): void {
 
 /** Children mount each time the sheet opens, so their state starts fresh. */
 export function Sheet(props: SheetProps) {
-  const { isOpen, onClose, title } = props;
-  const insets = useSafeAreaInsets();
+  const { isOpen } = props;
+  const onClose = useLatestCallback(props.onClose);
   const depth = useContext(SheetDepthContext);
   const isPresented = useSheetPresentation(isOpen, depth);
-  const isCovered = useSheetCovered(depth);
   const openCount = useOpenCount(isOpen);
-  useCloseOnBlur(props);
+  useCloseOnBlur(isOpen, onClose);
 
   useEffect(() => {
     // KeyboardAvoidingView ignores a keyboard that was visible before it mounted.
@@ -53,42 +45,8 @@ export function Sheet(props: SheetProps) {
   if (!isPresented) return null;
 
   return (
-    <Modal
-      aria-label={title}
-      aria-hidden={isCovered}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={() => onClose()}
-    >
-      <GestureHandlerRootView style={styles.fill}>
-        <Backdrop isVisible={isOpen} onPress={onClose} />
-        {/* Shrinking the container lifts the sheet, so plain TextFields work inside it. */}
-        <KeyboardAvoidingView
-          behavior="padding"
-          onAccessibilityEscape={onClose}
-          style={[styles.column, { paddingTop: insets.top + spacing.xl }]}
-        >
-          <View style={styles.column}>
-            <SheetDepthContext value={depth + 1}>
-              <SheetPanel key={openCount} {...props} />
-            </SheetDepthContext>
-          </View>
-        </KeyboardAvoidingView>
-        {isOpen && <ToastHost />}
-      </GestureHandlerRootView>
-    </Modal>
+    <SheetOpenContext value={isOpen}>
+      <SheetModal {...props} onClose={onClose} openCount={openCount} />
+    </SheetOpenContext>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  column: {
-    flex: 1,
-    width: '100%',
-    maxWidth: sizes.column,
-    alignSelf: 'center',
-    pointerEvents: 'box-none',
-  },
-});

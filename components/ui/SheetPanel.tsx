@@ -3,7 +3,6 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import {
-  createContext,
   memo,
   useContext,
   useEffect,
@@ -20,26 +19,26 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useKeyboardVisibility } from '@/components/ui/useKeyboardVisibility';
-import { SHEET_CLOSE_DURATION_MS } from '@/components/ui/useSheetPresentation';
+import {
+  SHEET_CLOSE_DURATION_MS,
+  SheetOpenContext,
+} from '@/components/ui/useSheetPresentation';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-export type SheetProps = {
-  isOpen: boolean;
+export type SheetPanelProps = {
   /** A request to close. The sheet stays open until `isOpen` is false. */
   onClose: () => void;
   title: string;
   children: ReactNode;
 };
 
-type SheetFrameProps = SheetProps & {
+type SheetFrameProps = SheetPanelProps & {
   sheetRef: Ref<BottomSheet>;
   onSwipeClose: () => void;
 };
 
 const OPEN_ANIMATION = { duration: 240 };
-
-const SheetOpenContext = createContext(true);
 
 // The library's background and handle have a slider role and untranslated labels.
 function SheetBackground({ style }: BottomSheetBackgroundProps) {
@@ -70,73 +69,63 @@ function SheetHandle() {
 }
 
 function SheetContent({ children }: { children: ReactNode }) {
-  const isOpen = useContext(SheetOpenContext);
   const insets = useSafeAreaInsets();
   const bottomInset = useKeyboardVisibility() ? 0 : insets.bottom;
   return (
-    <View
-      style={[
-        styles.content,
-        !isOpen && styles.closing,
-        { paddingBottom: bottomInset + spacing.xl },
-      ]}
-    >
+    <View style={[styles.content, { paddingBottom: bottomInset + spacing.xl }]}>
       {children}
     </View>
   );
 }
 
-// Keeps its last props while closing, when callers have often cleared their selection.
-const SheetFrame = memo(
-  function SheetFrame({
-    title,
-    onClose,
-    children,
-    sheetRef,
-    onSwipeClose,
-  }: SheetFrameProps) {
-    const { t } = useTranslation();
-    return (
-      <BottomSheet
-        ref={sheetRef}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        // An attached sheet clips its container, which a browser scrolls on focus.
-        detached
-        enableOverDrag={false}
-        enablePanDownToClose
-        enableContentPanningGesture={false}
-        animationConfigs={OPEN_ANIMATION}
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
-        onClose={onSwipeClose}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <SheetContent>
-            <Row>
-              <Text variant="heading" style={styles.title}>
-                {title}
-              </Text>
-              <IconButton
-                icon="x"
-                label={t('common.close')}
-                tone="neutral"
-                isTinted
-                onPress={onClose}
-              />
-            </Row>
-            {children}
-          </SheetContent>
-        </BottomSheetScrollView>
-      </BottomSheet>
-    );
-  },
-  (_previousProps, nextProps) => !nextProps.isOpen,
-);
+const SheetFrame = memo(function SheetFrame({
+  title,
+  onClose,
+  children,
+  sheetRef,
+  onSwipeClose,
+}: SheetFrameProps) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      // An attached sheet clips its container, which a browser scrolls on focus.
+      detached
+      enableOverDrag={false}
+      enablePanDownToClose
+      enableContentPanningGesture={false}
+      animationConfigs={OPEN_ANIMATION}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onClose={onSwipeClose}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <SheetContent>
+          <Row>
+            <Text variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton
+              icon="x"
+              label={t('common.close')}
+              tone="neutral"
+              isTinted
+              onPress={onClose}
+            />
+          </Row>
+          {children}
+        </SheetContent>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+});
 
-export function SheetPanel(props: SheetProps) {
-  const { isOpen, onClose } = props;
+export function SheetPanel(props: SheetPanelProps) {
+  const { onClose } = props;
+  const isOpen = useContext(SheetOpenContext);
   const sheetRef = useRef<BottomSheet>(null);
   const [swipeCount, setSwipeCount] = useState(0);
 
@@ -176,6 +165,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.screenPadding,
     paddingTop: spacing.xxs,
   },
-  closing: { pointerEvents: 'none' },
   title: { flex: 1 },
 });

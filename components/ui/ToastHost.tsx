@@ -21,8 +21,10 @@ const useHostStore = create<{ hostIds: string[] }>(() => ({ hostIds: [] }));
 /** A Modal covers the root host, so each sheet mounts its own and the latest one renders. */
 export function ToastHost() {
   const hostId = useId();
-  const isTopmost = useHostStore(({ hostIds }) => hostIds[0] === hostId);
   const toast = useToastStore((state) => state.toast);
+  const shownToast = useHostStore(({ hostIds }) =>
+    hostIds[0] === hostId ? toast : null,
+  );
 
   useEffect(() => {
     useHostStore.setState(({ hostIds }) => ({ hostIds: [hostId, ...hostIds] }));
@@ -32,7 +34,7 @@ export function ToastHost() {
       }));
   }, [hostId]);
 
-  return isTopmost && toast ? <ToastMessage toast={toast} /> : null;
+  return shownToast ? <ToastMessage toast={shownToast} /> : null;
 }
 
 const SUCCESS_DURATION_MS = 2500;

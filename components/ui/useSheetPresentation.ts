@@ -8,6 +8,9 @@ const MODAL_DISMISS_DURATION_MS = 100;
 /** The number of sheets that enclose a component. */
 export const SheetDepthContext = createContext(0);
 
+/** False while the nearest sheet is closing. */
+export const SheetOpenContext = createContext(true);
+
 type QueueEntry = { id: string; depth: number };
 
 const useSheetQueue = create<{ entries: QueueEntry[] }>(() => ({

@@ -1,14 +1,14 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useController, useForm } from 'react-hook-form';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSheetGuard } from '@/components/forms/GuardedSheet';
+import { useSchemaErrors } from '@/components/forms/useSchemaErrors';
 import type { Declaration } from '@/components/payments/guest/usePaymentDeclarations';
 import { MethodPicker } from '@/components/payments/MethodPicker';
 import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
 import { LIMITS } from '@/constants/limits';
 import { toggleItem } from '@/domain/listEdits';
 import {
@@ -42,35 +42,30 @@ export function DeclarationForm({
   const { t } = useTranslation();
   const { formatCents } = useEventFormat(event);
   const methods = listOfferedMethods(event, payments);
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(declarationFormSchema),
-    defaultValues: {
-      excludedIds: [],
-      method: methods.length === 1 ? methods[0] : null,
-      note: '',
-    },
-  });
-  const { field: methodField } = useController({ control, name: 'method' });
-  const { field: excludedField } = useController({
-    control,
-    name: 'excludedIds',
-  });
-  useSheetGuard(formState.dirtyFields.note === true);
+  const [method, setMethod] = useState(
+    methods.length === 1 ? methods[0] : undefined,
+  );
+  const [note, setNote] = useState('');
+  const [excludedIds, setExcludedIds] = useState<string[]>([]);
+  const [shouldShowErrors, setShouldShowErrors] = useState(false);
+  const values = { method, note };
+  const getError = useSchemaErrors(
+    declarationFormSchema,
+    values,
+    shouldShowErrors,
+  );
+  useSheetGuard(note !== '');
 
   const isEligible = (payment: Payment) =>
-    methodField.value === null ||
-    acceptsMethod(event, payment, methodField.value);
-  const isExcluded = (payment: Payment) =>
-    excludedField.value.includes(payment.id);
+    !method || acceptsMethod(event, payment, method);
   const selectedPayments = payments.filter(
-    (payment) => isEligible(payment) && !isExcluded(payment),
-  );
-  const submitForm = handleSubmit(({ method, note }) =>
-    onSubmit({ payments: selectedPayments, method, note }),
+    (payment) => isEligible(payment) && !excludedIds.includes(payment.id),
   );
 
-  function togglePayment(payment: Payment) {
-    excludedField.onChange(toggleItem(excludedField.value, payment.id));
+  function submitForm() {
+    const { success, data } = declarationFormSchema.safeParse(values);
+    if (success) onSubmit({ ...data, payments: selectedPayments });
+    else setShouldShowErrors(true);
   }
 
   return (
@@ -78,9 +73,9 @@ export function DeclarationForm({
       <MethodPicker
         label={t('payments.mark.method')}
         methods={methods}
-        value={methodField.value}
-        onChange={methodField.onChange}
-        error={formState.errors.method && t('payments.mark.methodRequired')}
+        value={method ?? null}
+        onChange={setMethod}
+        error={getError('method') && t('payments.mark.methodRequired')}
       />
       {payments.length > 1 && (
         <Stack gap="none" role="group" aria-label={t('payments.mark.items')}>
@@ -101,17 +96,20 @@ export function DeclarationForm({
               isSelected={selectedPayments.includes(payment)}
               isDisabled={!isEligible(payment)}
               isFlush
-              onPress={() => togglePayment(payment)}
+              onPress={() =>
+                setExcludedIds(toggleItem(excludedIds, payment.id))
+              }
             />
           ))}
         </Stack>
       )}
-      <FormTextField
-        control={control}
-        name="note"
+      <TextField
         label={t('payments.mark.note')}
         hint={t('payments.mark.noteHint')}
         counterLimit={LIMITS.noteLength}
+        value={note}
+        onChangeText={setNote}
+        error={getError('note')}
       />
       {selectedPayments.length === 0 && (
         <Text role="alert" variant="caption" tone="danger">
@@ -124,7 +122,7 @@ export function DeclarationForm({
         })}
         icon="check"
         isDisabled={selectedPayments.length === 0}
-        onPress={() => void submitForm()}
+        onPress={submitForm}
       />
     </>
   );

@@ -12,14 +12,16 @@ import {
   usePaymentDeclarations,
   type Declaration,
 } from '@/components/payments/guest/usePaymentDeclarations';
+import { PaymentStatusBadge } from '@/components/payments/PaymentStatusBadge';
 import { useOpenPayment } from '@/components/payments/useOpenPayment';
 import { AppScreen } from '@/components/shell/AppScreen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { DeferredUpdates } from '@/components/ui/DeferredUpdates';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { Text } from '@/components/ui/Text';
-import { isDeclared, isOwed } from '@/domain/payments/status';
+import { getPaymentStatus, isDeclared, isOwed } from '@/domain/payments/status';
 import { getUnconfirmedPaymentIds } from '@/domain/payments/unconfirmedPayments';
 import { useEventFormat } from '@/hooks/useEventFormat';
 import type { MemberEvent } from '@/hooks/useMemberships';
@@ -69,72 +71,80 @@ export function MyPayments({
     withdrawPayments(payments);
   }
 
-  return (
-    <AppScreen
-      title={t('payments.title')}
-      subtitle={event.title}
-      testID="my-payments"
-      banner={<PinnedOutboxAlerts eventId={event.id} />}
-      footer={
-        canDeclare && (
-          <Button
-            label={t(
-              owedPayments.length > 1
-                ? 'payments.mark.all'
-                : 'payments.mark.title',
-            )}
-            icon="check"
-            onPress={() => setIsDeclaring(true)}
-          />
-        )
-      }
-    >
-      {!isActive && (
-        <Banner
-          tone="warning"
-          icon="slash"
-          title={t('event.banners.cancelledTitle')}
-          message={t('payments.cancelledMessage')}
-        />
-      )}
-      {hasPayments ? (
-        <FadeIn>
-          <BalanceCard
-            event={event}
-            payments={party.payments}
-            format={format}
-          />
-        </FadeIn>
-      ) : (
-        <EmptyState
-          icon="credit-card"
-          title={t('payments.emptyTitle')}
-          message={t('payments.emptyMessage')}
-          secondaryAction={{
-            label: t('payments.openEvent'),
-            onPress: () => navigation.popTo('Event', { eventId: event.id }),
-          }}
-        />
-      )}
-      {isActive && declaredPayments.length > 0 && (
-        <DeclaredBanner
-          payments={declaredPayments}
-          format={format}
-          onWithdraw={handleWithdraw}
-        />
-      )}
-      <PersonPaymentList
-        event={event}
-        party={party}
-        unconfirmedIds={unconfirmedIds}
-        format={format}
-        onOpenPayment={setOpenPaymentId}
-      />
-      {isActive && hasPayments && <HowToPay event={event} party={party} />}
-      <Text variant="caption" tone="secondary" align="center">
-        {t('payments.disclaimer')}
-      </Text>
+  function renderStatusBadge(paymentId: string) {
+    const payment = party.payments.find(({ id }) => id === paymentId);
+    return payment && <PaymentStatusBadge status={getPaymentStatus(payment)} />;
+  }
 
+  return (
+    <>
+      <DeferredUpdates renderUrgentPart={renderStatusBadge}>
+        <AppScreen
+          title={t('payments.title')}
+          subtitle={event.title}
+          testID="my-payments"
+          banner={<PinnedOutboxAlerts eventId={event.id} />}
+          footer={
+            canDeclare && (
+              <Button
+                label={t(
+                  owedPayments.length > 1
+                    ? 'payments.mark.all'
+                    : 'payments.mark.title',
+                )}
+                icon="check"
+                onPress={() => setIsDeclaring(true)}
+              />
+            )
+          }
+        >
+          {!isActive && (
+            <Banner
+              tone="warning"
+              icon="slash"
+              title={t('event.banners.cancelledTitle')}
+              message={t('payments.cancelledMessage')}
+            />
+          )}
+          {hasPayments ? (
+            <FadeIn>
+              <BalanceCard
+                event={event}
+                payments={party.payments}
+                format={format}
+              />
+            </FadeIn>
+          ) : (
+            <EmptyState
+              icon="credit-card"
+              title={t('payments.emptyTitle')}
+              message={t('payments.emptyMessage')}
+              secondaryAction={{
+                label: t('payments.openEvent'),
+                onPress: () => navigation.popTo('Event', { eventId: event.id }),
+              }}
+            />
+          )}
+          {isActive && declaredPayments.length > 0 && (
+            <DeclaredBanner
+              payments={declaredPayments}
+              format={format}
+              onWithdraw={handleWithdraw}
+            />
+          )}
+          <PersonPaymentList
+            event={event}
+            party={party}
+            unconfirmedIds={unconfirmedIds}
+            format={format}
+            onOpenPayment={setOpenPaymentId}
+          />
+          {isActive && hasPayments && <HowToPay event={event} party={party} />}
+          <Text variant="caption" tone="secondary" align="center">
+            {t('payments.disclaimer')}
+          </Text>
+        </AppScreen>
+      </DeferredUpdates>
       <GuardedSheet
         isOpen={isDeclaring}
         title={t('payments.mark.title')}
@@ -157,6 +167,6 @@ export function MyPayments({
         onWithdraw={handleWithdraw}
         onClose={closeSheets}
       />
-    </AppScreen>
+    </>
   );
 }
