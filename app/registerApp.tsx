@@ -3,14 +3,14 @@ import { ErrorBoundary } from '@/components/shell/ErrorBoundary';
 import { GestureRoot } from '@/components/ui/GestureRoot';
 import { UiProvider } from '@/components/ui/UiProvider';
 import { startSession } from '@/lib/session';
-import { createRootNavigator } from './navigation/createRootNavigator';
-import type { DeferredAppLoader } from './navigation/deferredApp';
+import {
+  loadDeferredApp,
+  type DeferredAppLoader,
+} from './navigation/deferredApp';
+import { RootNavigator } from './navigation/RootNavigator';
 
-/** Starts the app. Both entry points call it, after `initializeClient`. */
-export function registerApp(loadDeferredApp: DeferredAppLoader): void {
-  const RootNavigator = createRootNavigator(loadDeferredApp);
-  startSession();
-  registerRootComponent(() => (
+function App() {
+  return (
     <GestureRoot>
       <UiProvider>
         <ErrorBoundary>
@@ -18,5 +18,13 @@ export function registerApp(loadDeferredApp: DeferredAppLoader): void {
         </ErrorBoundary>
       </UiProvider>
     </GestureRoot>
-  ));
+  );
+}
+
+/** Starts the app. Both entry points call it, after `initializeClient`. */
+export function registerApp(importApp: DeferredAppLoader): void {
+  registerRootComponent(App);
+  // After Expo has installed its chunk loader, and before the first render, which the download overlaps.
+  void loadDeferredApp(importApp);
+  startSession();
 }

@@ -10,7 +10,7 @@ export type DeferredScreens = {
 
 /**
  * Everything that Join does not need. On the web it is one chunk that loads
- * after the invitation is usable; with several, the bundler would move their
+ * after the entry chunk; with several, the bundler would move their
  * shared modules into the first download.
  */
 export type DeferredApp = {

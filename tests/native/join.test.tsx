@@ -3,7 +3,8 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { createRootNavigator } from '@/app/navigation/createRootNavigator';
+import { deferredAppStore } from '@/app/navigation/deferredApp';
+import { RootNavigator } from '@/app/navigation/RootNavigator';
 import { ClaimScreen } from '@/app/stack/ClaimScreen';
 import { JoinScreen } from '@/app/stack/JoinScreen';
 import { buildEventPreview } from '@/domain/event/buildEventPreview';
@@ -87,7 +88,7 @@ describe('links', () => {
 
   test('the invitation does not wait for the deferred screens', async () => {
     Linking.getInitialURL.mockResolvedValue(LINK);
-    const RootNavigator = createRootNavigator(() => new Promise(() => {}));
+    deferredAppStore.setState({ app: null });
     await renderWithUi(<RootNavigator />);
     expect(await screen.findByText('Team dinner')).toBeOnTheScreen();
   });

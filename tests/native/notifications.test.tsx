@@ -1,8 +1,9 @@
+import { deferredAppStore } from '@/app/navigation/deferredApp';
+import { RootNavigator } from '@/app/navigation/RootNavigator';
 import { mockLiveData } from '@/tests/support/accountMocks';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Platform, Text } from 'react-native';
-import { createRootNavigator } from '@/app/navigation/createRootNavigator';
 import { useNotifications } from '@/components/notices/useNotifications';
 import { documentPaths } from '@/domain/documentPaths';
 import { EMPTY_ATTENDANCE } from '@/domain/event/defaults';
@@ -27,10 +28,12 @@ async function launchApp() {
     Start: () => null,
     Event: ({ route }) => <Text>Event {route.params.eventId}</Text>,
   };
-  const RootNavigator = createRootNavigator(async () => ({
-    screens,
-    BackgroundTasks,
-  }));
+  deferredAppStore.setState({
+    app: {
+      screens,
+      BackgroundTasks,
+    },
+  });
   await renderWithUi(<RootNavigator />);
   await waitFor(() =>
     expect(

@@ -1,6 +1,7 @@
 import { Linking, Text } from 'react-native';
-import { createRootNavigator } from '@/app/navigation/createRootNavigator';
+import { deferredAppStore } from '@/app/navigation/deferredApp';
 import { ROUTE_PATHS } from '@/app/navigation/linking';
+import { RootNavigator } from '@/app/navigation/RootNavigator';
 import { renderWithUi } from './renderWithUi';
 
 function RouteLabel({ route }) {
@@ -18,9 +19,11 @@ export function renderLinkedApp(initialUrl, screens = {}) {
   const labels = Object.fromEntries(
     Object.keys(ROUTE_PATHS).map((name) => [name, RouteLabel]),
   );
-  const RootNavigator = createRootNavigator(async () => ({
-    screens: { ...labels, ...screens },
-    BackgroundTasks: () => null,
-  }));
+  deferredAppStore.setState({
+    app: {
+      screens: { ...labels, ...screens },
+      BackgroundTasks: () => null,
+    },
+  });
   return renderWithUi(<RootNavigator />);
 }

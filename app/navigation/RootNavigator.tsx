@@ -4,7 +4,7 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { createElement, useEffect, type ReactElement } from 'react';
+import { createElement, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { JoinScreen } from '@/app/stack/JoinScreen';
@@ -13,12 +13,7 @@ import { LoadingScreen } from '@/components/shell/LoadingScreen';
 import { useTheme } from '@/hooks/useTheme';
 import { getAppConfig } from '@/lib/firebase/client';
 import type { RootStackParams, RouteProps } from '@/types/routes';
-import {
-  deferredAppStore,
-  loadDeferredApp,
-  type DeferredAppLoader,
-  type DeferredRouteName,
-} from './deferredApp';
+import { deferredAppStore, type DeferredRouteName } from './deferredApp';
 import { createLinking, ROUTE_PATHS } from './linking';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
@@ -43,39 +38,33 @@ function createDeferredScreen<Name extends DeferredRouteName>(name: Name) {
   return <Stack.Screen key={name} name={name} component={DeferredScreen} />;
 }
 
-export function createRootNavigator(importApp: DeferredAppLoader) {
-  const linking = createLinking(getAppConfig().linkOrigin);
-  const deferredScreens = DEFERRED_ROUTE_NAMES.map(createDeferredScreen);
+const DEFERRED_SCREENS = DEFERRED_ROUTE_NAMES.map(createDeferredScreen);
 
-  return function RootNavigator() {
-    const { t } = useTranslation();
-    const { colors, isDark } = useTheme();
-    const baseTheme = isDark ? DarkTheme : DefaultTheme;
-    const { app } = useStore(deferredAppStore);
+export function RootNavigator() {
+  const { t } = useTranslation();
+  const { colors, isDark } = useTheme();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const [linking] = useState(() => createLinking(getAppConfig().linkOrigin));
+  const { app } = useStore(deferredAppStore);
 
-    useEffect(() => {
-      void loadDeferredApp(importApp);
-    }, []);
-
-    return (
-      <NavigationContainer
-        linking={linking}
-        theme={{
-          ...baseTheme,
-          colors: { ...baseTheme.colors, background: colors.background },
-        }}
-        documentTitle={{ formatter: () => t('common.appName') }}
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={{
+        ...baseTheme,
+        colors: { ...baseTheme.colors, background: colors.background },
+      }}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <Stack.Navigator
+        initialRouteName="Start"
+        screenOptions={{ headerShown: false }}
+        screenLayout={renderScreenLayout}
       >
-        <Stack.Navigator
-          initialRouteName="Start"
-          screenOptions={{ headerShown: false }}
-          screenLayout={renderScreenLayout}
-        >
-          {deferredScreens}
-          <Stack.Screen name="Join" component={JoinScreen} />
-        </Stack.Navigator>
-        {app && <app.BackgroundTasks />}
-      </NavigationContainer>
-    );
-  };
+        {DEFERRED_SCREENS}
+        <Stack.Screen name="Join" component={JoinScreen} />
+      </Stack.Navigator>
+      {app && <app.BackgroundTasks />}
+    </NavigationContainer>
+  );
 }
