@@ -24,6 +24,24 @@ function createMetroConfig(projectDirectory, excludedDirectories) {
     .concat(config.resolver.blockList);
   // Terser's compress pass triples its time and saves little once Brotli has run.
   config.transformer.minifierConfig.compress = false;
+  // Cache keys hold paths relative to projectRoot, so both projects share one cache.
+  config.projectRoot = ROOT_DIRECTORY;
+  // EXPO_PUBLIC_* values are inlined into cached modules, so they key the cache.
+  config.cacheVersion = JSON.stringify(
+    Object.entries(process.env).filter(([name]) =>
+      name.startsWith('EXPO_PUBLIC_'),
+    ),
+  );
+  // A browser compiles a module when it is first used, instead of at startup. Hermes bytecode is precompiled.
+  config.transformer.getTransformOptions = async (
+    _entryFiles,
+    { platform },
+  ) => ({
+    transform: {
+      experimentalImportSupport: true,
+      inlineRequires: platform === 'web',
+    },
+  });
   return config;
 }
 
