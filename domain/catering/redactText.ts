@@ -19,11 +19,18 @@ function splitWords(text: string): string[] {
     .map(normalizeForSearch);
 }
 
-function listNames(party: Party): string[][] {
+/** Returns the normalized whole names and first names in `party`. */
+function listNameKeys(party: Party): string[] {
   return [...party.persons.map(({ name }) => name), party.sharedFullName ?? '']
     .filter((name) => !isPlaceholderName(name))
     .map(splitWords)
-    .filter((words) => words.length > 0);
+    .filter((words) => words.length > 0)
+    .flatMap((words) => [
+      words.join(' '),
+      ...words
+        .slice(0, 1)
+        .filter((word) => word.length >= MIN_FIRST_NAME_LENGTH),
+    ]);
 }
 
 /** Returns the word count of the longest name that starts at `startIndex`, or 0. */
@@ -63,25 +70,15 @@ function redactNames(
 
 /**
  * Returns a function that removes personal data from a free-text answer: phones,
- * emails, the names and first names in the author's party, and anybody's whole name.
- * A lone surname or lowercase word stays, as it can be an allergen ("Trigo", "kiwi").
+ * emails, and every guest's whole name and first name. A lone surname stays, and so
+ * does a lowercase word that is another party's name, as each can be an allergen ("Trigo", "kiwi").
  */
 export function createRedactor(
   parties: Party[],
 ): (text: string, author: Party) => string {
-  const eventKeys = new Set(
-    parties
-      .flatMap(listNames)
-
-      .map((words) => words.join(' ')),
-  );
+  const eventKeys = new Set(parties.flatMap(listNameKeys));
   return (text, author) => {
-    const partyKeys = listNames(author).flatMap((words) => [
-      words.join(' '),
-      ...words
-        .slice(0, 1)
-        .filter((word) => word.length >= MIN_FIRST_NAME_LENGTH),
-    ]);
+    const partyKeys = listNameKeys(author);
     return redactNames(
       text.replace(EMAIL, REDACTION).replace(PHONE, REDACTION),
       (key, isLowercase) =>

@@ -176,6 +176,7 @@ test.each([
     'Ask José on +34 612 34 56 78 or jose@example.com.',
     'Ask […] on […] or […].',
   ],
+  ['Marta is coeliac too', '[…] is coeliac too'],
   ['Seat me next to Kiwi', 'Seat me next to […]'],
   ['Trigo y kiwi', 'Trigo y kiwi'],
   ['Peperoni, 2 portions', 'Peperoni, 2 portions'],
