@@ -1,5 +1,6 @@
-// First, because it installs the Intl polyfills that other modules use as they load.
+// First, because other modules use the Intl polyfills and the zod settings as they load.
 import '@/lib/i18n';
+import '@/lib/zodConfig';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { registerApp } from '@/app/registerApp';
 import { readAppConfig } from '@/config/appConfig';

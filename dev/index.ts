@@ -1,4 +1,5 @@
 import '@/lib/i18n';
+import '@/lib/zodConfig';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { registerApp } from '@/app/registerApp';
 import { initializeClient } from '@/lib/firebase/client';
