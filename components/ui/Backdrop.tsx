@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import { useFadeStyle } from '@/components/ui/useFadeStyle';
 import { useTheme } from '@/hooks/useTheme';
@@ -7,7 +8,10 @@ type BackdropProps = { isVisible?: boolean; onPress: () => void };
 const FADE = { durationMs: 180, delayMs: 0, offsetY: 0 };
 
 /** For touch and mouse only: every overlay also has a labelled button that closes it. */
-export function Backdrop({ isVisible = true, onPress }: BackdropProps) {
+export const Backdrop = memo(function Backdrop({
+  isVisible = true,
+  onPress,
+}: BackdropProps) {
   const { colors } = useTheme();
   const fadeStyle = useFadeStyle(FADE, isVisible);
 
@@ -23,4 +27,4 @@ export function Backdrop({ isVisible = true, onPress }: BackdropProps) {
       ]}
     />
   );
-}
+});

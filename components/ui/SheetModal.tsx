@@ -9,6 +9,7 @@ import {
   SheetDepthContext,
   SheetOpenContext,
   useSheetCovered,
+  useSheetExpanded,
 } from '@/components/ui/useSheetPresentation';
 import { sizes, spacing } from '@/constants/theme';
 
@@ -19,9 +20,7 @@ type SheetModalProps = SheetPanelProps & {
 };
 
 function SheetBackdrop({ onPress }: { onPress: () => void }) {
-  return (
-    <Backdrop isVisible={useContext(SheetOpenContext)} onPress={onPress} />
-  );
+  return <Backdrop isVisible={useSheetExpanded()} onPress={onPress} />;
 }
 
 /** Shows toasts above an open sheet, and blocks presses on a closing one. */

@@ -4,7 +4,6 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import {
   memo,
-  useContext,
   useEffect,
   useRef,
   useState,
@@ -21,7 +20,7 @@ import { Text } from '@/components/ui/Text';
 import { useKeyboardVisibility } from '@/components/ui/useKeyboardVisibility';
 import {
   SHEET_CLOSE_DURATION_MS,
-  SheetOpenContext,
+  useSheetExpanded,
 } from '@/components/ui/useSheetPresentation';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -125,30 +124,29 @@ const SheetFrame = memo(function SheetFrame({
 
 export function SheetPanel(props: SheetPanelProps) {
   const { onClose } = props;
-  const isOpen = useContext(SheetOpenContext);
+  const isExpanded = useSheetExpanded();
   const sheetRef = useRef<BottomSheet>(null);
   const [swipeCount, setSwipeCount] = useState(0);
 
   useEffect(() => {
-    if (!isOpen) sheetRef.current?.close({ duration: SHEET_CLOSE_DURATION_MS });
+    if (!isExpanded)
+      sheetRef.current?.close({ duration: SHEET_CLOSE_DURATION_MS });
     // Restores a sheet that was swiped down but that the caller keeps open.
     else if (swipeCount > 0) sheetRef.current?.expand();
-  }, [isOpen, swipeCount]);
+  }, [isExpanded, swipeCount]);
 
   const handleSwipeClose = useLatestCallback(() => {
-    if (!isOpen) return;
+    if (!isExpanded) return;
     onClose();
     setSwipeCount((count) => count + 1);
   });
 
   return (
-    <SheetOpenContext value={isOpen}>
-      <SheetFrame
-        {...props}
-        sheetRef={sheetRef}
-        onSwipeClose={handleSwipeClose}
-      />
-    </SheetOpenContext>
+    <SheetFrame
+      {...props}
+      sheetRef={sheetRef}
+      onSwipeClose={handleSwipeClose}
+    />
   );
 }
 
