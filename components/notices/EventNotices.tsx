@@ -8,15 +8,29 @@ import type { MemberEvent } from '@/hooks/useMemberships';
 import { useReadMarks } from '@/hooks/useReadMarks';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useUnreadNotices } from '@/hooks/useUnreadNotices';
+import type { Notice } from '@/schemas/notice';
 
 const MAX_VISIBLE_NOTICES = 3;
 
-/** The event's unread Notices. Authors are left to the feed, as their names cost extra reads. */
+function changesStatus({ kind }: Notice): boolean {
+  return kind === 'cancelled' || kind === 'reactivated';
+}
+
+function changesPaymentInstructions(notice: Notice): boolean {
+  return (
+    notice.kind === 'update' &&
+    notice.changes.some(({ topic }) => topic === 'paymentInstructions')
+  );
+}
+
+/** The event's unread Notices. The status of a cancelled event is left to `EventPhaseBanner`. */
 export function EventNotices({ event, member }: MemberEvent) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { markNoticesRead } = useReadMarks();
-  const notices = useUnreadNotices([member]);
+  const notices = useUnreadNotices([member]).filter(
+    (notice) => event.status !== 'cancelled' || !changesStatus(notice),
+  );
   if (notices.length === 0) return null;
 
   return (
@@ -30,6 +44,7 @@ export function EventNotices({ event, member }: MemberEvent) {
           notice={notice}
           event={event}
           member={member}
+          showsAuthor={changesPaymentInstructions(notice)}
           isOnTint
         />
       ))}

@@ -8,30 +8,12 @@ import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { useActorNames } from '@/hooks/useActorNames';
 import type { FeedEntry } from '@/hooks/useNoticeFeed';
-import type { NoticeEntry } from '@/hooks/useNoticeText';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-
-/** Names the author by their current shown name, or neutrally if the reader cannot see it. */
-function useByline({
-  notice: { authorId },
-  member,
-}: NoticeEntry): string | undefined {
-  const { t } = useTranslation();
-  const isOwn = authorId === member.partyId;
-  const getActorName = useActorNames(member, null, isOwn ? [] : [authorId]);
-  if (authorId === null) return undefined;
-  if (isOwn) return t('notices.author.self');
-  return t('notices.author.named', {
-    name: getActorName(authorId, t('notices.author.unknown')),
-  });
-}
 
 export function NoticeCard({ isUnread, ...entry }: FeedEntry) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const byline = useByline(entry);
   const { event } = entry;
 
   return (
@@ -61,7 +43,7 @@ export function NoticeCard({ isUnread, ...entry }: FeedEntry) {
         )}
       </Row>
       <Divider />
-      <NoticeSummary {...entry} byline={byline} />
+      <NoticeSummary {...entry} showsAuthor />
     </Card>
   );
 }
