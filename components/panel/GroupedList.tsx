@@ -110,6 +110,8 @@ export function GroupedList<Row extends { id: string }>({
       renderItem={({ item }) => renderCell(item)}
       keyExtractor={({ content }) => content.key}
       getItemType={({ content }) => content.type}
+      // The phones' default; the web's is twice that.
+      drawDistance={250}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={empty}
