@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
@@ -34,11 +35,7 @@ export function ScheduleSection({ schedule }: ScheduleSectionProps) {
               </Stack>
               <Stack flex={1} gap="none" style={hasNext && styles.spacedItem}>
                 <Text weight="semibold">{joinDetails([time, label])}</Text>
-                {location ? (
-                  <Text variant="caption" tone="secondary">
-                    {location}
-                  </Text>
-                ) : null}
+                <Caption text={location} />
               </Stack>
             </Row>
           );

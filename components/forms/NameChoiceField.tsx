@@ -1,10 +1,10 @@
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
+import { Caption } from '@/components/ui/Caption';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Stack } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import type { NameChoice, ProfileNames } from '@/schemas/profile';
 
@@ -93,11 +93,7 @@ export function NameChoiceField({
         onChange={(kind) => selectStoredName(kind === 'nickname')}
       />
       {!isFullNameChosen && renderInput(t('join.eventNickname'))}
-      {hint ? (
-        <Text variant="caption" tone="secondary">
-          {hint}
-        </Text>
-      ) : null}
+      <Caption text={hint} />
     </Stack>
   );
 }

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { Caption } from '@/components/ui/Caption';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text, type TextTone } from '@/components/ui/Text';
@@ -23,11 +24,7 @@ export function GroupHeader({
         <Text weight="semibold" tone={tone}>
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="caption" tone="secondary">
-            {subtitle}
-          </Text>
-        ) : null}
+        <Caption text={subtitle} />
       </Stack>
       {count !== undefined && (
         <Text weight="semibold" tone={tone}>

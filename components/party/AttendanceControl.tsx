@@ -10,6 +10,7 @@ import {
 import { WaitingListControl } from '@/components/answer/WaitingListControl';
 import { UnconfirmedBadge } from '@/components/offline/UnconfirmedBadge';
 import { describeDropOut } from '@/components/party/describeDropOut';
+import { Caption } from '@/components/ui/Caption';
 import { confirm } from '@/components/ui/confirm';
 import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -70,11 +71,7 @@ const AttendanceFields = memo(function AttendanceFields({
           <Text variant="heading">{title}</Text>
           {state.isPending && <UnconfirmedBadge />}
         </Row>
-        {terms ? (
-          <Text variant="caption" tone="secondary">
-            {terms}
-          </Text>
-        ) : null}
+        <Caption text={terms} />
       </Stack>
       <SegmentedControl
         label={title}

@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconChip } from '@/components/ui/IconChip';
@@ -45,11 +46,7 @@ export function ActionTile({
       </Row>
       <Stack gap="xxs">
         <Text weight="semibold">{title}</Text>
-        {subtitle ? (
-          <Text variant="caption" tone="secondary">
-            {subtitle}
-          </Text>
-        ) : null}
+        <Caption text={subtitle} />
       </Stack>
     </Card>
   );

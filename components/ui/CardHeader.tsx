@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Caption } from '@/components/ui/Caption';
 import type { IconName } from '@/components/ui/Icon';
 import { IconChip } from '@/components/ui/IconChip';
 import { Row } from '@/components/ui/Row';
@@ -26,11 +27,7 @@ export function CardHeader({
       <IconChip icon={icon} tone={tone} />
       <Stack flex={1} gap="xxs">
         <Text variant="cardTitle">{title}</Text>
-        {subtitle ? (
-          <Text variant="caption" tone="secondary">
-            {subtitle}
-          </Text>
-        ) : null}
+        <Caption text={subtitle} />
       </Stack>
       {action}
     </Row>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Caption } from '@/components/ui/Caption';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -60,11 +61,7 @@ export function Field({
           >
             {message}
           </Text>
-          {counter ? (
-            <Text variant="caption" tone="secondary">
-              {counter}
-            </Text>
-          ) : null}
+          <Caption text={counter} />
         </Row>
       ) : null}
     </Stack>

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Caption } from '@/components/ui/Caption';
 import { Row } from '@/components/ui/Row';
 import { Text, type TextTone } from '@/components/ui/Text';
 import { radii, sizes, spacing } from '@/constants/theme';
@@ -28,11 +29,7 @@ export const RowContent = memo(function RowContent({
         <Text weight="medium" tone={tone}>
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="caption" tone="secondary">
-            {subtitle}
-          </Text>
-        ) : null}
+        <Caption text={subtitle} />
       </View>
       {typeof trailing === 'string' ? (
         <Text variant="label" tone="secondary" style={styles.trailing}>

@@ -1,6 +1,7 @@
 import { type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, type ButtonAction } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -22,11 +23,7 @@ export function Section({ title, subtitle, action, children }: SectionProps) {
           </Text>
           {action && <Button {...action} variant="ghost" isSmall />}
         </Row>
-        {subtitle ? (
-          <Text variant="caption" tone="secondary">
-            {subtitle}
-          </Text>
-        ) : null}
+        <Caption text={subtitle} />
       </Stack>
       {children}
     </Stack>

@@ -1,5 +1,6 @@
 import { type ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconChip } from '@/components/ui/IconChip';
@@ -49,11 +50,7 @@ export function StatWidget({
         {figure}
       </Text>
       {progress && <ProgressBar label={label} tone={tone} {...progress} />}
-      {caption ? (
-        <Text variant="caption" tone="secondary">
-          {caption}
-        </Text>
-      ) : null}
+      <Caption text={caption} />
       {children}
     </Card>
   );
