@@ -17,6 +17,8 @@ export default defineConfig({
     baseURL: PREVIEW_ORIGIN,
     viewport: { width: 390, height: 844 },
     timezoneId: 'Europe/Madrid',
+    // Without a GPU, animations are expensive. The specs that cover them turn them on.
+    reducedMotion: 'reduce',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     trace: 'on-first-retry',

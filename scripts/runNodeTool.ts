@@ -16,9 +16,6 @@ const TOOL_MODULES = {
   playwright: '@playwright/test/cli',
 };
 
-/** Babel allocates so fast that V8's default young generation costs it a sixth of its time. */
-const NODE_ARGS = ['--max-semi-space-size=64'];
-
 /** Runs a CLI from node_modules; rejects unless it exits with code 0. */
 export async function runNodeTool(
   tool: keyof typeof TOOL_MODULES,
@@ -27,7 +24,7 @@ export async function runNodeTool(
 ): Promise<void> {
   shutdownSignal.throwIfAborted();
   const modulePath = require.resolve(TOOL_MODULES[tool]);
-  const child = spawn(process.execPath, [...NODE_ARGS, modulePath, ...args], {
+  const child = spawn(process.execPath, [modulePath, ...args], {
     cwd: workingDirectory,
     env: { ...process.env, ...environment },
     stdio: ['inherit', isQuiet ? 'ignore' : 'inherit', 'inherit'],

@@ -10,6 +10,8 @@ const DISABLED_CHROMIUM_FEATURES = [
   'WebUIOmniboxAimPopup',
   'WebUIOmniboxFullPopup',
   'WebUIOmniboxPopup',
+  // Starts a renderer for a second site, which no context opens.
+  'SpareRendererForSitePerProcess',
   // From Playwright's list.
   'AimEnabled',
   'AvoidUnnecessaryBeforeUnloadCheckSync',

@@ -22,6 +22,8 @@ async function activateControl(page, control, key = 'Enter') {
   await page.keyboard.press(key);
 }
 
+test.use({ reducedMotion: 'no-preference' });
+
 test(
   'a guest joins, answers and pays with the keyboard alone',
   { tag: '@a11y' },

@@ -44,6 +44,8 @@ async function dragFirstCardDown(cards) {
   await mouse.up();
 }
 
+test.use({ reducedMotion: 'no-preference' });
+
 test('check 1: a signed-out user publishes a birthday, gets its code and QR, and organizes it', async ({
   page,
   t,

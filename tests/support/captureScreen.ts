@@ -9,13 +9,12 @@ type CaptureOptions = {
   fullHeight?: boolean;
 };
 
-const COLOR_SCHEMES = ['light', 'dark'] as const;
 const QUIET_PERIOD_MS = 70;
 const STABILITY_TIMEOUT_MS = 3000;
 const MAX_VIEWPORT_HEIGHT = 4000;
 const TIMEOUT_PER_CAPTURE_MS = 15_000;
 
-/** Waits until the DOM stops changing. A continuous animation ends the wait at the timeout. */
+/** Waits until the DOM stops changing and shows no loading skeleton, or until the timeout. */
 async function waitForStableDom(page: Page) {
   await page.evaluate(
     async ([quietPeriodMs, timeoutMs]) => {
@@ -28,7 +27,13 @@ async function waitForStableDom(page: Page) {
         childList: true,
         subtree: true,
       });
-      while (hasChanged && Date.now() < deadline) {
+      const isLoading = () =>
+        [
+          ...document.querySelectorAll(
+            '[role="progressbar"][aria-label]:not([aria-valuenow])',
+          ),
+        ].some((element) => element.checkVisibility());
+      while ((hasChanged || isLoading()) && Date.now() < deadline) {
         hasChanged = false;
         await new Promise((resolve) => setTimeout(resolve, quietPeriodMs));
         await new Promise(requestAnimationFrame);
@@ -71,7 +76,7 @@ async function extendViewport(page: Page) {
 /**
  * Writes the current screen to screens/<variant>/<name>-{light,dark}.png. In
  * the `@a11y` project it audits both color schemes with axe-core instead. The
- * page is left as it was found.
+ * page is left in the other color scheme.
  */
 export async function captureScreen(
   page: Page,
@@ -83,13 +88,15 @@ export async function captureScreen(
   const outputDirectory = resolveProjectPath('screens', project.name);
   if (timeout > 0) test.setTimeout(timeout + TIMEOUT_PER_CAPTURE_MS);
 
-  const wasDark = await page.evaluate(
+  const isDark = await page.evaluate(
     () => matchMedia('(prefers-color-scheme: dark)').matches,
   );
   const restoreText = textScale ? await scaleText(page, textScale) : null;
   const restoreViewport = fullHeight ? await extendViewport(page) : null;
 
-  for (const colorScheme of COLOR_SCHEMES) {
+  // Starting from the current scheme saves rendering the whole app once more.
+  const colorSchemes = isDark ? ['dark', 'light'] : ['light', 'dark'];
+  for (const colorScheme of colorSchemes) {
     await page.emulateMedia({ colorScheme });
     await waitForStableDom(page);
     if (isAccessibilityAudit) {
@@ -103,5 +110,4 @@ export async function captureScreen(
 
   await restoreViewport?.();
   await restoreText?.();
-  await page.emulateMedia({ colorScheme: wasDark ? 'dark' : 'light' });
 }
