@@ -18,6 +18,7 @@ import {
   clickButton,
   clickDialogButton,
   fillField,
+  getButton,
   getByLabelStart,
 } from '@/tests/support/controls';
 
@@ -35,6 +36,18 @@ function publishTables(capacity) {
   return publishEvent({
     questions: [buildQuestion('table', options, { prompt: 'Table' })],
   });
+}
+
+/** Between the clicks, React runs its urgent render but not the deferred one. */
+async function clickWithinOneFrame(firstControl, secondControl) {
+  await firstControl.evaluate(
+    async (firstElement, secondElement) => {
+      firstElement.click();
+      await Promise.resolve();
+      secondElement.click();
+    },
+    await secondControl.elementHandle(),
+  );
 }
 
 test('check 4: an option with 12 of its 12 places taken is disabled and shows "Full"', async ({
@@ -244,4 +257,38 @@ test('with 30 questions and 500 options, "Done" scrolls to a required question t
   await clickButton(page, t('common.done'));
 
   await expect(page.getByText(t('answer.requiredError'))).toBeInViewport();
+});
+
+test('"Done" counts an option that was chosen before the footer has rendered again', async ({
+  openDevice,
+}) => {
+  const event = await publishEvent({
+    questions: [{ ...MAIN_COURSE, required: true }],
+  });
+  const page = await openAnswers(
+    openDevice,
+    event,
+    await joinGuest(event, 'Marta'),
+  );
+
+  await clickWithinOneFrame(getOption(page, 'Fish'), getButton(page, 'Done'));
+
+  await expect(page.getByTestId('answer-screen')).toBeHidden();
+});
+
+test('two options of one question that are ticked within a frame are both saved', async ({
+  openDevice,
+}) => {
+  const event = await publishEvent({
+    questions: [{ ...MAIN_COURSE, kind: 'multiple' }],
+  });
+  const guest = await joinGuest(event, 'Marta');
+  const page = await openAnswers(openDevice, event, guest);
+
+  await clickWithinOneFrame(
+    getByLabelStart(page, 'checkbox', 'Beef'),
+    getByLabelStart(page, 'checkbox', 'Fish'),
+  );
+
+  await expect.poll(() => readChosenOptionIds(guest)).toEqual(['Beef', 'Fish']);
 });

@@ -5,3 +5,14 @@ test('the app renders its first screen', async ({ page }) => {
 
   await expect(page.locator('#root')).toContainText('Brindalo');
 });
+
+test('a button dims while it is pressed', async ({ page }) => {
+  await page.goto('/');
+  const button = page.getByRole('button').first();
+  await button.hover();
+  await expect(button).toHaveCSS('opacity', '1');
+
+  await page.mouse.down();
+
+  await expect(button).toHaveCSS('opacity', '0.75');
+});

@@ -79,3 +79,19 @@ test('a wrong code can be corrected on its page', async ({ page, t }) => {
     CONTENT.title,
   );
 });
+
+test('the scripts that Join needs fit the budget of 500 KB', async ({
+  request,
+}) => {
+  const { code } = await publishEvent(CONTENT);
+  const html = await (await request.get(`/e/${code}`)).text();
+  let byteCount = 0;
+
+  for (const [, scriptPath] of html.matchAll(/<script src="([^"]+)"/g)) {
+    const response = await request.head(scriptPath);
+    byteCount += Number(response.headers()['content-length']);
+  }
+
+  expect(byteCount).toBeGreaterThan(0);
+  expect(byteCount).toBeLessThan(500_000);
+});

@@ -16,10 +16,11 @@ import {
   publishEvent,
   readDocument,
 } from '@/tests/support/scenario';
-import { closeSheet, getRow } from '@/tests/support/settingsSteps';
+import { getRow } from '@/tests/support/settingsSteps';
 import {
   clickButton,
   clickDialogButton,
+  closeSheet,
   fillField,
 } from '@/tests/support/controls';
 

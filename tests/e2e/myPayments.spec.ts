@@ -1,5 +1,7 @@
+import { openAsUser } from '@/tests/support/accountSteps';
 import { expect, test } from '@/tests/support/browser';
 import {
+  createTextPattern,
   expectTotals,
   getPartyRow,
   getPaymentRow,
@@ -17,7 +19,9 @@ import {
   setAnswer,
 } from '@/tests/support/paymentScenario';
 import { joinGuest } from '@/tests/support/scenario';
-import { clickButton, getSheet } from '@/tests/support/controls';
+import { clickButton, getButton, getSheet } from '@/tests/support/controls';
+
+test.use({ reducedMotion: 'no-preference' });
 
 let event;
 let guest;
@@ -148,4 +152,47 @@ test('How to pay copies the IBAN and the reference', async ({ openDevice }) => {
   await expect.poll(readClipboard).toBe(IBAN);
   await clickButton(page, 'Copy Your reference');
   await expect.poll(readClipboard).toBe((await guest.readParty()).reference);
+});
+
+test('a double tap on "Mark as paid" sends one command', async ({
+  page,
+  t,
+}) => {
+  await addDiningCompanion(guest, 'Ana', 'fish');
+  await openMyPayments(page, event, guest);
+  await clickButton(page, 'Mark as paid');
+  await getSheet(page).getByRole('radio', { name: 'Card' }).click();
+
+  await getButton(
+    getSheet(page),
+    createTextPattern(t, 'payments.mark.submit'),
+  ).dblclick();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(getPaymentRow(page, 'Fish')).not.toContainText(
+    t('offline.unconfirmed'),
+  );
+  const requests = await page.requests();
+  expect(
+    requests.filter((request) => request.url().endsWith('/submitAnswer')),
+  ).toHaveLength(1);
+});
+
+test('the Event screen names who changed how to pay', async ({
+  openDevice,
+  t,
+}) => {
+  const { eventId, organizer, content } = event;
+  await organizer.call('updateEvent', {
+    eventId,
+    previous: content,
+    next: { ...content, paymentInstructions: [] },
+  });
+  const { persons } = await organizer.readParty();
+
+  const page = await openAsUser(openDevice, guest, `/events/${eventId}`);
+
+  await expect(page.getByTestId('event-notices')).toContainText(
+    t('notices.author.named', { name: persons[0].name }),
+  );
 });

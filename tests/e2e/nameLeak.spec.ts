@@ -1,3 +1,9 @@
+import {
+  clickButton,
+  getByLabelStart,
+  getField,
+  getSheet,
+} from '@/tests/support/controls';
 import { getPartyRow, openRow } from '@/tests/support/paymentPages';
 import { openAsUser } from '@/tests/support/accountSteps';
 import { expect, test } from '@/tests/support/browser';
@@ -21,6 +27,13 @@ async function findSecretsOnDevice(page) {
   ]);
 }
 
+async function expectSheetWithoutSecrets(page, title) {
+  await expect(page.getByRole('dialog', { name: title })).toContainText(
+    NICKNAME,
+  );
+  expect(await findSecretsOnDevice(page), title).toEqual([]);
+}
+
 /** Navigates inside the running app, so that data it loaded earlier is searched too. */
 function navigateInApp(page, path) {
   return page.evaluate((url) => {
@@ -32,7 +45,7 @@ function navigateInApp(page, path) {
 test(
   'a hidden full name, phone and email are on no screen of anyone else',
   { tag: '@names' },
-  async ({ openDevice }) => {
+  async ({ openDevice, t }) => {
     const { event, subject, otherGuest, hideSecrets } = await playLeakScenario({
       publishEvent,
       joinGuest,
@@ -100,5 +113,33 @@ test(
       administratorPage.getByTestId('payment-history'),
     ).toContainText(`${NICKNAME} validated`);
     expect(await findSecretsOnDevice(administratorPage)).toEqual([]);
+
+    await navigateInApp(
+      administratorPage,
+      `${base}/parties/${otherGuest.partyId}`,
+    );
+    await getByLabelStart(
+      administratorPage,
+      'button',
+      t('panel.merge.row'),
+    ).click();
+    await expectSheetWithoutSecrets(administratorPage, t('panel.merge.title'));
+    await getByLabelStart(
+      getSheet(administratorPage),
+      'button',
+      NICKNAME,
+    ).click();
+    await expect(administratorPage.getByTestId('merge-outcome')).toBeVisible();
+    await expectSheetWithoutSecrets(administratorPage, t('panel.merge.title'));
+
+    await navigateInApp(administratorPage, `${base}/edit/questions`);
+    await getField(administratorPage, t('questions.attendance.price')).fill(
+      '50',
+    );
+    await clickButton(administratorPage, 'Save changes');
+    await expectSheetWithoutSecrets(
+      administratorPage,
+      t('wizard.impact.title'),
+    );
   },
 );

@@ -71,6 +71,16 @@ async function payDepositAndDropOut(event, guest) {
   });
 }
 
+async function recordOwedCash(event) {
+  const owedItems = (await readParties(event.eventId)).flatMap((party) =>
+    listPaymentItems({
+      ...party,
+      payments: party.payments.filter(({ state }) => state === 'pending'),
+    }),
+  );
+  await recordCash(event, owedItems);
+}
+
 async function savePriceRise(page) {
   await clickButton(page, 'Save changes');
   await clickDialogButton(page, 'Save and apply');
@@ -193,13 +203,7 @@ test(
     await expectTotals(guestPage, { validated: '€45.00', owed: '€2.50' });
     await expectAgreeingTotals(page, t, totals);
 
-    const unpaidItems = (await readParties(eventId)).flatMap((party) =>
-      listPaymentItems({
-        ...party,
-        payments: party.payments.filter(({ state }) => state === 'pending'),
-      }),
-    );
-    await recordCash(event, unpaidItems);
+    await recordOwedCash(event);
     await expectTotals(guestPage, { validated: '€47.50', owed: '€0.00' });
   },
 );
@@ -240,10 +244,7 @@ test(
       await answerForParty(event, family, 'Seating', `table-${index}`);
     for (const family of families.slice(0, 6))
       await answerForParty(event, family, 'Transport', 'Bus');
-    await recordCash(
-      event,
-      (await readParties(event.eventId)).flatMap(listPaymentItems),
-    );
+    await recordOwedCash(event);
 
     const diego = await joinGuest(event, 'Diego');
     const marta = await joinGuest(event, 'Marta');
@@ -284,14 +285,22 @@ test(
     await page.goto(`/events/${event.eventId}/panel/payments`);
     await resolveFlag(page, t, 'Diego', 'Keep it');
 
-    // The kept deposit counts as validated money, but the sheet has no item for it.
-    const totals = {
-      validated: 48 * 12 + 30,
-      declared: 12 + 80,
-      owed: 49 * 1.25 + 80,
-      sheet: 49 * 13.25 + 2 * 80,
-    };
     await expectTotals(guestPage, { declared: '€92.00', owed: '€1.25' });
-    await expectAgreeingTotals(page, t, totals);
+    await expectTotals(page, { owed: formatEuros(49 * 1.25 + 80) });
+
+    await selectFilter(page, t, 'declared');
+    await clickButton(page, 'Select all');
+    await clickButton(page, 'Validate 3 payments · €92.00');
+    await recordOwedCash(event);
+
+    // The kept deposit counts as validated money, but the sheet has no item for it.
+    const sheet = 49 * 13.25 + 2 * 80;
+    await expectTotals(guestPage, { validated: '€93.25', owed: '€0.00' });
+    await expectAgreeingTotals(page, t, {
+      validated: sheet + 30,
+      declared: 0,
+      owed: 0,
+      sheet,
+    });
   },
 );

@@ -10,12 +10,12 @@ import {
   publishEvent,
   readDocument,
 } from '@/tests/support/scenario';
+import { getRow, submitMessage } from '@/tests/support/settingsSteps';
 import {
+  clickButton,
+  clickDialogButton,
   closeSheet,
-  getRow,
-  submitMessage,
-} from '@/tests/support/settingsSteps';
-import { clickButton, clickDialogButton } from '@/tests/support/controls';
+} from '@/tests/support/controls';
 
 const NEXT_YEAR = new Date().getFullYear() + 1;
 
@@ -115,6 +115,9 @@ test('check 11: cancelling locks the answers and reactivating restores them', as
     .getByTestId('event-screen')
     .getByText(t('event.banners.cancelledTitle'), { exact: true });
   await expect(banner).toBeVisible();
+  await expect(
+    guestPage.getByTestId('event-screen').getByText('The restaurant flooded.'),
+  ).toHaveCount(1);
   await guestPage.getByRole('button', { name: /^Ana/ }).click();
   const fishOption = guestPage.getByRole('radio', { name: /^Fish/ });
   await expect(fishOption).toBeDisabled();

@@ -2,9 +2,8 @@ import { openAsUser } from '@/tests/support/accountSteps';
 import { expect, test } from '@/tests/support/browser';
 import { publishBusyDinner } from '@/tests/support/busyDinner';
 import { captureScreen } from '@/tests/support/captureScreen';
-import { closeSheet } from '@/tests/support/paymentPages';
 import { publishEvent } from '@/tests/support/scenario';
-import { clickButton, fillField } from '@/tests/support/controls';
+import { clickButton, closeSheet, fillField } from '@/tests/support/controls';
 
 const PASTED_LIST =
   'Guest list\n1. Lucía Marín +1\n2. Pablo Rey y Carmen\n3. Javier Roca\n4. Nacho (maybe)\n5. Rosa Gil\nTotal: 7';

@@ -1,7 +1,6 @@
 import { expect, test } from '@/tests/support/browser';
 import { captureScreen } from '@/tests/support/captureScreen';
 import {
-  closeSheet,
   getPartyRow,
   getPaymentRow,
   openMyPayments,
@@ -21,7 +20,7 @@ import {
   setAnswer,
 } from '@/tests/support/paymentScenario';
 import { joinGuest } from '@/tests/support/scenario';
-import { clickButton, getSheet } from '@/tests/support/controls';
+import { clickButton, closeSheet, getSheet } from '@/tests/support/controls';
 
 /** Gives `guest` a flagged, a declared, a rejected and an overdue payment. */
 async function createMixedPayments(event, guest) {

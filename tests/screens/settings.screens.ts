@@ -5,14 +5,11 @@ import { captureScreen } from '@/tests/support/captureScreen';
 import { buildQuestion } from '@/tests/support/eventContent';
 import { chooseFile, createPdfBuffer } from '@/tests/support/pdfFixtures';
 import { joinGuest, publishEvent } from '@/tests/support/scenario';
-import {
-  closeSheet,
-  getRow,
-  submitMessage,
-} from '@/tests/support/settingsSteps';
+import { getRow, submitMessage } from '@/tests/support/settingsSteps';
 import {
   clickButton,
   clickDialogButton,
+  closeSheet,
   fillField,
 } from '@/tests/support/controls';
 

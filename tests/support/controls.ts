@@ -31,3 +31,10 @@ export function clickDialogButton(page, name) {
 export function fillField(page, name, text) {
   return page.getByRole('textbox', { name, exact: true }).fill(text);
 }
+
+/** Closes the only sheet, or waits for the one with `title` and closes it. */
+export async function closeSheet(page, t, title?) {
+  const sheet = page.getByRole('dialog', { name: title });
+  await clickButton(sheet, t('common.close'));
+  await sheet.waitFor({ state: 'detached' });
+}

@@ -15,11 +15,6 @@ export function createTextPattern(t, key) {
   );
 }
 
-export async function closeSheet(page, t) {
-  await clickButton(getSheet(page), t('common.close'));
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
-
 /** Asserts the visible totals; `expectedTotals` has any of `owed`, `declared` and `validated`. */
 export async function expectTotals(container, expectedTotals) {
   for (const [name, amount] of Object.entries(expectedTotals))

@@ -13,9 +13,3 @@ export async function submitMessage(page, title, message, submitLabel = title) {
   await sheet.getByRole('textbox').fill(message);
   await sheet.getByRole('button', { name: submitLabel, exact: true }).click();
 }
-
-export async function closeSheet(page, t, title) {
-  const sheet = page.getByRole('dialog', { name: title });
-  await sheet.getByRole('button', { name: t('common.close') }).click();
-  await sheet.waitFor({ state: 'detached' });
-}
