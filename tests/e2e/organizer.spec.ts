@@ -128,6 +128,9 @@ async function expectAgreeingTotals(
   await page
     .getByRole('switch', { name: t('exports.sheet.includePrices') })
     .click();
+  // The list is virtualized, and the total is its last row.
+  await page.getByTestId('sheet-row').first().hover();
+  await page.mouse.wheel(0, 5000);
   await expect(
     page.getByTestId('sheet-row').filter({ hasText: t('exports.sheet.total') }),
   ).toContainText(formatEuros(sheet));

@@ -1,9 +1,9 @@
-import { deferredAppStore } from '@/app/navigation/deferredApp';
-import { RootNavigator } from '@/app/navigation/RootNavigator';
 import { mockLiveData } from '@/tests/support/accountMocks';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Platform, Text } from 'react-native';
+import { deferredAppStore } from '@/app/navigation/deferredApp';
+import { RootNavigator } from '@/app/navigation/RootNavigator';
 import { useNotifications } from '@/components/notices/useNotifications';
 import { documentPaths } from '@/domain/documentPaths';
 import { EMPTY_ATTENDANCE } from '@/domain/event/defaults';
