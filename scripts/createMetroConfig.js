@@ -42,8 +42,6 @@ function createMetroConfig(projectDirectory, excludedDirectories) {
       inlineRequires: platform === 'web',
     },
   });
-  // Metro's default leaves one of two cores idle.
-  config.maxWorkers = Math.max(config.maxWorkers, 2);
   return config;
 }
 

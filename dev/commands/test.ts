@@ -34,7 +34,7 @@ async function exportThenTestBackend(): Promise<void> {
     exportPreviewBuild(),
     startEmulators({ mode: 'ephemeral' }),
   ]);
-  await runJestProjects(['emulator'], 1);
+  await runJestProjects(['domain', 'emulator'], 1);
   await seedSamples();
 }
 
@@ -46,7 +46,7 @@ runCommand(async () => {
   const workerCount = Math.max(1, availableParallelism() - 1);
   await Promise.all([
     exportThenTestBackend(),
-    runJestProjects(['domain', 'ios', 'android'], workerCount),
+    runJestProjects(['ios', 'android'], workerCount),
   ]);
   await servePreviewBuild();
   await runNodeTool('playwright', ['test']).catch(recordFailure);
