@@ -189,7 +189,12 @@ export function createOutbox({ storage, deviceId, sendItem }: OutboxOptions) {
     flushTimeout = setTimeout(flushQueue, delayMs);
   }
 
-  /** Stores the command at once, and sends it from a timer so that its change is painted first. */
+  /** In the background nothing is painted, and Android may hold timers until the app returns. */
+  function flushAfterPaint(): void {
+    if (connectionStore.getState().foregroundSince === null) void flushQueue();
+    else scheduleFlush(0);
+  }
+
   function enqueueCommand({ eventId, command, subject }: OutboxEntry): void {
     lastSequence += 1;
     const stamp = { deviceId, sequence: lastSequence };
@@ -202,7 +207,7 @@ export function createOutbox({ storage, deviceId, sendItem }: OutboxOptions) {
       subject,
       status: 'queued',
       refusal: null,
-    }).then(() => scheduleFlush(0));
+    }).then(flushAfterPaint);
   }
 
   return {

@@ -1,3 +1,4 @@
+import { setImmediate as waitForMicrotasks } from 'node:timers/promises';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { RefusalError } from '@/domain/refusal';
 import { connectionStore } from '@/lib/connection';
@@ -10,8 +11,22 @@ const SNAPSHOT_TIMEOUT_MS = 15_000;
 jest.useFakeTimers();
 beforeEach(() => AsyncStorage.clear());
 afterEach(() => jest.clearAllTimers());
+afterEach(() => connectionStore.setState(connectionStore.getInitialState()));
 
 const flushPromises = () => jest.advanceTimersByTimeAsync(0);
+
+function buildAnswerEntry(optionId) {
+  return {
+    eventId: 'dinner',
+    command: {
+      type: 'setAnswer',
+      personIds: ['marta'],
+      questionId: 'main',
+      optionIds: [optionId],
+    },
+    subject: { personName: 'Marta', prompt: 'Main course' },
+  };
+}
 
 /** `refusalCode` is how every delivery fails until `sendItem` is mocked otherwise. */
 function openOutbox({ refusalCode, ...options } = {}) {
@@ -33,18 +48,8 @@ function openOutbox({ refusalCode, ...options } = {}) {
     listSentOptionIds: () =>
       sendItem.mock.calls.flatMap(([{ command }]) => command.optionIds),
     enqueueAnswers(...optionIds) {
-      for (const optionId of optionIds) {
-        outbox.enqueueCommand({
-          eventId: 'dinner',
-          command: {
-            type: 'setAnswer',
-            personIds: ['marta'],
-            questionId: 'main',
-            optionIds: [optionId],
-          },
-          subject: { personName: 'Marta', prompt: 'Main course' },
-        });
-      }
+      for (const optionId of optionIds)
+        outbox.enqueueCommand(buildAnswerEntry(optionId));
       return flushPromises();
     },
   };
@@ -64,6 +69,17 @@ test('sends commands in the order in which they were enqueued', async () => {
   const outbox = openOutbox();
   await outbox.enqueueAnswers('beef', 'fish', 'rice');
   expect(outbox.listSentOptionIds()).toEqual(['beef', 'fish', 'rice']);
+});
+
+test.each([
+  ['waits for a timer in the foreground', 0, []],
+  ['needs no timer in the background', null, ['beef']],
+])('sending %s', async (_, foregroundSince, expectedOptionIds) => {
+  connectionStore.setState({ foregroundSince });
+  const outbox = openOutbox();
+  outbox.enqueueCommand(buildAnswerEntry('beef'));
+  await waitForMicrotasks();
+  expect(outbox.listSentOptionIds()).toEqual(expectedOptionIds);
 });
 
 test.each(['network', 'busy', 'signInRequired'])(
@@ -163,8 +179,6 @@ describe('a sent item of an earlier launch whose stamp the party lacks', () => {
     outbox = await relaunchOutbox();
     outbox.acknowledgeSnapshot('dinner', { id: 'merged', appliedStamps: [] });
   });
-
-  afterEach(() => connectionStore.setState(connectionStore.getInitialState()));
 
   test('is dropped after the snapshot timeout', async () => {
     await jest.advanceTimersByTimeAsync(SNAPSHOT_TIMEOUT_MS);
