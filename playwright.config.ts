@@ -22,7 +22,8 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     trace: 'on-first-retry',
-    launchOptions: getChromiumOptions(),
+    // The headless shell opens a context faster, but has no camera permissions.
+    launchOptions: getChromiumOptions(process.env.CHROMIUM_SHELL_PATH),
   },
   projects: [
     { name: 'e2e', testDir: 'tests/e2e' },

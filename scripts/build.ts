@@ -26,17 +26,16 @@ function validateSettings(): void {
   }
 }
 
-async function exportNativeBundles(): Promise<void> {
+async function exportNativeBundle(platform: 'ios' | 'android'): Promise<void> {
   // React Native ships no Hermes compiler for Linux on Arm.
   const lacksHermesCompiler =
     process.platform === 'linux' && process.arch === 'arm64';
-  console.log('Exporting the iOS and Android bundles…');
+  console.log(`Exporting the ${platform} bundle…`);
   await runExpo(
     [
       'export',
-      '--platform=ios',
-      '--platform=android',
-      '--output-dir=dist/native',
+      `--platform=${platform}`,
+      `--output-dir=dist/${platform}`,
       ...(lacksHermesCompiler ? ['--no-bytecode'] : []),
     ],
     { isQuiet: true },
@@ -78,8 +77,9 @@ runCommand(async () => {
   }
   const [webBuildDirectory] = await Promise.all([
     exportWebBuild(ROOT_DIRECTORY),
-    exportNativeBundles(),
+    exportNativeBundle('ios'),
+    exportNativeBundle('android'),
   ]);
   await bundleFunctions(webBuildDirectory);
-  console.log('Built dist/native, dist/web and functions/dist.');
+  console.log('Built dist/web, dist/ios, dist/android and functions/dist.');
 });

@@ -29,13 +29,15 @@ async function runJestProjects(
   ]).catch(recordFailure);
 }
 
-async function exportThenTestBackend(): Promise<void> {
+async function runEmulatorSuites(): Promise<void> {
   await Promise.all([
     exportPreviewBuild(),
     startEmulators({ mode: 'ephemeral' }),
   ]);
   await runJestProjects(['domain', 'emulator'], 1);
   await seedSamples();
+  await servePreviewBuild();
+  await runNodeTool('playwright', ['test']).catch(recordFailure);
 }
 
 runCommand(async () => {
@@ -45,11 +47,9 @@ runCommand(async () => {
   // One core is left for the other branch.
   const workerCount = Math.max(1, availableParallelism() - 1);
   await Promise.all([
-    exportThenTestBackend(),
+    runEmulatorSuites(),
     runJestProjects(['ios', 'android'], workerCount),
   ]);
-  await servePreviewBuild();
-  await runNodeTool('playwright', ['test']).catch(recordFailure);
 
   if (failureMessages.length > 0) {
     throw new CommandError(failureMessages.join('\n'));

@@ -24,9 +24,11 @@ const DISABLED_CHROMIUM_FEATURES = [
 ];
 
 /** Options for a Chromium that resolves only loopback hosts. */
-export function getChromiumOptions(): LaunchOptions {
+export function getChromiumOptions(
+  executablePath = requireChromium(),
+): LaunchOptions {
   return {
-    executablePath: requireChromium(),
+    executablePath,
     args: [
       `--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`,
       '--disable-gpu',

@@ -2,14 +2,14 @@ import { rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { PNG } from 'pngjs';
-import playwrightConfig from '@/playwright.config';
+import { getChromiumOptions } from '@/dev/runner/chromiumOptions';
 
 const FRAME_SIZE = 480;
 const BACKGROUND_LUMA = 110;
 const NEUTRAL_CHROMA = 128;
 const VIDEO_PATH = path.join(tmpdir(), `brindalo-camera-${process.pid}.y4m`);
 
-const baseOptions = playwrightConfig.use.launchOptions;
+const baseOptions = getChromiumOptions();
 
 /** Pass to `test.use`. Chromium reads the video each time a page starts the camera. */
 export const FAKE_CAMERA_OPTIONS = {
