@@ -35,7 +35,7 @@ export function createExpoConfig(assetsDirectory: string): ExpoConfig {
   return {
     name: 'Brindalo',
     slug: 'brindalo',
-    version: '1.0.0',
+    version: '1.0.1',
     platforms: ['ios', 'android', 'web'],
     // Google sign-in redirects to `<application id>:/oauthredirect`.
     scheme: ['brindalo', APPLICATION_ID],
