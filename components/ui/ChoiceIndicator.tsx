@@ -24,21 +24,27 @@ export function ChoiceIndicator({
 }: ChoiceIndicatorProps) {
   const { colors } = useTheme();
   const isRadio = kind === 'radio';
-  // A selected radio's dot is the fill that its thick border leaves.
-  const fillColor = isRadio ? colors.onPrimary : colors.primary;
 
   return (
     <View
       style={[
         styles.indicator,
         isRadio && styles.radio,
-        isRadio && isSelected && styles.selectedRadio,
         isSelected
-          ? getColorStyle(colors.primary, fillColor)
+          ? getColorStyle(colors.primary, colors.primary)
           : getColorStyle(colors.controlBorder),
         isDisabled && styles.disabled,
       ]}
     >
+      {/* The dot stays mounted, so that selecting a radio needs no layout. */}
+      {isRadio && (
+        <View
+          style={[
+            styles.dot,
+            isSelected && getColorStyle(colors.onPrimary, colors.onPrimary),
+          ]}
+        />
+      )}
       {isSelected && !isRadio && (
         <Icon name="check" size={16} tone="onPrimary" />
       )}
@@ -56,6 +62,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
   },
   radio: { borderRadius: radii.pill },
-  selectedRadio: { borderWidth: 7 },
+  dot: { width: 8, height: 8, borderRadius: radii.pill },
   disabled: { opacity: DISABLED_OPACITY },
 });

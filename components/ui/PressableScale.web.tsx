@@ -1,11 +1,12 @@
 import type { KeyboardEvent } from 'react';
 import { View } from 'react-native';
 import type { PressableScaleProps } from '@/components/ui/pressableScaleProps';
+import { usePointerPress } from '@/components/ui/usePointerPress';
 
 const ACTIVATION_KEYS = ['Enter', ' '];
 
 /**
- * Has no state, because a browser's `Pressable` renders three times between a
+ * Replaces `Pressable`, which in a browser renders three times between a
  * finger's release and `onPress`. The CSS of `GestureRoot` draws the pressed look.
  */
 export function PressableScale({
@@ -15,6 +16,8 @@ export function PressableScale({
   role = 'button',
   ...viewProps
 }: PressableScaleProps) {
+  const { isPressed, handlePointerDown } = usePointerPress();
+
   function handleKeyDown(event: KeyboardEvent) {
     if (!ACTIVATION_KEYS.includes(event.key)) return;
     event.preventDefault();
@@ -22,7 +25,8 @@ export function PressableScale({
   }
 
   const enabledProps = {
-    dataSet: { pressable: isRow ? 'row' : 'control' },
+    dataSet: { pressable: isRow ? 'row' : 'control', pressed: isPressed },
+    onPointerDown: handlePointerDown,
     onClick: () => onPress(),
     // The button role renders a <button>, which turns these keys into a click.
     onKeyDown: role === 'button' ? undefined : handleKeyDown,
