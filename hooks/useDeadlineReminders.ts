@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isAdministrator } from '@/domain/members/roles';
 import { planDeadlineReminders } from '@/domain/notices/deadlineReminders';
 import { isPendingItem } from '@/domain/party/outboxItems';
-import { replayCommands } from '@/domain/party/replayCommands';
+import { buildPartyView } from '@/domain/party/partyView';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useLiveList } from '@/hooks/useLive';
 import { useMemberEvents } from '@/hooks/useMemberships';
@@ -32,15 +32,10 @@ export function useDeadlineReminders(isEnabled: boolean): void {
     const eventParties = memberEvents.flatMap(({ event, member }, index) => {
       const confirmedParty = partyStates[index]?.data;
       if (!confirmedParty) return [];
-      // Pending commands count as done.
-      const commands = pendingItems
-        .filter(({ eventId }) => eventId === event.id)
-        .map(({ command }) => command);
       const context = { event, isAdministrator: isAdministrator(member), now };
-      return {
-        event,
-        party: replayCommands(confirmedParty, commands, context),
-      };
+      // Pending commands count as done.
+      const { party } = buildPartyView(confirmedParty, pendingItems, context);
+      return { event, party };
     });
     void replaceScheduledReminders(
       planDeadlineReminders(eventParties, {

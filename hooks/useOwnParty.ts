@@ -1,6 +1,7 @@
+import type { PartyView } from '@/domain/party/partyView';
 import { useLive } from '@/hooks/useLive';
 import type { MemberEvent } from '@/hooks/useMemberships';
-import { usePartyView, type PartyView } from '@/hooks/usePartyView';
+import { usePartyView } from '@/hooks/usePartyView';
 import { useUserData } from '@/hooks/useUserData';
 import type { LiveState } from '@/lib/live/liveResource';
 import { liveSources } from '@/lib/live/sources';

@@ -3,10 +3,11 @@ import useLatestCallback from 'use-latest-callback';
 import { isAdministrator } from '@/domain/members/roles';
 import type { CommandContext } from '@/domain/party/commandContext';
 import { buildCommandSubject } from '@/domain/party/commandTargets';
+import { buildPartyView, type PartyView } from '@/domain/party/partyView';
 import { useEventFormat, type EventFormat } from '@/hooks/useEventFormat';
 import { useLive } from '@/hooks/useLive';
 import type { MemberEvent } from '@/hooks/useMemberships';
-import { usePartyView, type PartyView } from '@/hooks/usePartyView';
+import { usePartyView } from '@/hooks/usePartyView';
 import { useUserData } from '@/hooks/useUserData';
 import type { LiveState } from '@/lib/live/liveResource';
 import { liveSources } from '@/lib/live/sources';
@@ -26,6 +27,8 @@ export type PartyEditor = PartyView & {
   /** Holds this party's pending and failed commands. */
   outbox: Outbox;
   submitCommand: SubmitCommand;
+  /** Unlike `party`, includes the commands of a transition that has not rendered yet. */
+  getLatestParty: () => Party;
 };
 
 function usePartySnapshot(
@@ -80,6 +83,16 @@ export function usePartyCommands(
   };
   return {
     status: 'ready',
-    data: { ...view.data, context, format, isOwnParty, outbox, submitCommand },
+    data: {
+      ...view.data,
+      context,
+      format,
+      isOwnParty,
+      outbox,
+      submitCommand,
+      getLatestParty: () =>
+        buildPartyView(view.data.confirmedParty, outbox.getItems(), context)
+          .party,
+    },
   };
 }

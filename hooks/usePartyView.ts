@@ -1,23 +1,13 @@
 import { useEffect, useMemo } from 'react';
 import { isAdministrator } from '@/domain/members/roles';
 import { isPendingItem } from '@/domain/party/outboxItems';
-import { replayCommands } from '@/domain/party/replayCommands';
-import { isStampApplied } from '@/domain/party/stamps';
+import { buildPartyView, type PartyView } from '@/domain/party/partyView';
 import type { MemberEvent } from '@/hooks/useMemberships';
 import { useNow } from '@/hooks/useNow';
 import { useOutboxSelection } from '@/hooks/useOutboxSelection';
 import type { LiveState } from '@/lib/live/liveResource';
 import type { Outbox } from '@/lib/outbox';
-import type { PartyCommand } from '@/schemas/commands';
 import type { Party } from '@/schemas/party';
-
-export type PartyView = {
-  /** The last server snapshot with `pendingCommands` replayed over it. */
-  party: Party;
-  /** Only what the server has confirmed. A place counts as held only if it is here. */
-  confirmedParty: Party;
-  pendingCommands: PartyCommand[];
-};
 
 /** Replays the pending commands of `outbox` over a party's snapshot, and drops those that it includes. */
 export function usePartyView(
@@ -39,14 +29,7 @@ export function usePartyView(
   return useMemo(() => {
     if (status !== 'ready') return { status };
     if (!confirmedParty) return { status: 'denied' };
-    const pendingCommands = items
-      .filter(({ stamp }) => !isStampApplied(confirmedParty, stamp))
-      .map(({ command }) => command);
-    const party = replayCommands(confirmedParty, pendingCommands, {
-      event,
-      isAdministrator: isAdministrator(member),
-      now,
-    });
-    return { status, data: { party, confirmedParty, pendingCommands } };
+    const context = { event, isAdministrator: isAdministrator(member), now };
+    return { status, data: buildPartyView(confirmedParty, items, context) };
   }, [status, confirmedParty, items, event, member, now]);
 }

@@ -212,6 +212,7 @@ export function createOutbox({ storage, deviceId, sendItem }: OutboxOptions) {
 
   return {
     store,
+    getItems,
     enqueueCommand,
     flushQueue,
     discardItem,

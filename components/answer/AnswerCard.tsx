@@ -8,7 +8,6 @@ import {
 } from '@/components/answer/OptionList';
 import { QuestionHeading } from '@/components/answer/QuestionHeading';
 import { TextAnswer } from '@/components/answer/TextAnswer';
-import { DeferredUpdates } from '@/components/ui/DeferredUpdates';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Stack } from '@/components/ui/Stack';
@@ -57,9 +56,8 @@ export const AnswerCard = memo(function AnswerCard({
 
   return (
     <Stack gap="sm" testID={`question-${question.id}`} style={styles.card}>
-      <DeferredUpdates>
-        <QuestionHeading state={state} format={format} isMissing={isMissing} />
-      </DeferredUpdates>
+      <QuestionHeading state={state} format={format} isMissing={isMissing} />
+
       {renderAnswer()}
     </Stack>
   );

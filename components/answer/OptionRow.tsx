@@ -17,6 +17,8 @@ type OptionRowProps = {
   state: OptionState;
   kind: 'radio' | 'checkbox';
   personId: string;
+  /** Ahead of `state.isSelected` while the tap's transition renders. */
+  isChecked: boolean;
   isLocked: boolean;
   replacesChoice: boolean;
   format: EventFormat;
@@ -38,6 +40,7 @@ function PlaceBadge({ isFull, isSelected, isConfirmed }: OptionState) {
 
 export const OptionRow = memo(function OptionRow({
   kind,
+  isChecked,
   isLocked,
   onPress,
   ...waitingListProps
@@ -62,7 +65,7 @@ export const OptionRow = memo(function OptionRow({
         detail={detail}
         leading={option.swatch && <Swatch swatch={option.swatch} />}
         trailing={isLimited && <PlaceBadge {...state} />}
-        isSelected={state.isSelected}
+        isSelected={isChecked}
         isDisabled={isLocked || state.isFull}
         onPress={() => onPress(option.id)}
       />

@@ -24,7 +24,7 @@ type FinishOptions = {
 /** Sends the queued items, and resolves to whether all of them succeeded. */
 async function flushOutbox(outbox: Outbox): Promise<boolean> {
   const countFailures = () =>
-    outbox.store.getState().items.filter((item) => !isPendingItem(item)).length;
+    outbox.getItems().filter((item) => !isPendingItem(item)).length;
   const failureCount = countFailures();
   await outbox.flushQueue();
   return countFailures() <= failureCount;
@@ -46,9 +46,9 @@ export function useFinishAnswering({
     ({ id }) => id === drafts.invalidQuestionId,
   );
   // A draft counts, because on a phone "Done" is pressed while the field still has the focus.
-  function isMissing(question: Question): boolean {
+  function isMissing(respondent: Person, question: Question): boolean {
     if (
-      person.attending !== 'yes' ||
+      respondent.attending !== 'yes' ||
       !question.required ||
       question.isAdminOnly
     )
@@ -56,17 +56,26 @@ export function useFinishAnswering({
     if (findAnswerRestriction(question, context) !== null) return false;
     const draft = drafts.findDraft(question.id);
     return draft === undefined
-      ? !isAnswered(person, question)
+      ? !isAnswered(respondent, question)
       : cleanParagraph(draft) === '';
   }
 
-  const missingQuestions = context.event.questions.filter(isMissing);
+  function listUnansweredQuestions(respondent: Person): Question[] {
+    return context.event.questions.filter((question) =>
+      isMissing(respondent, question),
+    );
+  }
+
   const flaggedQuestions =
-    blockedPersonId === person.id ? missingQuestions : [];
+    blockedPersonId === person.id ? listUnansweredQuestions(person) : [];
 
   const finishing = useAction(async () => {
+    const latestPerson = editor
+      .getLatestParty()
+      .persons.find(({ id }) => id === person.id);
     drafts.saveDrafts();
-    const blockingQuestion = invalidQuestion ?? missingQuestions[0];
+    const blockingQuestion =
+      invalidQuestion ?? listUnansweredQuestions(latestPerson ?? person)[0];
     if (blockingQuestion) {
       setBlockedPersonId(person.id);
       onBlocked(blockingQuestion);

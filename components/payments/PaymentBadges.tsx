@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { UnconfirmedBadge } from '@/components/offline/UnconfirmedBadge';
 import { PaymentStatusBadge } from '@/components/payments/PaymentStatusBadge';
 import { getPaymentStatus, needsReview } from '@/domain/payments/status';
@@ -8,17 +7,15 @@ export type PaymentBadgesProps = {
   payment: Payment;
   /** The state comes from a queued command that the server has not confirmed. */
   isUnconfirmed?: boolean;
-  statusBadge?: ReactNode;
 };
 
 export function PaymentBadges({
   payment,
   isUnconfirmed = false,
-  statusBadge = <PaymentStatusBadge status={getPaymentStatus(payment)} />,
 }: PaymentBadgesProps) {
   return (
     <>
-      {statusBadge}
+      <PaymentStatusBadge status={getPaymentStatus(payment)} />
       {isUnconfirmed && <UnconfirmedBadge />}
       {needsReview(payment) && <PaymentStatusBadge status="flagged" />}
     </>

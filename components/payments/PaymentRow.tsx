@@ -27,7 +27,6 @@ export function PaymentRow({
   payment,
   format,
   isUnconfirmed,
-  statusBadge,
   ...rowProps
 }: PaymentRowProps) {
   const { t } = useTranslation();
@@ -52,11 +51,7 @@ export function PaymentRow({
       testID="payment-row"
     >
       <Row isWrapping style={styles.badges}>
-        <PaymentBadges
-          payment={payment}
-          isUnconfirmed={isUnconfirmed}
-          statusBadge={statusBadge}
-        />
+        <PaymentBadges payment={payment} isUnconfirmed={isUnconfirmed} />
         {methodText !== null && (
           <Text variant="caption" tone="secondary" style={styles.methods}>
             {methodText}

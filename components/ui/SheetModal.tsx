@@ -9,7 +9,6 @@ import {
   SheetDepthContext,
   SheetOpenContext,
   useSheetCovered,
-  useSheetExpanded,
 } from '@/components/ui/useSheetPresentation';
 import { sizes, spacing } from '@/constants/theme';
 
@@ -20,7 +19,9 @@ type SheetModalProps = SheetPanelProps & {
 };
 
 function SheetBackdrop({ onPress }: { onPress: () => void }) {
-  return <Backdrop isVisible={useSheetExpanded()} onPress={onPress} />;
+  return (
+    <Backdrop isVisible={useContext(SheetOpenContext)} onPress={onPress} />
+  );
 }
 
 /** Shows toasts above an open sheet, and blocks presses on a closing one. */

@@ -4,6 +4,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import {
   memo,
+  useContext,
   useEffect,
   useRef,
   useState,
@@ -20,7 +21,7 @@ import { Text } from '@/components/ui/Text';
 import { useKeyboardVisibility } from '@/components/ui/useKeyboardVisibility';
 import {
   SHEET_CLOSE_DURATION_MS,
-  useSheetExpanded,
+  SheetOpenContext,
 } from '@/components/ui/useSheetPresentation';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -124,19 +125,18 @@ const SheetFrame = memo(function SheetFrame({
 
 export function SheetPanel(props: SheetPanelProps) {
   const { onClose } = props;
-  const isExpanded = useSheetExpanded();
+  const isOpen = useContext(SheetOpenContext);
   const sheetRef = useRef<BottomSheet>(null);
   const [swipeCount, setSwipeCount] = useState(0);
 
   useEffect(() => {
-    if (!isExpanded)
-      sheetRef.current?.close({ duration: SHEET_CLOSE_DURATION_MS });
+    if (!isOpen) sheetRef.current?.close({ duration: SHEET_CLOSE_DURATION_MS });
     // Restores a sheet that was swiped down but that the caller keeps open.
     else if (swipeCount > 0) sheetRef.current?.expand();
-  }, [isExpanded, swipeCount]);
+  }, [isOpen, swipeCount]);
 
   const handleSwipeClose = useLatestCallback(() => {
-    if (!isExpanded) return;
+    if (!isOpen) return;
     onClose();
     setSwipeCount((count) => count + 1);
   });

@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useId, useState } from 'react';
+import { createContext, useEffect, useId, useState } from 'react';
 import { create } from 'zustand';
 import { useConfirmStore } from '@/components/ui/confirm';
 
@@ -29,11 +29,6 @@ function useExitDelay(isActive: boolean, delayMs: number): boolean {
   }, [isActive, wasActive, delayMs]);
 
   return isActive || wasActive;
-}
-
-/** Turns false one timer after the nearest sheet is closed, so that the change which closed it is painted first. */
-export function useSheetExpanded(): boolean {
-  return useExitDelay(useContext(SheetOpenContext), 0);
 }
 
 function useNestedSheet(depth: number): boolean {

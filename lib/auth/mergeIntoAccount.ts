@@ -17,7 +17,7 @@ import { getUserData } from '@/lib/userData';
 
 async function sendQueuedCommands(outbox: Outbox): Promise<void> {
   await outbox.flushQueue();
-  if (outbox.store.getState().items.some(isUnsentItem))
+  if (outbox.getItems().some(isUnsentItem))
     throw new RefusalError('unsentCommands');
 }
 

@@ -39,7 +39,7 @@ function openOutbox({ refusalCode, ...options } = {}) {
     sendItem,
     ...options,
   });
-  const getItems = () => outbox.store.getState().items;
+  const { getItems } = outbox;
   return {
     ...outbox,
     sendItem,

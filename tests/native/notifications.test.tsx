@@ -131,7 +131,14 @@ describe('a reminder', () => {
     };
     await act(async () =>
       getUserData().outbox.store.setState({
-        items: [{ eventId: 'event-1', status: 'queued', command }],
+        items: [
+          {
+            eventId: 'event-1',
+            stamp: { deviceId: 'device-1', sequence: 1 },
+            status: 'queued',
+            command,
+          },
+        ],
       }),
     );
     expect(

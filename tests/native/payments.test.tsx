@@ -4,6 +4,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { PaymentsTab } from '@/components/panel/payments/PaymentsTab';
+import { DeclarationForm } from '@/components/payments/guest/DeclarationForm';
 import { MyPayments } from '@/components/payments/guest/MyPayments';
 import { PartyPayments } from '@/components/payments/PartyPayments';
 import { resolveConfirmation } from '@/components/ui/confirm';
@@ -64,6 +65,20 @@ function renderMyPayments(
   );
 }
 
+/** Renders the form with a method chosen. */
+async function renderDeclarationForm(onSubmit) {
+  const party = buildOwnParty([{}]);
+  await renderWithUi(
+    <DeclarationForm
+      event={buildMemberEvent().event}
+      party={party}
+      payments={party.payments}
+      onSubmit={onSubmit}
+    />,
+  );
+  await pressControl('Card', 'radio');
+}
+
 function renderPartyPayments(paymentFields) {
   return renderWithUi(
     <PartyPayments
@@ -111,6 +126,22 @@ describe('My payments', () => {
       method: 'card',
       note: null,
     });
+  });
+
+  test('shows the declared amount in the form', async () => {
+    await renderDeclarationForm(jest.fn());
+    await pressControl('Mark €35.00 as paid');
+    expect(
+      screen.getByRole('button', { name: 'Declared €35.00' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('submits the form only once', async () => {
+    const onSubmit = jest.fn();
+    await renderDeclarationForm(onSubmit);
+    await pressControl(/€35.00/);
+    await pressControl(/€35.00/);
+    expect(onSubmit).toHaveBeenCalledTimes(1);
   });
 
   test('requires a method', async () => {

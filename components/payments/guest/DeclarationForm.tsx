@@ -1,10 +1,10 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSheetGuard } from '@/components/forms/GuardedSheet';
 import { useSchemaErrors } from '@/components/forms/useSchemaErrors';
+import { DeclareButton } from '@/components/payments/guest/DeclareButton';
 import type { Declaration } from '@/components/payments/guest/usePaymentDeclarations';
 import { MethodPicker } from '@/components/payments/MethodPicker';
-import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -62,10 +62,13 @@ export function DeclarationForm({
     (payment) => isEligible(payment) && !excludedIds.includes(payment.id),
   );
 
-  function submitForm() {
+  function submitForm(): boolean {
     const { success, data } = declarationFormSchema.safeParse(values);
-    if (success) onSubmit({ ...data, payments: selectedPayments });
+    // The transition lets the button paint before the screen behind the sheet renders.
+    if (success)
+      startTransition(() => onSubmit({ ...data, payments: selectedPayments }));
     else setShouldShowErrors(true);
+    return success;
   }
 
   return (
@@ -116,11 +119,8 @@ export function DeclarationForm({
           {t('payments.mark.itemRequired')}
         </Text>
       )}
-      <Button
-        label={t('payments.mark.submit', {
-          amount: formatCents(sumAmounts(selectedPayments)),
-        })}
-        icon="check"
+      <DeclareButton
+        amount={formatCents(sumAmounts(selectedPayments))}
         isDisabled={selectedPayments.length === 0}
         onPress={submitForm}
       />

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { PaymentRow } from '@/components/payments/PaymentRow';
 import { PartyAvatar } from '@/components/people/PartyAvatar';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
-import { UrgentPart } from '@/components/ui/DeferredUpdates';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
@@ -52,7 +51,6 @@ export function PersonPaymentList({
             format={format}
             title={formatPaymentLabel(payment, t)}
             isUnconfirmed={unconfirmedIds.has(payment.id)}
-            statusBadge={<UrgentPart id={payment.id} />}
             onPress={() => onOpenPayment(payment.id)}
           />
         ))}
