@@ -10,7 +10,8 @@ export default defineConfig({
   reporter: 'list',
   forbidOnly: isCi,
   retries: isCi ? 2 : 0,
-  workers: 2,
+  // A worker often waits for the emulators, so three keep two cores busy.
+  workers: 3,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
@@ -26,14 +27,15 @@ export default defineConfig({
     launchOptions: getChromiumOptions(process.env.CHROMIUM_SHELL_PATH),
   },
   projects: [
-    { name: 'e2e', testDir: 'tests/e2e' },
     // Runs the screen walks with axe-core in place of screenshots. `--grep`
     // also matches project names, so the name tags each of its tests.
+    // It comes first, so that the run does not end on one long walk.
     {
       name: '@a11y',
       testDir: 'tests/screens',
       testMatch: '*.screens.ts',
       metadata: { isAccessibilityAudit: true },
     },
+    { name: 'e2e', testDir: 'tests/e2e' },
   ],
 });
