@@ -4,8 +4,16 @@ import { PRESS } from '@/components/ui/motion';
 
 const PRIMARY_BUTTON = 0;
 
-function isTextFieldFocused(): boolean {
-  return document.activeElement?.matches('input, textarea') ?? false;
+/**
+ * A browser focuses a touched control with emulated mouse events, which delay
+ * the click. This cancels them and focuses the control as the touch starts.
+ */
+function focusWithoutMouseEvents(event: PointerEvent): void {
+  // Otherwise `focus()` would draw a focus ring, or hide the keyboard when a scroll starts.
+  if (!document.activeElement?.matches(':focus:not(:focus-visible)')) return;
+  event.preventDefault();
+  if (event.currentTarget instanceof HTMLElement)
+    event.currentTarget.focus({ preventScroll: true });
 }
 
 /** Tracks a press in a browser. Replaces `:active`, which Chromium applies to a short touch only when it ends. */
@@ -28,9 +36,7 @@ export function usePointerPress() {
   function handlePointerDown(event: PointerEvent) {
     const { button, pointerType } = event.nativeEvent;
     setIsPressed(button === PRIMARY_BUTTON);
-    // Cancels the emulated mouse events that delay a touch's click. A text field needs them to lose the focus.
-    if (pointerType === 'touch' && !isTextFieldFocused())
-      event.preventDefault();
+    if (pointerType === 'touch') focusWithoutMouseEvents(event);
   }
 
   return { isPressed, handlePointerDown };

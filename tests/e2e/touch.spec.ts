@@ -1,10 +1,11 @@
 import {
+  addCompanion,
   getOption,
   openAnswers,
   readChosenOptionIds,
 } from '@/tests/support/answerSteps';
 import { expect, test } from '@/tests/support/browser';
-import { fillField } from '@/tests/support/controls';
+import { fillField, getButton, getSheet } from '@/tests/support/controls';
 import { buildQuestion } from '@/tests/support/eventContent';
 import { joinGuest, publishEvent } from '@/tests/support/scenario';
 
@@ -19,6 +20,7 @@ test.beforeEach(async ({ openDevice }) => {
     ],
   });
   guest = await joinGuest(event, 'Marta Gil');
+  await addCompanion(guest, 'Ana');
   page = await openAnswers(openDevice, event, guest, { hasTouch: true });
 });
 
@@ -53,4 +55,24 @@ test('touching a control takes the focus from a text field', async () => {
   await fillField(page, 'Allergies', 'Peanuts');
   await getOption(page, 'Fish').tap();
   await expect(page.getByRole('textbox')).not.toBeFocused();
+});
+
+/** Returns the button that opens the sheet. */
+async function openSheetByTouch() {
+  await getOption(page, 'Fish').tap();
+  const button = getButton(page, /^Same for everyone/);
+  await button.tap();
+  await expect(getButton(getSheet(page), 'Close')).toBeFocused();
+  return button;
+}
+
+test('a sheet opened by touch shows no focus ring', async () => {
+  await openSheetByTouch();
+  await expect(page.locator(':focus-visible')).toHaveCount(0);
+});
+
+test('closing a sheet returns the focus to the touched control', async () => {
+  const button = await openSheetByTouch();
+  await getButton(getSheet(page), 'Close').tap();
+  await expect(button).toBeFocused();
 });
