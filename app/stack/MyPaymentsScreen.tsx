@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MyPayments } from '@/components/payments/guest/MyPayments';
 import { AppScreen } from '@/components/shell/AppScreen';
@@ -9,7 +10,8 @@ import type { RouteProps } from '@/types/routes';
 
 function MyPaymentsLoader({ event, member }: MemberEvent) {
   const { t } = useTranslation();
-  const state = useOwnParty({ event, member });
+  // Deferred, so that a snapshot cannot overtake the transition that closes a submitted form.
+  const state = useDeferredValue(useOwnParty({ event, member }));
 
   if (state.status === 'ready')
     return <MyPayments event={event} member={member} {...state.data} />;

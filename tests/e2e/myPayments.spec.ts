@@ -154,6 +154,25 @@ test('How to pay copies the IBAN and the reference', async ({ openDevice }) => {
   await expect.poll(readClipboard).toBe((await guest.readParty()).reference);
 });
 
+test('a submitted form says "Declared" until it closes, even if the server replies first', async ({
+  page,
+}) => {
+  await setAnswer(guest, 'menu', ['fish']);
+  await openMyPayments(page, event, guest);
+  await openRow(getPaymentRow(page, 'Fish'));
+  const sheet = getSheet(page);
+  await sheet.getByRole('radio', { name: 'Card' }).click();
+  // React schedules background renders through a MessageChannel.
+  await page.evaluate(() => {
+    MessagePort.prototype.postMessage = () => undefined;
+  });
+
+  await clickButton(sheet, 'Mark €35.00 as paid');
+
+  await expect(sheet.getByTestId('history-entry')).toBeVisible();
+  await expect(getButton(sheet, 'Declared €35.00')).toBeVisible();
+});
+
 test('a double tap on "Mark as paid" sends one command', async ({
   page,
   t,
