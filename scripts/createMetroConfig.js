@@ -24,8 +24,6 @@ function createMetroConfig(projectDirectory, excludedDirectories) {
     .concat(config.resolver.blockList);
   // Terser's compress pass triples its time and saves little once Brotli has run.
   config.transformer.minifierConfig.compress = false;
-  // Terser shortens the module wrapper's parameters anyway, in much less time than Metro's own pass.
-  config.transformer.unstable_disableNormalizePseudoGlobals = true;
   // Cache keys hold paths relative to projectRoot, so both projects share one cache.
   config.projectRoot = ROOT_DIRECTORY;
   // EXPO_PUBLIC_* values are inlined into cached modules, so they key the cache.
