@@ -35,7 +35,7 @@ export function createExpoConfig(assetsDirectory: string): ExpoConfig {
   return {
     name: 'Brindalo',
     slug: 'brindalo',
-    version: '1.0.1',
+    version: '1.0.2',
     platforms: ['ios', 'android', 'web'],
     // Google sign-in redirects to `<application id>:/oauthredirect`.
     scheme: ['brindalo', APPLICATION_ID],
