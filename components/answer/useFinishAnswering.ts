@@ -87,7 +87,7 @@ export function useFinishAnswering({
     }
   });
 
-  // The footer renders late, and its button must still see the latest answers.
+  // The footer renders late, and its button must still see the latest drafts.
   const finish = useLatestCallback(finishing.run);
 
   function describeError(): string | null {

@@ -9,7 +9,7 @@ type PartRenderer = (partId: string) => ReactNode;
 
 type DeferredUpdatesProps = {
   /** Returns the content of the `UrgentPart` with `partId`. */
-  renderUrgentPart?: PartRenderer;
+  renderUrgentPart: PartRenderer;
   /** Can lag one render behind, so controlled inputs belong in an `UrgentPart`. */
   children: ReactNode;
 };
