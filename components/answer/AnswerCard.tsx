@@ -57,7 +57,6 @@ export const AnswerCard = memo(function AnswerCard({
   return (
     <Stack gap="sm" testID={`question-${question.id}`} style={styles.card}>
       <QuestionHeading state={state} format={format} isMissing={isMissing} />
-
       {renderAnswer()}
     </Stack>
   );

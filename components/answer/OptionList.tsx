@@ -32,7 +32,8 @@ export function OptionList({ onCopyAnswer, ...groupProps }: OptionListProps) {
 
   return (
     <Stack gap="none">
-      <OptionGroup {...groupProps} onChange={submitAnswer} />
+      {/* The key drops the previous person's optimistic selection. */}
+      <OptionGroup key={personId} {...groupProps} onChange={submitAnswer} />
       {isAnswered && !isLocked && (
         <Row justify="space-between" gap="none" isWrapping>
           {onCopyAnswer && (

@@ -7,6 +7,7 @@ import {
   openAnswers,
   readChosenOptionIds,
 } from '@/tests/support/answerSteps';
+import { blockBackgroundRenders } from '@/tests/support/blockBackgroundRenders';
 import { expect, test } from '@/tests/support/browser';
 import { buildQuestion, DAY_MS } from '@/tests/support/eventContent';
 import {
@@ -291,4 +292,21 @@ test('two options of one question that are ticked within a frame are both saved'
   );
 
   await expect.poll(() => readChosenOptionIds(guest)).toEqual(['Beef', 'Fish']);
+});
+
+test('an option that was just chosen is not checked for the next person', async ({
+  openDevice,
+}) => {
+  const event = await publishEvent({ questions: [MAIN_COURSE] });
+  const guest = await joinGuest(event, 'Marta');
+  await addCompanion(guest, 'Ana');
+  const page = await openAnswers(openDevice, event, guest);
+  const option = getOption(page, 'Fish');
+  await option.waitFor();
+  await blockBackgroundRenders(page);
+
+  await option.check();
+  await getOption(page, 'Ana').click();
+
+  await expect(option).not.toBeChecked();
 });

@@ -1,4 +1,5 @@
 import { openAsUser } from '@/tests/support/accountSteps';
+import { blockBackgroundRenders } from '@/tests/support/blockBackgroundRenders';
 import { expect, test } from '@/tests/support/browser';
 import {
   createTextPattern,
@@ -162,10 +163,7 @@ test('a submitted form says "Declared" until it closes, even if the server repli
   await openRow(getPaymentRow(page, 'Fish'));
   const sheet = getSheet(page);
   await sheet.getByRole('radio', { name: 'Card' }).click();
-  // React schedules background renders through a MessageChannel.
-  await page.evaluate(() => {
-    MessagePort.prototype.postMessage = () => undefined;
-  });
+  await blockBackgroundRenders(page);
 
   await clickButton(sheet, 'Mark €35.00 as paid');
 

@@ -64,7 +64,6 @@ export function MyPayments({
         onOpenPayment={setOpenPaymentId}
         onWithdraw={handleWithdraw}
       />
-
       <GuardedSheet
         isOpen={isDeclaring}
         title={t('payments.mark.title')}
