@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { isAdministrator } from '@/domain/members/roles';
-import { isPendingItem } from '@/domain/party/outboxItems';
+import { isPendingForEvent } from '@/domain/party/outboxItems';
 import { buildPartyView, type PartyView } from '@/domain/party/partyView';
 import type { MemberEvent } from '@/hooks/useMemberships';
 import { useNow } from '@/hooks/useNow';
@@ -16,9 +16,8 @@ export function usePartyView(
   outbox: Outbox | undefined,
 ): LiveState<PartyView> {
   const now = useNow();
-  const items = useOutboxSelection(
-    outbox,
-    (item) => item.eventId === event.id && isPendingItem(item),
+  const items = useOutboxSelection(outbox, (item) =>
+    isPendingForEvent(item, event.id),
   );
 
   useEffect(() => {

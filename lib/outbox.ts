@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { isPendingItem } from '@/domain/party/outboxItems';
+import { isPendingForEvent, isPendingItem } from '@/domain/party/outboxItems';
 import { isStampApplied } from '@/domain/party/stamps';
 import { toRefusal } from '@/domain/refusal';
 import {
@@ -151,9 +151,7 @@ export function createOutbox({ storage, deviceId, sendItem }: OutboxOptions) {
   function acknowledgeSnapshot(eventId: string, party: Party): void {
     const previousPartyId = partyIdsByEvent.get(eventId) ?? party.id;
     partyIdsByEvent.set(eventId, party.id);
-    const items = getItems().filter(
-      (item) => item.eventId === eventId && isPendingItem(item),
-    );
+    const items = getItems().filter((item) => isPendingForEvent(item, eventId));
     const isApplied = ({ stamp }: OutboxItem) => isStampApplied(party, stamp);
     const lastAppliedOrder = items.filter(isApplied).at(-1)?.order ?? 0;
     // A party that replaces another, after a merge or a personal link, lacks its stamps.

@@ -9,3 +9,7 @@ export function isUnsentItem({ status }: OutboxItem): boolean {
 export function isPendingItem({ status }: OutboxItem): boolean {
   return status === 'queued' || status === 'sent';
 }
+
+export function isPendingForEvent(item: OutboxItem, eventId: string): boolean {
+  return item.eventId === eventId && isPendingItem(item);
+}

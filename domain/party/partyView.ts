@@ -1,5 +1,5 @@
 import type { CommandContext } from '@/domain/party/commandContext';
-import { isPendingItem } from '@/domain/party/outboxItems';
+import { isPendingForEvent } from '@/domain/party/outboxItems';
 import { replayCommands } from '@/domain/party/replayCommands';
 import { isStampApplied } from '@/domain/party/stamps';
 import type { PartyCommand } from '@/schemas/commands';
@@ -23,8 +23,7 @@ export function buildPartyView(
   const pendingCommands = items
     .filter(
       (item) =>
-        item.eventId === context.event.id &&
-        isPendingItem(item) &&
+        isPendingForEvent(item, context.event.id) &&
         !isStampApplied(confirmedParty, item.stamp),
     )
     .map(({ command }) => command);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import { GuardedSheet } from '@/components/forms/GuardedSheet';
@@ -33,10 +33,13 @@ export function MyPayments({
   const [openPayment, setOpenPaymentId] = useOpenPayment(party);
   const [isDeclaring, setIsDeclaring] = useState(false);
 
-  const owedPayments = party.payments.filter(isOwed);
-  const unconfirmedIds = getUnconfirmedPaymentIds(pendingCommands);
-  const canDeclare = event.status === 'active' && owedPayments.length > 0;
-  if (isDeclaring && !canDeclare) setIsDeclaring(false);
+  const unconfirmedIds = useMemo(
+    () => getUnconfirmedPaymentIds(pendingCommands),
+    [pendingCommands],
+  );
+  const declarablePayments =
+    event.status === 'active' ? party.payments.filter(isOwed) : [];
+  if (isDeclaring && declarablePayments.length === 0) setIsDeclaring(false);
 
   function closeSheets() {
     setIsDeclaring(false);
@@ -59,7 +62,8 @@ export function MyPayments({
       <PaymentsOverview
         event={event}
         party={party}
-        pendingCommands={pendingCommands}
+        unconfirmedIds={unconfirmedIds}
+        declarableCount={declarablePayments.length}
         onOpenForm={openForm}
         onOpenPayment={setOpenPaymentId}
         onWithdraw={handleWithdraw}
@@ -72,7 +76,7 @@ export function MyPayments({
         <DeclarationForm
           event={event}
           party={party}
-          payments={owedPayments}
+          payments={declarablePayments}
           onSubmit={handleDeclare}
         />
       </GuardedSheet>

@@ -11,16 +11,19 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { Text } from '@/components/ui/Text';
-import type { PartyView } from '@/domain/party/partyView';
-import { isDeclared, isOwed } from '@/domain/payments/status';
-import { getUnconfirmedPaymentIds } from '@/domain/payments/unconfirmedPayments';
+import { isDeclared } from '@/domain/payments/status';
 import { useEventFormat } from '@/hooks/useEventFormat';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import type { EventRecord } from '@/schemas/event';
+import type { Party } from '@/schemas/party';
 import type { Payment } from '@/schemas/payment';
 
-type PaymentsOverviewProps = Pick<PartyView, 'party' | 'pendingCommands'> & {
+type PaymentsOverviewProps = {
   event: EventRecord;
+  party: Party;
+  unconfirmedIds: ReadonlySet<string>;
+  /** The number of payments that can be marked as paid now. */
+  declarableCount: number;
   onOpenForm: () => void;
   onOpenPayment: (paymentId: string) => void;
   onWithdraw: (payments: Payment[]) => void;
@@ -30,7 +33,8 @@ type PaymentsOverviewProps = Pick<PartyView, 'party' | 'pendingCommands'> & {
 export const PaymentsOverview = memo(function PaymentsOverview({
   event,
   party,
-  pendingCommands,
+  unconfirmedIds,
+  declarableCount,
   onOpenForm,
   onOpenPayment,
   onWithdraw,
@@ -40,7 +44,6 @@ export const PaymentsOverview = memo(function PaymentsOverview({
   const format = useEventFormat(event);
   const isActive = event.status === 'active';
   const hasPayments = party.payments.length > 0;
-  const owedCount = party.payments.filter(isOwed).length;
   const declaredPayments = party.payments.filter(isDeclared);
 
   return (
@@ -50,11 +53,10 @@ export const PaymentsOverview = memo(function PaymentsOverview({
       testID="my-payments"
       banner={<PinnedOutboxAlerts eventId={event.id} />}
       footer={
-        isActive &&
-        owedCount > 0 && (
+        declarableCount > 0 && (
           <Button
             label={t(
-              owedCount > 1 ? 'payments.mark.all' : 'payments.mark.title',
+              declarableCount > 1 ? 'payments.mark.all' : 'payments.mark.title',
             )}
             icon="check"
             onPress={onOpenForm}
@@ -99,7 +101,7 @@ export const PaymentsOverview = memo(function PaymentsOverview({
       <PersonPaymentList
         event={event}
         party={party}
-        unconfirmedIds={getUnconfirmedPaymentIds(pendingCommands)}
+        unconfirmedIds={unconfirmedIds}
         format={format}
         onOpenPayment={onOpenPayment}
       />
